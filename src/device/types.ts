@@ -1,0 +1,8 @@
+export type Unsubscribe = () => void;
+
+export type PermissionStatus = 'undetermined' | 'granted' | 'denied';
+
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}
