@@ -1,4 +1,4 @@
-import type { ComponentType, Ref } from 'react';
+import type { ComponentType, ReactNode, Ref } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 
 import type { BackgroundLocation } from './backgroundLocation';
@@ -30,4 +30,5 @@ export interface Dependencies {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** The text input for use inside a bottom sheet, which moves the sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
+  SafeAreaProvider: ComponentType<{ children: ReactNode }>;
 }
