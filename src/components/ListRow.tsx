@@ -1,0 +1,134 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { spacing, type Tone } from '@/theme';
+
+import { Badge, type BadgeProps } from './Badge';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** From this font scale, a row's value and badge move under its text. */
+const STACKED_FONT_SCALE = 1.3;
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string | null;
+  icon?: IconName;
+  tone?: Tone;
+  /** Shown instead of the icon tile, such as an Avatar. */
+  leading?: ReactNode;
+  value?: string;
+  badge?: BadgeProps;
+  /** Content at the end that is not a control. */
+  trailing?: ReactNode;
+  /** A control at the end. It is a sibling of the row's own button. */
+  action?: ReactNode;
+  onPress?: () => void;
+  hasChevron?: boolean;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+  /** The line limit of the title and the subtitle. There is none by default. */
+  numberOfLines?: number;
+  accessibilityLabel?: string;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  value,
+  badge,
+  trailing,
+  action,
+  onPress,
+  hasChevron = Boolean(onPress) && !action,
+  isDestructive,
+  isDisabled,
+  numberOfLines,
+  accessibilityLabel,
+}: ListRowProps) {
+  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const status = Boolean(value || badge) && (
+    <View
+      style={[
+        styles.status,
+        isStacked ? styles.stackedStatus : styles.inlineStatus,
+      ]}
+    >
+      {value ? (
+        <Text variant="cardTitle" isTabular>
+          {value}
+        </Text>
+      ) : null}
+      {badge && <Badge {...badge} />}
+    </View>
+  );
+  const content = (
+    <>
+      {leading ??
+        (icon && (
+          <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} />
+        ))}
+      <View style={styles.text}>
+        <Text
+          variant="rowTitle"
+          color={isDestructive ? 'danger' : 'default'}
+          numberOfLines={numberOfLines}
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text
+            variant="detail"
+            color="secondary"
+            numberOfLines={numberOfLines}
+          >
+            {subtitle}
+          </Text>
+        ) : null}
+        {isStacked && status}
+      </View>
+      {!isStacked && status}
+      {trailing}
+      {hasChevron && <Icon name="chevron-right" color="secondary" />}
+    </>
+  );
+
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable
+          aria-label={accessibilityLabel}
+          disabled={isDisabled}
+          onPress={() => onPress()}
+          style={styles.content}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 56,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1, gap: 2 },
+  status: { gap: spacing.xs },
+  inlineStatus: { alignItems: 'flex-end', maxWidth: '45%' },
+  stackedStatus: { alignItems: 'flex-start' },
+});

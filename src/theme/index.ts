@@ -1,0 +1,7 @@
+export * from './colors';
+export * from './createNavigationTheme';
+export * from './createStyles';
+export * from './metrics';
+export * from './ThemeProvider';
+export * from './typography';
+export * from './useAppFonts';
