@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Dependencies } from '@/device';
 
 import { createFakeBackgroundLocation } from './fakeBackgroundLocation';
+import { createFakeCamera } from './fakeCamera';
 import { createFakeFileDownloader, createFakeFilePicker } from './fakeFiles';
 import { createFakeLocation } from './fakeLocation';
 import { createFakeNetwork } from './fakeNetwork';
@@ -15,6 +16,8 @@ import {
 import { createFakeSecureStorage } from './fakeSecureStorage';
 import { createFakeSystem } from './fakeSystem';
 import { FakeDateTimePicker, FakeMapView, FakeWebView } from './fakeViews';
+import { nodeFaceModelRuntime } from './nodeFaceModelRuntime';
+import { loadNodePhoto } from './nodePhotos';
 
 /** The dependencies for Jest. A test with a server overrides `network`. */
 export function createFakeDependencies<
@@ -23,6 +26,8 @@ export function createFakeDependencies<
   const fakes = {
     apiUrl: 'https://api.example.com',
     appVersion: '1.0.0',
+    camera: createFakeCamera({ loadPhoto: loadNodePhoto }),
+    faceModelRuntime: nodeFaceModelRuntime,
     location: createFakeLocation(),
     backgroundLocation: createFakeBackgroundLocation(),
     secureStorage: createFakeSecureStorage(),

@@ -1,5 +1,7 @@
 import type { ComponentType, Ref } from 'react';
 
+import type { PermissionStatus } from './types';
+
 /** An upright image in row-major order, with 4 bytes per pixel. */
 export interface RgbaImage {
   width: number;
@@ -18,13 +20,11 @@ export interface CameraPreviewProps {
   onError(error: Error): void;
 }
 
-export type CameraPermission = 'granted' | 'denied';
-
 export interface FrontCamera {
   /** Reads the permission without a prompt. */
-  getPermission(): Promise<CameraPermission>;
+  getPermission(): Promise<PermissionStatus>;
   /** Shows the system prompt, unless the system already has a final answer. */
-  requestPermission(): Promise<CameraPermission>;
+  requestPermission(): Promise<PermissionStatus>;
   /** The live preview. It fills its parent. */
   Preview: ComponentType<CameraPreviewProps>;
 }

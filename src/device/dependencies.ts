@@ -2,6 +2,8 @@ import type { ComponentType, ReactNode, Ref } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 
 import type { BackgroundLocation } from './backgroundLocation';
+import type { FrontCamera } from './camera';
+import type { FaceModelRuntime } from './faceModel';
 import type { FileDownloader, FilePicker } from './files';
 import type { LocationProvider } from './location';
 import type { MapProvider } from './map';
@@ -16,6 +18,8 @@ export interface Dependencies {
   /** The server's base URL, without a trailing slash. */
   apiUrl: string;
   appVersion: string;
+  camera: FrontCamera;
+  faceModelRuntime: FaceModelRuntime;
   location: LocationProvider;
   backgroundLocation: BackgroundLocation;
   secureStorage: SecureStorage;

@@ -1,0 +1,15 @@
+import { loadLiteRt } from '@litertjs/core';
+
+import { loadBundledModels } from '@/device/faceModelAssets';
+import { createFaceModelRuntime } from '@/device/faceModelRuntime';
+
+import { loadLitertModel } from './litertModel';
+
+/** dev/preview/public/litert links to the package's WebAssembly directory. */
+const WASM_DIRECTORY_URL = '/litert/';
+
+/** Runs the app's model files in Chromium. */
+export const browserFaceModelRuntime = createFaceModelRuntime(async () => {
+  await loadLiteRt(WASM_DIRECTORY_URL);
+  return loadBundledModels(loadLitertModel);
+});
