@@ -1,0 +1,81 @@
+"""The application factory."""
+
+from pathlib import Path
+
+import orjson
+from flask import Flask
+from flask_jwt_extended import JWTManager
+from flask_migrate import Migrate
+from flask_smorest import Api
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from crewpin.auth.authentication import enforce_access_policy
+from crewpin.config import Config
+from crewpin.core import audit  # noqa: F401
+from crewpin.core.blueprint import ApiBlueprint
+from crewpin.core.database import build_engine_url, db
+from crewpin.core.dependencies import Dependencies
+from crewpin.core.error_handlers import register_error_handlers
+from crewpin.core.limits import MAX_REQUEST_BYTES
+from crewpin.core.schemas import ErrorSchema
+from crewpin.core.serialization import OrjsonProvider, encode_json
+from crewpin.diagnostics import routes as diagnostics_routes
+
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+
+BLUEPRINTS: list[ApiBlueprint] = [
+    diagnostics_routes.health_blueprint,
+]
+
+
+class CrewpinApi(Api):
+    ERROR_SCHEMA = ErrorSchema  # type: ignore[assignment]
+
+
+def create_app(config: Config, dependencies: Dependencies) -> Flask:
+    app = Flask("crewpin", static_folder=None)
+    app.json = OrjsonProvider(app)
+    app.extensions["crewpin.config"] = config
+    app.extensions["crewpin.dependencies"] = dependencies
+    app.config.update(_build_flask_settings(config))
+    if config.trusted_proxy_count:
+        proxy_count = config.trusted_proxy_count
+        app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+
+    db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    JWTManager(app)
+    app.before_request(enforce_access_policy)
+    register_api(app)
+    register_error_handlers(app)
+    return app
+
+
+def register_api(app: Flask) -> Api:
+    api = CrewpinApi(app, spec_kwargs={"title": "Crewpin API", "version": "1.0.0", "openapi_version": "3.1.0"})
+    for blueprint in BLUEPRINTS:
+        api.register_blueprint(blueprint)
+    return api
+
+
+def _build_flask_settings(config: Config) -> dict[str, object]:
+    return {
+        "SECRET_KEY": config.secret_key,
+        "JWT_SECRET_KEY": config.secret_key,
+        "JWT_ENCODE_NBF": False,
+        "JWT_COOKIE_CSRF_PROTECT": False,
+        # Allows for clock differences between the hosts that issue and verify a token.
+        "JWT_DECODE_LEEWAY": 60,
+        "MAX_CONTENT_LENGTH": MAX_REQUEST_BYTES,
+        "SQLALCHEMY_DATABASE_URI": build_engine_url(config.database_url),
+        "SQLALCHEMY_ENGINE_OPTIONS": {
+            "pool_size": config.database_pool_size,
+            "max_overflow": 0,
+            "pool_timeout": 10,
+            # Parameters include password hashes and descriptors, which must not reach a log.
+            "hide_parameters": True,
+            "json_serializer": encode_json,
+            "json_deserializer": orjson.loads,
+            "connect_args": {"options": "-c timezone=UTC -c jit=off", "connect_timeout": 5},
+        },
+    }

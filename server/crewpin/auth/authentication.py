@@ -1,0 +1,30 @@
+"""Enforces each view's access policy."""
+
+from flask import current_app, g, request
+
+from crewpin.auth.tokens import decode_session_id
+from crewpin.core.access import SessionRequirement, get_access_policy
+from crewpin.core.dependencies import get_now
+from crewpin.core.errors import ForbiddenError, UnauthorizedError
+from crewpin.users.sessions import authenticate_session
+
+
+def enforce_access_policy() -> None:
+    # Without an endpoint Flask answers 404 or 405. It answers OPTIONS itself, without calling the view.
+    if request.endpoint is None or request.method == "OPTIONS":
+        return
+    policy = get_access_policy(current_app.view_functions[request.endpoint])
+    if policy.session is SessionRequirement.NONE:
+        return
+
+    _identify_user(allow_face_step=policy.session is SessionRequirement.FACE_STEP)
+    if policy.any_of_permissions and policy.any_of_permissions.isdisjoint(g.acting_user.permissions):
+        raise ForbiddenError(f"user_id={g.acting_user.id} endpoint={request.endpoint}")
+
+
+def _identify_user(*, allow_face_step: bool) -> None:
+    scheme, _, token = request.headers.get("Authorization", "").partition(" ")
+    if scheme.lower() != "bearer":
+        raise UnauthorizedError("Authorization header has no bearer token")
+    g.session_id = decode_session_id(token)
+    g.acting_user = authenticate_session(g.session_id, now=get_now(), allow_face_step=allow_face_step)

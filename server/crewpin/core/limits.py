@@ -1,0 +1,9 @@
+MEBIBYTE = 1024 * 1024
+
+MAX_JSON_BYTES = MEBIBYTE
+MAX_FILE_BYTES = 10 * MEBIBYTE
+# A multipart body also holds boundaries and part headers.
+MAX_REQUEST_BYTES = MAX_FILE_BYTES + 64 * 1024
+
+DEFAULT_PAGE_SIZE = 50
+MAX_PAGE_SIZE = 200

@@ -1,0 +1,25 @@
+from enum import StrEnum
+
+
+class Permission(StrEnum):
+    SHIFTS_VIEW = "shifts.view"
+    TIMESHEETS_SUBMIT = "timesheets.submit"
+    PAY_VIEW = "pay.view"
+    MESSAGES_SEND = "messages.send"
+    TRAINING_VIEW = "training.view"
+    DOCUMENTS_UPLOAD = "documents.upload"
+    EVENTS_VIEW = "events.view"
+    SHIFTS_MANAGE = "shifts.manage"
+    ATTENDANCE_CONFIRM = "attendance.confirm"
+    TIMESHEETS_APPROVE = "timesheets.approve"
+    INCIDENTS_REPORT = "incidents.report"
+    MAP_VIEW = "map.view"
+    EVENTS_MANAGE = "events.manage"
+    EVENTS_ALL = "events.all"
+    DASHBOARD_VIEW = "dashboard.view"
+    USERS_MANAGE = "users.manage"
+    ROLES_MANAGE = "roles.manage"
+    TRAINING_MANAGE = "training.manage"
+    DOCUMENTS_REVIEW = "documents.review"
+    PAYROLL_RUN = "payroll.run"
+    SETTINGS_MANAGE = "settings.manage"

@@ -1,0 +1,53 @@
+"""Writes the OpenAPI document: `python -m crewpin.openapi FILE`. It needs no settings and no database."""
+
+import json
+import re
+from pathlib import Path
+
+import click
+from flask import Flask
+
+from crewpin.app import register_api
+from crewpin.core.access import AccessPolicy, SessionRequirement, get_access_policy
+from crewpin.core.database import JsonObject
+from crewpin.core.serialization import to_camel_case
+
+
+def build_openapi_document() -> JsonObject:
+    app = Flask("crewpin", static_folder=None)
+    api = register_api(app)
+    api.spec.components.security_scheme("bearerAuth", {"type": "http", "scheme": "bearer", "bearerFormat": "JWT"})
+    # The round trip turns integer status codes into the strings that the file has.
+    document: JsonObject = json.loads(json.dumps(api.spec.to_dict()))
+    # flask-smorest lists blueprint names here, which are not the operations' tags.
+    del document["tags"]
+
+    for rule in app.url_map.iter_rules():
+        view = app.view_functions[rule.endpoint]
+        path_item = document["paths"][to_openapi_path(rule.rule)]
+        for method in (rule.methods or set()) - {"HEAD", "OPTIONS"}:
+            operation = path_item[method.lower()]
+            operation["operationId"] = to_camel_case(view.__name__)
+            operation.update(_describe_access(get_access_policy(view)))
+    return document
+
+
+def to_openapi_path(flask_rule: str) -> str:
+    """Convert /shifts/<uuid:shift_id> to /shifts/{shift_id}."""
+    return re.sub(r"<(?:\w+:)?(\w+)>", r"{\1}", flask_rule)
+
+
+def _describe_access(policy: AccessPolicy) -> JsonObject:
+    if policy.session is SessionRequirement.NONE:
+        return {"security": []}
+    return {"security": [{"bearerAuth": []}], "x-any-of-permissions": sorted(policy.any_of_permissions)}
+
+
+@click.command()
+@click.argument("output_file", type=click.Path(dir_okay=False, path_type=Path))
+def write_openapi_document(output_file: Path) -> None:
+    output_file.write_text(json.dumps(build_openapi_document(), indent=2, ensure_ascii=False) + "\n", encoding="utf-8")
+
+
+if __name__ == "__main__":
+    write_openapi_document()
