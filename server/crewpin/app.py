@@ -20,11 +20,13 @@ from crewpin.core.limits import MAX_REQUEST_BYTES
 from crewpin.core.schemas import ErrorSchema
 from crewpin.core.serialization import OrjsonProvider, encode_json
 from crewpin.diagnostics import routes as diagnostics_routes
+from crewpin.scheduling import venue_routes
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 BLUEPRINTS: list[ApiBlueprint] = [
     diagnostics_routes.health_blueprint,
+    venue_routes.blueprint,
 ]
 
 

@@ -1,0 +1,39 @@
+"""Request fields for coordinates, money and dates."""
+
+from collections.abc import Mapping
+from datetime import date
+from typing import Any
+
+from marshmallow import fields, validate
+
+from crewpin.core.schemas import MAX_YEAR, MIN_YEAR
+
+MAX_RATE_CENTS = 10_000_000
+
+
+class Latitude(fields.Float):
+    def __init__(self, **options: Any) -> None:
+        super().__init__(validate=validate.Range(-90, 90, error="Latitude is from {min} to {max}."), **options)
+
+
+class Longitude(fields.Float):
+    def __init__(self, **options: Any) -> None:
+        super().__init__(validate=validate.Range(-180, 180, error="Longitude is from {min} to {max}."), **options)
+
+
+class RateCents(fields.Integer):
+    def __init__(self, **options: Any) -> None:
+        rate_range = validate.Range(0, MAX_RATE_CENTS, error="Enter an hourly rate from 0 to 100,000.")
+        super().__init__(strict=True, validate=rate_range, **options)
+
+
+class CalendarDate(fields.Date):
+    """An ISO date. The year is bounded so that date arithmetic cannot overflow."""
+
+    default_error_messages = {"year": f"The year must be from {MIN_YEAR} to {MAX_YEAR}."}
+
+    def _deserialize(self, value: Any, attr: str | None, data: Mapping[str, Any] | None, **options: Any) -> date:
+        day = super()._deserialize(value, attr, data, **options)
+        if not MIN_YEAR <= day.year <= MAX_YEAR:
+            raise self.make_error("year")
+        return day

@@ -1,0 +1,59 @@
+"""Who may see an event."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, or_, select, true
+
+from crewpin.core.access import ActingUser
+from crewpin.core.database import db
+from crewpin.core.permissions import Permission
+from crewpin.scheduling.errors import EventNotFoundError, ShiftNotFoundError
+from crewpin.scheduling.models import Event, EventManager, Shift
+from crewpin.users.models import Organization, OrganizationType, User
+from crewpin.users.queries import IS_ACTIVE_USER, select_user_ids_with_permission
+
+
+def build_event_scope(user: ActingUser) -> ColumnElement[bool]:
+    """Return the condition on Event for the events that user oversees. The caller checks the permission."""
+    if user.is_client:
+        return Event.org_id == user.org_id
+    if user.has_permission(Permission.EVENTS_ALL):
+        return true()
+    return Event.id.in_(select(EventManager.event_id).where(EventManager.user_id == user.id).correlate(None))
+
+
+def get_event_in_scope(event_id: UUID, *, user: ActingUser, lock: bool = False) -> Event:
+    query = select(Event).where(Event.id == event_id, build_event_scope(user))
+    event = db.session.scalar(query.with_for_update(key_share=True) if lock else query)
+    if event is None:
+        raise EventNotFoundError(f"event_id={event_id} user_id={user.id}")
+    return event
+
+
+def lock_shift_in_scope(shift_id: UUID, *, user: ActingUser) -> Shift:
+    query = select(Shift).join(Event).where(Shift.id == shift_id, build_event_scope(user))
+    shift = db.session.scalar(query.with_for_update(of=Shift, key_share=True))
+    if shift is None:
+        raise ShiftNotFoundError(f"shift_id={shift_id} user_id={user.id}")
+    return shift
+
+
+def list_event_manager_ids(event_id: UUID) -> list[UUID]:
+    query = select(EventManager.user_id).join(User).where(EventManager.event_id == event_id, IS_ACTIVE_USER)
+    return list(db.session.scalars(query))
+
+
+def list_event_viewer_ids(event_id: UUID, permission: Permission = Permission.EVENTS_VIEW) -> list[UUID]:
+    """List the active users who have permission and whose scope includes the event."""
+    manager_ids = select(EventManager.user_id).where(EventManager.event_id == event_id)
+    client_ids = (
+        select(Event.org_id)
+        .join(Organization)
+        .where(Event.id == event_id, Organization.type == OrganizationType.CLIENT)
+        .correlate(None)
+    )
+    event_users = select_user_ids_with_permission(permission).where(
+        or_(User.id.in_(manager_ids), User.org_id.in_(client_ids))
+    )
+    agency_wide_users = select_user_ids_with_permission(permission, Permission.EVENTS_ALL)
+    return list(db.session.scalars(event_users.union(agency_wide_users)))
