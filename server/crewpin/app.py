@@ -5,6 +5,7 @@ from pathlib import Path
 import orjson
 from flask import Flask
 from flask_jwt_extended import JWTManager
+from flask_mail import Mail
 from flask_migrate import Migrate
 from flask_smorest import Api
 from werkzeug.middleware.proxy_fix import ProxyFix
@@ -14,18 +15,22 @@ from crewpin.config import Config
 from crewpin.core import audit  # noqa: F401
 from crewpin.core.blueprint import ApiBlueprint
 from crewpin.core.database import build_engine_url, db
+from crewpin.core.deferred import init_deferred_calls
 from crewpin.core.dependencies import Dependencies
 from crewpin.core.error_handlers import register_error_handlers
 from crewpin.core.limits import MAX_REQUEST_BYTES
 from crewpin.core.schemas import ErrorSchema
 from crewpin.core.serialization import OrjsonProvider, encode_json
 from crewpin.diagnostics import routes as diagnostics_routes
+from crewpin.jobs import run_jobs
+from crewpin.notifications import routes as notification_routes
 from crewpin.scheduling import venue_routes
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 BLUEPRINTS: list[ApiBlueprint] = [
     diagnostics_routes.health_blueprint,
+    notification_routes.blueprint,
     venue_routes.blueprint,
 ]
 
@@ -47,9 +52,12 @@ def create_app(config: Config, dependencies: Dependencies) -> Flask:
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     JWTManager(app)
+    Mail(app)
+    init_deferred_calls(app)
     app.before_request(enforce_access_policy)
     register_api(app)
     register_error_handlers(app)
+    app.cli.add_command(run_jobs)
     return app
 
 
@@ -68,6 +76,12 @@ def _build_flask_settings(config: Config) -> dict[str, object]:
         "JWT_COOKIE_CSRF_PROTECT": False,
         # Allows for clock differences between the hosts that issue and verify a token.
         "JWT_DECODE_LEEWAY": 60,
+        "MAIL_SERVER": config.mail_server,
+        "MAIL_PORT": config.mail_port,
+        "MAIL_USE_TLS": config.mail_use_tls,
+        "MAIL_USERNAME": config.mail_username,
+        "MAIL_PASSWORD": config.mail_password,
+        "MAIL_DEFAULT_SENDER": config.mail_default_sender,
         "MAX_CONTENT_LENGTH": MAX_REQUEST_BYTES,
         "SQLALCHEMY_DATABASE_URI": build_engine_url(config.database_url),
         "SQLALCHEMY_ENGINE_OPTIONS": {

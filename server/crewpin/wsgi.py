@@ -6,10 +6,17 @@ import sys
 from crewpin.app import create_app
 from crewpin.config import ConfigError, load_config
 from crewpin.core.dependencies import Dependencies, read_system_clock
+from crewpin.core.senders import RelayPushSender, RelaySmsSender, SmtpMailSender
 
 try:
     config = load_config(os.environ)
 except ConfigError as error:
     sys.exit(str(error))
 
-app = create_app(config, Dependencies(clock=read_system_clock))
+dependencies = Dependencies(
+    clock=read_system_clock,
+    mail_sender=SmtpMailSender(),
+    sms_sender=RelaySmsSender(config.sms_relay_url) if config.sms_relay_url else None,
+    push_sender=RelayPushSender(config.push_relay_url) if config.push_relay_url else None,
+)
+app = create_app(config, dependencies)

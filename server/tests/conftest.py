@@ -12,9 +12,11 @@ from crewpin.app import create_app
 from crewpin.auth.tokens import encode_session_token
 from crewpin.config import Config
 from crewpin.core.database import Base, db
+from crewpin.core.deferred import get_deferred_calls
 from crewpin.core.dependencies import Dependencies
 from crewpin.users.sessions import create_session
 from dev.databases import create_temporary_database
+from dev.recorders import DeliveryRecorder
 from tests.support.client import ValidatingClient
 from tests.support.clock import START_TIME, MovableClock
 
@@ -38,8 +40,9 @@ def config(tmp_path_factory):
 
 
 @pytest.fixture(scope="session")
-def dependencies():
-    return Dependencies(clock=MovableClock())
+def dependencies(tmp_path_factory):
+    recorder = DeliveryRecorder(tmp_path_factory.mktemp("deliveries") / "deliveries.jsonl")
+    return Dependencies(clock=MovableClock(), mail_sender=recorder, sms_sender=recorder, push_sender=recorder)
 
 
 @pytest.fixture(scope="session")
@@ -52,6 +55,8 @@ def migrated_app(config, dependencies):
         db.session.commit()
         db.engine.dispose()
         flask_migrate.upgrade()
+        # The get_frames fixture runs deferred calls, so that no timer thread queries during a test.
+        get_deferred_calls().delay_s = 3600
     yield app
     with app.app_context():
         db.engine.dispose()
@@ -63,6 +68,7 @@ def app(migrated_app, dependencies):
     dependencies.clock.move_to(START_TIME)
     with migrated_app.app_context():
         yield migrated_app
+        get_deferred_calls().take_pending()
         db.session.rollback()
         _delete_all_rows()
 

@@ -8,6 +8,7 @@ from typing import cast
 from flask import current_app
 
 from crewpin.config import Config
+from crewpin.core.senders import MailSender, PushSender, SmsSender
 
 Clock = Callable[[], datetime]
 
@@ -15,6 +16,10 @@ Clock = Callable[[], datetime]
 @dataclass(frozen=True, kw_only=True)
 class Dependencies:
     clock: Clock
+    mail_sender: MailSender
+    # None when the operator has set no relay.
+    sms_sender: SmsSender | None
+    push_sender: PushSender | None
 
 
 def read_system_clock() -> datetime:

@@ -8,6 +8,8 @@ from sqlalchemy import ColumnElement, bindparam, select, update
 from crewpin.core.access import ActingUser
 from crewpin.core.database import db
 from crewpin.core.errors import UnauthorizedError
+from crewpin.core.outbox import discard_pushes
+from crewpin.core.realtime import close_session_sockets
 from crewpin.core.serialization import AnyRow
 from crewpin.users.models import Organization, OrganizationType, Role, User, UserSession, UserStatus
 from crewpin.users.roles import compute_permissions
@@ -95,8 +97,11 @@ def revoke_user_sessions(user_id: UUID, *, now: datetime, except_session_id: UUI
 
 
 def _revoke_sessions(*conditions: ColumnElement[bool], now: datetime) -> None:
-    db.session.execute(
+    session_ids = db.session.scalars(
         update(UserSession)
         .where(UserSession.revoked_at.is_(None), *conditions)
         .values(revoked_at=now, push_token=None, push_platform=None)
-    )
+        .returning(UserSession.id)
+    ).all()
+    close_session_sockets(session_ids)
+    discard_pushes(session_ids)

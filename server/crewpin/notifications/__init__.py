@@ -1,0 +1,1 @@
+"""The inbox, notification settings and push delivery."""
