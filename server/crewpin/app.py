@@ -24,6 +24,7 @@ from crewpin.core.serialization import OrjsonProvider, encode_json
 from crewpin.diagnostics import routes as diagnostics_routes
 from crewpin.jobs import run_jobs
 from crewpin.notifications import routes as notification_routes
+from crewpin.payroll import models as payroll_models  # noqa: F401
 from crewpin.scheduling import venue_routes
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"

@@ -8,10 +8,12 @@ from flask.cli import ScriptInfo, pass_script_info
 from crewpin.core.jobs import Job, run_jobs_until_stopped
 from crewpin.core.realtime import purge_publications
 from crewpin.notifications.inbox import purge_notifications
+from crewpin.timesheets.jobs import send_timesheet_reminders
 
 JOBS = [
     Job(purge_publications, interval=timedelta(minutes=1)),
     Job(purge_notifications, interval=timedelta(hours=1)),
+    Job(send_timesheet_reminders, interval=timedelta(minutes=10)),
 ]
 
 
