@@ -22,6 +22,11 @@ export function formatMoney(cents: number, currency: string): string {
   }).format(cents / 100);
 }
 
+/** Derived from a formatted amount, because Hermes on iOS has no formatToParts. */
+export function getCurrencySymbol(currency: string): string {
+  return formatMoney(0, currency).replace(/[\d\s.,]/g, '');
+}
+
 /** "£15.50/h". */
 export function formatRate(rateCents: number, currency: string): string {
   return i18n.t('format.hourlyRate', {

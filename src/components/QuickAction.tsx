@@ -1,0 +1,42 @@
+import { StyleSheet } from 'react-native';
+
+import { sizes, spacing, type Tone } from '@/theme';
+
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface QuickActionProps {
+  label: string;
+  icon: IconName;
+  tone: Tone;
+  onPress: () => void;
+}
+
+/** Two fit on each line of a wrapping Row. */
+export function QuickAction({ label, icon, tone, onPress }: QuickActionProps) {
+  return (
+    <Card accent={tone} onPress={onPress} style={styles.card}>
+      <Icon name={icon} color={tone} />
+      <Text weight="medium" maxFontSizeMultiplier={1.4} style={styles.label}>
+        {label}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    flexBasis: '40%',
+    flexGrow: 1,
+    gap: spacing.sm + 2,
+    minHeight: sizes.control,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
+  label: { flex: 1 },
+});

@@ -1,0 +1,121 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  formatDate,
+  formatWeek,
+  getWeekDates,
+  type IsoDate,
+} from '@/formatting';
+import { createStyles, radius, spacing } from '@/theme';
+
+import { IconButton } from './IconButton';
+import { Row } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface WeekStripProps {
+  selectedDate: IsoDate;
+  today: IsoDate;
+  /** Dates that get a dot. */
+  markedDates: readonly IsoDate[];
+  onSelectDate: (date: IsoDate) => void;
+  /** Shows the week's name between buttons for the previous and the next week. */
+  hasWeekButtons?: boolean;
+}
+
+export function WeekStrip({
+  selectedDate,
+  today,
+  markedDates,
+  onSelectDate,
+  hasWeekButtons = true,
+}: WeekStripProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const moveWeeks = (weekCount: number) =>
+    onSelectDate(addDays(selectedDate, weekCount * DAYS_PER_WEEK));
+
+  return (
+    <View>
+      {hasWeekButtons && (
+        <Row justify="space-between">
+          <IconButton
+            icon="chevron-left"
+            color="secondary"
+            label={t('week.previous')}
+            onPress={() => moveWeeks(-1)}
+          />
+          <Text variant="label">{formatWeek(selectedDate, today)}</Text>
+          <IconButton
+            icon="chevron-right"
+            color="secondary"
+            label={t('week.next')}
+            onPress={() => moveWeeks(1)}
+          />
+        </Row>
+      )}
+      <View role="radiogroup" style={styles.days}>
+        {getWeekDates(selectedDate).map((date) => {
+          const isSelected = date === selectedDate;
+          const unselectedColor = date === today ? 'primary' : 'default';
+          return (
+            <Touchable
+              key={date}
+              role="radio"
+              aria-checked={isSelected}
+              aria-label={formatDate(date, 'long')}
+              onPress={() => onSelectDate(date)}
+              style={[styles.day, isSelected && styles.selectedDay]}
+            >
+              <Text
+                variant="caption"
+                color={isSelected ? 'onSolid' : 'secondary'}
+                maxFontSizeMultiplier={1.4}
+              >
+                {formatDate(date, 'weekdayOnly').charAt(0)}
+              </Text>
+              <Text
+                variant="cardTitle"
+                color={isSelected ? 'onSolid' : unselectedColor}
+                maxFontSizeMultiplier={1.4}
+              >
+                {formatDate(date, 'dayOnly')}
+              </Text>
+              <View
+                style={[
+                  styles.dot,
+                  markedDates.includes(date) &&
+                    (isSelected ? styles.selectedDot : styles.markedDot),
+                ]}
+              />
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  // minWidth keeps each day 44 points wide on a 320-point screen.
+  days: {
+    flexDirection: 'row',
+    minWidth: 308,
+    width: '100%',
+    alignSelf: 'center',
+  },
+  day: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.md,
+  },
+  selectedDay: { backgroundColor: colors.tones.primary.solid },
+  dot: { width: 5, height: 5, borderRadius: radius.full },
+  markedDot: { backgroundColor: colors.tones.primary.text },
+  selectedDot: { backgroundColor: colors.onSolid },
+}));

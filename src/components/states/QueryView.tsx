@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+
+import { getErrorMessage, toApiError } from '@/services/api/apiError';
+
+import { useIsOffline } from '../OfflineContext';
+import { ErrorState, OfflineState } from './EmptyState';
+import { SkeletonList } from './Skeleton';
+
+const ACCESS_LOST_STATUSES = [403, 404];
+
+/** The part of an RTK Query result that selects a screen's state. */
+export interface QueryState<Data> {
+  currentData?: Data;
+  error?: unknown;
+  isFetching: boolean;
+  refetch: () => unknown;
+}
+
+interface MissingDataStateProps {
+  error: unknown;
+  onRetry: () => unknown;
+  skeleton?: ReactNode;
+  isCompact?: boolean;
+}
+
+/** The loading, offline or error state of a request that has no data. */
+export function MissingDataState({
+  error,
+  onRetry,
+  skeleton = <SkeletonList />,
+  isCompact,
+}: MissingDataStateProps) {
+  const isOffline = useIsOffline();
+  if (!error) return skeleton;
+  if (isOffline)
+    return <OfflineState onRetry={onRetry} isCompact={isCompact} />;
+  return (
+    <ErrorState
+      message={getErrorMessage(error)}
+      onRetry={onRetry}
+      isCompact={isCompact}
+    />
+  );
+}
+
+/** Returns the cached data, even after a failed refetch, unless the server has withdrawn access to it. */
+export function getVisibleData<Data>({
+  currentData,
+  error,
+}: QueryState<Data>): Data | undefined {
+  const status = error ? toApiError(error).status : undefined;
+  return status !== undefined && ACCESS_LOST_STATUSES.includes(status)
+    ? undefined
+    : currentData;
+}
+
+interface QueryViewProps<Data> extends Pick<
+  MissingDataStateProps,
+  'skeleton' | 'isCompact'
+> {
+  query: QueryState<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+export function QueryView<Data>({
+  query,
+  children,
+  ...props
+}: QueryViewProps<Data>) {
+  const data = getVisibleData(query);
+  if (data !== undefined) return children(data);
+  return (
+    <MissingDataState
+      error={query.isFetching ? undefined : query.error}
+      onRetry={query.refetch}
+      {...props}
+    />
+  );
+}
