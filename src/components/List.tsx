@@ -14,14 +14,18 @@ import { ListGroupItem } from './ListGroup';
 import { ContentBottomPaddingContext } from './Screen';
 import { SectionHeader } from './Section';
 import { EmptyState, type EmptyStateProps } from './states/EmptyState';
-import { MissingDataState, type QueryState } from './states/QueryView';
+import {
+  MissingDataState,
+  type QueryState,
+  type RequestError,
+} from './states/QueryView';
 import { SkeletonList } from './states/Skeleton';
 import { useRefreshControl } from './useRefreshControl';
 
 /** The part of a usePagedList result that a List needs. */
 interface PagedQueryState {
   isLoading: boolean;
-  error?: unknown;
+  error?: RequestError;
   refresh: () => unknown;
   isLoadingMore: boolean;
   loadMore: () => unknown;

@@ -1,23 +1,27 @@
 import type { ReactNode } from 'react';
 
-import { getErrorMessage, toApiError } from '@/services/api/apiError';
-
 import { useIsOffline } from '../OfflineContext';
 import { ErrorState, OfflineState } from './EmptyState';
 import { SkeletonList } from './Skeleton';
 
 const ACCESS_LOST_STATUSES = [403, 404];
 
+export interface RequestError {
+  /** Text for the user. */
+  message?: string;
+  status?: number;
+}
+
 /** The part of an RTK Query result that selects a screen's state. */
 export interface QueryState<Data> {
   currentData?: Data;
-  error?: unknown;
+  error?: RequestError;
   isFetching: boolean;
   refetch: () => unknown;
 }
 
 interface MissingDataStateProps {
-  error: unknown;
+  error?: RequestError;
   onRetry: () => unknown;
   skeleton?: ReactNode;
   isCompact?: boolean;
@@ -36,7 +40,7 @@ export function MissingDataState({
     return <OfflineState onRetry={onRetry} isCompact={isCompact} />;
   return (
     <ErrorState
-      message={getErrorMessage(error)}
+      message={error.message}
       onRetry={onRetry}
       isCompact={isCompact}
     />
@@ -48,7 +52,7 @@ export function getVisibleData<Data>({
   currentData,
   error,
 }: QueryState<Data>): Data | undefined {
-  const status = error ? toApiError(error).status : undefined;
+  const status = error?.status;
   return status !== undefined && ACCESS_LOST_STATUSES.includes(status)
     ? undefined
     : currentData;
