@@ -10,14 +10,16 @@ from flask_migrate import Migrate
 from flask_smorest import Api
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from crewpin.auth import pages as password_pages
+from crewpin.auth import routes as auth_routes
 from crewpin.auth.authentication import enforce_access_policy
 from crewpin.config import Config
-from crewpin.core import audit  # noqa: F401
 from crewpin.core.blueprint import ApiBlueprint
 from crewpin.core.database import build_engine_url, db
 from crewpin.core.deferred import init_deferred_calls
 from crewpin.core.dependencies import Dependencies
 from crewpin.core.error_handlers import register_error_handlers
+from crewpin.core.http import add_response_headers
 from crewpin.core.limits import MAX_REQUEST_BYTES
 from crewpin.core.schemas import ErrorSchema
 from crewpin.core.serialization import OrjsonProvider, encode_json
@@ -26,11 +28,15 @@ from crewpin.jobs import run_jobs
 from crewpin.notifications import routes as notification_routes
 from crewpin.payroll import models as payroll_models  # noqa: F401
 from crewpin.scheduling import venue_routes
+from crewpin.users import routes as profile_routes
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 BLUEPRINTS: list[ApiBlueprint] = [
     diagnostics_routes.health_blueprint,
+    diagnostics_routes.error_reports_blueprint,
+    auth_routes.blueprint,
+    profile_routes.blueprint,
     notification_routes.blueprint,
     venue_routes.blueprint,
 ]
@@ -56,7 +62,9 @@ def create_app(config: Config, dependencies: Dependencies) -> Flask:
     Mail(app)
     init_deferred_calls(app)
     app.before_request(enforce_access_policy)
+    app.after_request(add_response_headers)
     register_api(app)
+    app.register_blueprint(password_pages.blueprint)
     register_error_handlers(app)
     app.cli.add_command(run_jobs)
     return app

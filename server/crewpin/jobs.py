@@ -5,12 +5,18 @@ from datetime import timedelta
 import click
 from flask.cli import ScriptInfo, pass_script_info
 
+from crewpin.auth.retention import delete_expired_credentials
 from crewpin.core.jobs import Job, run_jobs_until_stopped
+from crewpin.core.rate_limits import delete_expired_rate_limit_hits
 from crewpin.core.realtime import purge_publications
+from crewpin.diagnostics.service import delete_expired_error_reports
 from crewpin.notifications.inbox import purge_notifications
 from crewpin.timesheets.jobs import send_timesheet_reminders
 
 JOBS = [
+    Job(delete_expired_credentials, interval=timedelta(hours=1)),
+    Job(delete_expired_error_reports, interval=timedelta(hours=1)),
+    Job(delete_expired_rate_limit_hits, interval=timedelta(hours=1)),
     Job(purge_publications, interval=timedelta(minutes=1)),
     Job(purge_notifications, interval=timedelta(hours=1)),
     Job(send_timesheet_reminders, interval=timedelta(minutes=10)),

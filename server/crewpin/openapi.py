@@ -40,6 +40,8 @@ def to_openapi_path(flask_rule: str) -> str:
 def _describe_access(policy: AccessPolicy) -> JsonObject:
     if policy.session is SessionRequirement.NONE:
         return {"security": []}
+    if policy.session is SessionRequirement.OPTIONAL:
+        return {"security": [{}, {"bearerAuth": []}]}
     return {"security": [{"bearerAuth": []}], "x-any-of-permissions": sorted(policy.any_of_permissions)}
 
 

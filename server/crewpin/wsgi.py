@@ -6,7 +6,10 @@ import sys
 from crewpin.app import create_app
 from crewpin.config import ConfigError, load_config
 from crewpin.core.dependencies import Dependencies, read_system_clock
+from crewpin.core.log_setup import configure_logging
 from crewpin.core.senders import RelayPushSender, RelaySmsSender, SmtpMailSender
+
+configure_logging()
 
 try:
     config = load_config(os.environ)

@@ -1,5 +1,7 @@
 """Enforces each view's access policy."""
 
+from contextlib import suppress
+
 from flask import current_app, g, request
 
 from crewpin.auth.tokens import decode_session_id
@@ -15,6 +17,10 @@ def enforce_access_policy() -> None:
         return
     policy = get_access_policy(current_app.view_functions[request.endpoint])
     if policy.session is SessionRequirement.NONE:
+        return
+    if policy.session is SessionRequirement.OPTIONAL:
+        with suppress(UnauthorizedError):
+            _identify_user(allow_face_step=True)
         return
 
     _identify_user(allow_face_step=policy.session is SessionRequirement.FACE_STEP)

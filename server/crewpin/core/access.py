@@ -33,6 +33,7 @@ class ActingUser:
 
 class SessionRequirement(Enum):
     NONE = auto()
+    OPTIONAL = auto()
     FACE_STEP = auto()
     SIGNED_IN = auto()
 
@@ -62,6 +63,11 @@ def allow_anonymous(view: View) -> View:
     return _set_access_policy(view, AccessPolicy(SessionRequirement.NONE))
 
 
+def allow_optional_session(view: View) -> View:
+    """Admit anyone. find_acting_user returns the caller if the request has a live session."""
+    return _set_access_policy(view, AccessPolicy(SessionRequirement.OPTIONAL))
+
+
 def _set_access_policy(view: View, policy: AccessPolicy) -> View:
     vars(view)["access_policy"] = policy
     return view
@@ -75,6 +81,10 @@ def get_access_policy(view: Callable[..., Any]) -> AccessPolicy:
 
 def get_acting_user() -> ActingUser:
     return cast(ActingUser, g.acting_user)
+
+
+def find_acting_user() -> ActingUser | None:
+    return cast(ActingUser | None, g.get("acting_user"))
 
 
 def get_session_id() -> UUID:

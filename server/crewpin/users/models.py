@@ -20,6 +20,12 @@ class UserStatus(StrEnum):
     DELETION_REQUESTED = "deletion_requested"
 
 
+class FaceState(StrEnum):
+    NOT_ENROLLED = "not_enrolled"
+    ENROLLED = "enrolled"
+    EXEMPT = "exempt"
+
+
 class PushPlatform(StrEnum):
     IOS = "ios"
     ANDROID = "android"

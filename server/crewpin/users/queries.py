@@ -2,15 +2,46 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, Text, and_, func, select, true
+from sqlalchemy import ColumnElement, Select, Text, and_, case, func, select, true
 from sqlalchemy.orm import QueryableAttribute
 
+from crewpin.core.database import db
+from crewpin.core.pagination import AnySelect
 from crewpin.core.permissions import Permission
-from crewpin.users.models import Organization, OrganizationType, Role, User, UserStatus
+from crewpin.users.models import FaceState, Organization, OrganizationType, Role, User, UserStatus
 from crewpin.users.roles import MAX_CLIENT_PERMISSIONS
 
 # A user who has requested deletion works as before.
 IS_ACTIVE_USER = User.status != UserStatus.DEACTIVATED
+
+
+def select_users() -> AnySelect:
+    """Select the fields of BaseUserSchema."""
+    face_state = case(
+        (User.is_face_exempt, FaceState.EXEMPT.value),
+        (User.face_enrolled_at.is_not(None), FaceState.ENROLLED.value),
+        else_=FaceState.NOT_ENROLLED.value,
+    )
+    return (
+        select(
+            User.id,
+            User.name,
+            User.email,
+            User.phone,
+            User.status,
+            User.payroll_id,
+            User.role_id,
+            Role.name.label("role_name"),
+            User.org_id,
+            Organization.name.label("org_name"),
+            Organization.type.label("org_type"),
+            face_state.label("face_state"),
+            User.face_enrolled_at,
+            User.created_at,
+        )
+        .join(User.role)
+        .join(User.organization)
+    )
 
 
 def select_user_ids_with_permission(*permissions: Permission) -> Select[UUID]:
@@ -32,3 +63,12 @@ def match_search_terms(folded_column: QueryableAttribute[str] | ColumnElement[st
 def _build_like_pattern(word: str) -> ColumnElement[str]:
     # Wildcards are escaped after folding, because folding maps full-width characters to ASCII ones.
     return "%" + func.regexp_replace(func.fold_text(word), "[%_/]", r"/\&", "g", type_=Text) + "%"
+
+
+def find_user(*conditions: ColumnElement[bool]) -> User | None:
+    return db.session.scalar(select(User).where(*conditions))
+
+
+def lock_user(user_id: UUID) -> User:
+    """Reload the user under a row lock that serializes changes to the account, but not inserts that refer to it."""
+    return db.session.get_one(User, user_id, with_for_update={"key_share": True}, populate_existing=True)

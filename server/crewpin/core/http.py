@@ -1,0 +1,34 @@
+"""Request ids, response headers and the client's address."""
+
+from uuid import uuid4
+
+from flask import Response, g, request
+
+SECURITY_HEADERS = {
+    "Cache-Control": "no-store",
+    "Content-Security-Policy": "default-src 'none'; frame-ancestors 'none'",
+    "Referrer-Policy": "no-referrer",
+    "Strict-Transport-Security": "max-age=31536000",
+    "X-Content-Type-Options": "nosniff",
+}
+
+
+def get_request_id() -> str:
+    if "request_id" not in g:
+        g.request_id = uuid4().hex
+    return str(g.request_id)
+
+
+def get_client_address() -> str:
+    """Return the peer's IP address, or the forwarded one when TRUSTED_PROXY_COUNT is set."""
+    return request.remote_addr or "unknown"
+
+
+def add_response_headers(response: Response) -> Response:
+    """Add the request id, and each security header that the view has not set itself."""
+    existing_names = set(response.headers.keys())
+    for name, value in SECURITY_HEADERS.items():
+        if name not in existing_names:
+            response.headers.add(name, value)
+    response.headers.add("X-Request-Id", get_request_id())
+    return response

@@ -1,0 +1,16 @@
+from collections.abc import Callable
+from datetime import datetime
+
+from crewpin.core.database import db
+from dev.demo.context import DemoContext
+from dev.demo.users import seed_users
+
+# Each step can query the rows of the steps before it.
+SEED_STEPS: list[Callable[[DemoContext], None]] = []
+
+
+def seed_demo_data(*, now: datetime) -> None:
+    context = seed_users(now=now)
+    for seed_step in SEED_STEPS:
+        seed_step(context)
+        db.session.flush()

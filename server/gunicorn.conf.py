@@ -1,0 +1,19 @@
+"""gunicorn reads this file from the working directory. Command-line options override it."""
+
+import os
+
+# Each WebSocket stays open for hours, so a request cannot own a thread.
+worker_class = "gevent"
+workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
+worker_connections = 10_000
+# psycopg chooses how it waits when it is imported, which must be after gevent has patched the worker.
+preload_app = False
+
+# Longer than a reverse proxy's idle timeout, so that the proxy never reuses a connection that is closing.
+keepalive = 75
+graceful_timeout = 20
+# The default control socket has one path per user, which two instances on a host would share.
+control_socket_disable = True
+
+# For --access-logfile. The path is logged without its query, which can hold a token.
+access_log_format = '%(t)s %(h)s "%(m)s %(U)s" %(s)s %(B)s %(M)sms %({x-request-id}o)s'
