@@ -1,6 +1,7 @@
 """gunicorn reads this file from the working directory. Command-line options override it."""
 
 import os
+from typing import Any
 
 # Each WebSocket stays open for hours, so a request cannot own a thread.
 worker_class = "gevent"
@@ -17,3 +18,7 @@ control_socket_disable = True
 
 # For --access-logfile. The path is logged without its query, which can hold a token.
 access_log_format = '%(t)s %(h)s "%(m)s %(U)s" %(s)s %(B)s %(M)sms %({x-request-id}o)s'
+
+
+def post_worker_init(worker: Any) -> None:
+    worker.wsgi.extensions["crewpin.socket_hub"].close_connections_on_shutdown(lambda: worker.alive)

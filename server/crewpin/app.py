@@ -25,9 +25,11 @@ from crewpin.core.schemas import ErrorSchema
 from crewpin.core.serialization import OrjsonProvider, encode_json
 from crewpin.diagnostics import routes as diagnostics_routes
 from crewpin.jobs import run_jobs
+from crewpin.messaging import routes as messaging_routes
 from crewpin.notifications import routes as notification_routes
 from crewpin.payroll import models as payroll_models  # noqa: F401
 from crewpin.scheduling import venue_routes
+from crewpin.sockets.routes import init_sockets, ticket_blueprint
 from crewpin.users import routes as profile_routes
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
@@ -37,7 +39,9 @@ BLUEPRINTS: list[ApiBlueprint] = [
     diagnostics_routes.error_reports_blueprint,
     auth_routes.blueprint,
     profile_routes.blueprint,
+    ticket_blueprint,
     notification_routes.blueprint,
+    messaging_routes.blueprint,
     venue_routes.blueprint,
 ]
 
@@ -65,6 +69,7 @@ def create_app(config: Config, dependencies: Dependencies) -> Flask:
     app.after_request(add_response_headers)
     register_api(app)
     app.register_blueprint(password_pages.blueprint)
+    init_sockets(app)
     register_error_handlers(app)
     app.cli.add_command(run_jobs)
     return app

@@ -11,6 +11,7 @@ from crewpin.core.rate_limits import delete_expired_rate_limit_hits
 from crewpin.core.realtime import purge_publications
 from crewpin.diagnostics.service import delete_expired_error_reports
 from crewpin.notifications.inbox import purge_notifications
+from crewpin.sockets.tickets import purge_socket_tickets
 from crewpin.timesheets.jobs import send_timesheet_reminders
 
 JOBS = [
@@ -18,6 +19,7 @@ JOBS = [
     Job(delete_expired_error_reports, interval=timedelta(hours=1)),
     Job(delete_expired_rate_limit_hits, interval=timedelta(hours=1)),
     Job(purge_publications, interval=timedelta(minutes=1)),
+    Job(purge_socket_tickets, interval=timedelta(minutes=10)),
     Job(purge_notifications, interval=timedelta(hours=1)),
     Job(send_timesheet_reminders, interval=timedelta(minutes=10)),
 ]

@@ -11,12 +11,15 @@ from crewpin.app import register_api
 from crewpin.core.access import AccessPolicy, SessionRequirement, get_access_policy
 from crewpin.core.database import JsonObject
 from crewpin.core.serialization import to_camel_case
+from crewpin.sockets.schemas import FRAME_SCHEMAS
 
 
 def build_openapi_document() -> JsonObject:
     app = Flask("crewpin", static_folder=None)
     api = register_api(app)
     api.spec.components.security_scheme("bearerAuth", {"type": "http", "scheme": "bearer", "bearerFormat": "JWT"})
+    for schema in FRAME_SCHEMAS:
+        api.spec.components.schema(schema.__name__.removesuffix("Schema"), schema=schema)
     # The round trip turns integer status codes into the strings that the file has.
     document: JsonObject = json.loads(json.dumps(api.spec.to_dict()))
     # flask-smorest lists blueprint names here, which are not the operations' tags.

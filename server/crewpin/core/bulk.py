@@ -23,7 +23,7 @@ from sqlalchemy.orm import QueryableAttribute
 from crewpin.core.database import Base, db
 
 
-def match_any_id(id_column: QueryableAttribute[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:
+def match_any_id(id_column: QueryableAttribute[Any] | ColumnElement[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:
     return id_column == any_(literal(list(ids), ARRAY(Uuid)))
 
 

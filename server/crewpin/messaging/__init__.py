@@ -1,0 +1,1 @@
+"""Direct threads and event team threads."""

@@ -1,0 +1,187 @@
+"""A user's thread list."""
+
+from collections.abc import Sequence
+from datetime import UTC, datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import ColumnElement, Select, Subquery, Uuid, and_, cast, distinct, func, null, or_, select, union_all
+from sqlalchemy.dialects.postgresql import insert
+
+from crewpin.core.access import ActingUser
+from crewpin.core.bulk import match_any_id
+from crewpin.core.database import JsonObject, db
+from crewpin.core.pagination import AnySelect, Page, paginate
+from crewpin.core.serialization import serialize_rows
+from crewpin.messaging.errors import ContactNotFoundError, InvalidThreadMembersError, ThreadNotFoundError
+from crewpin.messaging.membership import (
+    TEAM_MEMBERS,
+    build_peer_id,
+    is_contact,
+    match_direct_threads,
+    select_team_event_ids,
+)
+from crewpin.messaging.models import Message, ReadMarker, Thread, ThreadType
+from crewpin.scheduling.models import Event
+from crewpin.users.models import User
+from crewpin.users.queries import match_search_terms
+
+MAX_LISTED_MEMBER_COUNT = 50
+PREVIEW_LENGTH = 200
+# Sorts a team thread with no messages after all others.
+NO_ACTIVITY = datetime(1970, 1, 1, tzinfo=UTC)
+
+
+def list_threads(user: ActingUser, *, arguments: JsonObject, now: datetime) -> Page:
+    """List by latest message. Team threads with no messages follow, for events that are still to end."""
+    threads = _build_user_threads(user.id)
+    query = (
+        _select_details(threads, user.id)
+        .where(
+            or_(threads.c.active_at > NO_ACTIVITY, threads.c.listed_until > now),
+            match_search_terms(func.fold_text(threads.c.title), arguments["q"]),
+        )
+        .order_by(threads.c.active_at.desc(), threads.c.starts_at, threads.c.id)
+    )
+    page = paginate(query, arguments)
+    for thread in _complete_threads(page.items, user.id):
+        del thread["memberIds"][MAX_LISTED_MEMBER_COUNT:]
+    return page
+
+
+def get_thread(thread_id: UUID, *, user: ActingUser) -> JsonObject:
+    threads = _build_user_threads(user.id)
+    rows = db.session.execute(_select_details(threads, user.id).where(threads.c.id == thread_id)).all()
+    if not rows:
+        raise ThreadNotFoundError(f"thread_id={thread_id} user_id={user.id}")
+    return _complete_threads(serialize_rows(rows), user.id)[0]
+
+
+def count_unread_messages(user: ActingUser) -> int:
+    threads = _build_user_threads(user.id)
+    unread_count = _select_unread_count(threads, user.id).scalar_subquery()
+    query = select(func.coalesce(func.sum(unread_count), 0)).select_from(threads)
+    return int(db.session.execute(query.where(threads.c.last_sequence > threads.c.read_sequence)).scalar_one())
+
+
+def open_direct_thread(member_ids: Sequence[UUID], *, user: ActingUser, now: datetime) -> UUID:
+    """Return the id of the thread between user and the one other person in member_ids, creating it if needed."""
+    peer_ids = set(member_ids) - {user.id}
+    if len(peer_ids) != 1:
+        raise InvalidThreadMembersError(f"peer_count={len(peer_ids)}")
+    (peer_id,) = peer_ids
+    first_user_id, second_user_id = sorted([user.id, peer_id])
+    if is_contact(peer_id, user=user):
+        db.session.execute(
+            insert(Thread)
+            .values(id=uuid4(), first_user_id=first_user_id, second_user_id=second_user_id, created_at=now)
+            .on_conflict_do_nothing()
+        )
+    thread_id = db.session.scalar(
+        select(Thread.id).where(Thread.first_user_id == first_user_id, Thread.second_user_id == second_user_id)
+    )
+    if thread_id is None:
+        raise ContactNotFoundError(f"user_id={user.id} peer_id={peer_id}")
+    return thread_id
+
+
+def _build_user_threads(user_id: UUID) -> Subquery:
+    marker_condition: ColumnElement[bool] = and_(ReadMarker.thread_id == Thread.id, ReadMarker.user_id == user_id)
+    progress = (
+        Thread.last_message_at,
+        Thread.last_sequence,
+        func.coalesce(ReadMarker.sequence, 0).label("read_sequence"),
+    )
+    team_threads = (
+        select(
+            Event.id,
+            Event.name.label("title"),
+            Event.id.label("event_id"),
+            cast(null(), Uuid).label("peer_id"),
+            func.coalesce(Thread.last_message_at, NO_ACTIVITY).label("active_at"),
+            Event.start.label("starts_at"),
+            Event.end.label("listed_until"),
+            *progress,
+        )
+        .select_from(Event)
+        .outerjoin(Thread, Thread.id == Event.id)
+        .outerjoin(ReadMarker, marker_condition)
+        .where(Event.id.in_(select_team_event_ids(user_id)))
+    )
+    direct_threads = (
+        select(
+            Thread.id,
+            User.name,
+            null(),
+            User.id,
+            func.coalesce(Thread.last_message_at, Thread.created_at),
+            Thread.created_at,
+            null(),
+            *progress,
+        )
+        .select_from(Thread)
+        .join(User, User.id == build_peer_id(user_id))
+        .outerjoin(ReadMarker, marker_condition)
+        .where(match_direct_threads(user_id))
+    )
+    return union_all(team_threads, direct_threads).subquery()
+
+
+def _select_unread_count(threads: Subquery, user_id: UUID) -> Select[int]:
+    return (
+        select(func.count())
+        .where(Message.thread_id == threads.c.id, Message.sequence > threads.c.read_sequence)
+        .where(Message.sender_id != user_id)
+        .correlate(threads)
+    )
+
+
+def _select_details(threads: Subquery, user_id: UUID) -> AnySelect:
+    last_message_id = select(Message.id).where(
+        Message.thread_id == threads.c.id, Message.sequence == threads.c.last_sequence
+    )
+    return select(
+        threads.c.id,
+        threads.c.title,
+        threads.c.event_id,
+        threads.c.peer_id,
+        threads.c.last_message_at,
+        last_message_id.scalar_subquery().label("last_message_id"),
+        _select_unread_count(threads, user_id).scalar_subquery().label("unread_count"),
+    )
+
+
+def _complete_threads(threads: list[JsonObject], user_id: UUID) -> list[JsonObject]:
+    """Add each thread's type, members and preview, with two queries for all of them."""
+    member_ids_by_event_id = _load_team_member_ids([thread["eventId"] for thread in threads])
+    previews_by_id = _load_previews([thread["lastMessageId"] for thread in threads])
+    for thread in threads:
+        peer_id = thread.pop("peerId")
+        member_ids = [user_id, peer_id] if peer_id else member_ids_by_event_id.get(thread["id"], [])
+        thread["type"] = ThreadType.DIRECT if peer_id else ThreadType.EVENT
+        thread["memberIds"] = member_ids
+        thread["memberCount"] = len(member_ids)
+        thread["lastMessage"] = previews_by_id.get(thread.pop("lastMessageId"))
+    return threads
+
+
+def _load_team_member_ids(event_ids: Sequence[UUID]) -> dict[UUID, list[UUID]]:
+    query = (
+        select(TEAM_MEMBERS.c.event_id, func.array_agg(distinct(TEAM_MEMBERS.c.user_id)).label("user_ids"))
+        .where(match_any_id(TEAM_MEMBERS.c.event_id, event_ids))
+        .group_by(TEAM_MEMBERS.c.event_id)
+    )
+    return {row.event_id: row.user_ids for row in db.session.execute(query)}
+
+
+def _load_previews(message_ids: Sequence[UUID]) -> dict[UUID, JsonObject]:
+    query = (
+        select(
+            Message.id,
+            Message.sender_id,
+            User.name.label("sender_name"),
+            func.left(Message.text, PREVIEW_LENGTH).label("text"),
+        )
+        .join(User)
+        .where(match_any_id(Message.id, message_ids))
+    )
+    return {preview["id"]: preview for preview in serialize_rows(db.session.execute(query).all())}

@@ -1,0 +1,1 @@
+"""The /ws endpoint: tickets, open connections and the frames that apps send."""
