@@ -3,14 +3,22 @@ import { View } from 'react-native';
 
 import { createStyles, radius, spacing } from '@/theme';
 
-/** A card of rows, with a divider between its children. */
+/**
+ * A card of rows with dividers. Each divider is clipped with its row, so a child
+ * that renders nothing leaves no line, and the first is clipped by the card.
+ */
 export function ListGroup({ children }: { children: ReactNode }) {
   const styles = useStyles();
   return (
     <View style={styles.group}>
-      {Children.map(Children.toArray(children), (child, index) => (
-        <View style={index > 0 && styles.divided}>{child}</View>
-      ))}
+      <View style={styles.rows}>
+        {Children.map(children, (child) => (
+          <View style={styles.row}>
+            <View style={styles.rowDivider} />
+            {child}
+          </View>
+        ))}
+      </View>
     </View>
   );
 }
@@ -52,7 +60,22 @@ const useStyles = createStyles((colors) => {
     backgroundColor: colors.card,
   };
   return {
-    group: { ...surface, borderWidth: 1, borderRadius: radius.md },
+    group: {
+      ...surface,
+      borderWidth: 1,
+      borderRadius: radius.md,
+      overflow: 'hidden',
+    },
+    rows: { marginTop: -1 },
+    row: { overflow: 'hidden' },
+    rowDivider: {
+      position: 'absolute',
+      top: 0,
+      left: 0,
+      right: 0,
+      height: 1,
+      backgroundColor: colors.border,
+    },
     item: { ...surface, borderLeftWidth: 1, borderRightWidth: 1 },
     firstItem: {
       borderTopWidth: 1,

@@ -5,7 +5,8 @@ import {
   addDays,
   DAYS_PER_WEEK,
   formatDate,
-  formatWeek,
+  formatDateRange,
+  getWeekStart,
   getWeekDates,
   type IsoDate,
 } from '@/formatting';
@@ -22,8 +23,10 @@ interface WeekStripProps {
   /** Dates that get a dot. */
   markedDates: readonly IsoDate[];
   onSelectDate: (date: IsoDate) => void;
-  /** Shows the week's name between buttons for the previous and the next week. */
+  /** Shows the week's dates between buttons for the previous and the next week. */
   hasWeekButtons?: boolean;
+  /** Earlier dates cannot be selected. */
+  minimumDate?: IsoDate;
 }
 
 export function WeekStrip({
@@ -32,11 +35,17 @@ export function WeekStrip({
   markedDates,
   onSelectDate,
   hasWeekButtons = true,
+  minimumDate = '',
 }: WeekStripProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const moveWeeks = (weekCount: number) =>
-    onSelectDate(addDays(selectedDate, weekCount * DAYS_PER_WEEK));
+  const weekStart = getWeekStart(selectedDate);
+  const weekEnd = addDays(weekStart, DAYS_PER_WEEK - 1);
+
+  const moveWeeks = (weekCount: number) => {
+    const nextWeekStart = addDays(weekStart, weekCount * DAYS_PER_WEEK);
+    onSelectDate(nextWeekStart === getWeekStart(today) ? today : nextWeekStart);
+  };
 
   return (
     <View>
@@ -46,9 +55,10 @@ export function WeekStrip({
             icon="chevron-left"
             color="secondary"
             label={t('week.previous')}
+            isDisabled={weekStart <= minimumDate}
             onPress={() => moveWeeks(-1)}
           />
-          <Text variant="label">{formatWeek(selectedDate, today)}</Text>
+          <Text variant="label">{formatDateRange(weekStart, weekEnd)}</Text>
           <IconButton
             icon="chevron-right"
             color="secondary"
@@ -67,6 +77,7 @@ export function WeekStrip({
               role="radio"
               aria-checked={isSelected}
               aria-label={formatDate(date, 'long')}
+              disabled={date < minimumDate}
               onPress={() => onSelectDate(date)}
               style={[styles.day, isSelected && styles.selectedDay]}
             >

@@ -66,3 +66,22 @@ export function getWeekDates(date: IsoDate): IsoDate[] {
     addDays(weekStart, index),
   );
 }
+
+/** Returns the first day of the month that is monthCount months after the month of date. */
+export function getMonthStart(date: IsoDate, monthCount = 0): IsoDate {
+  return moment
+    .utc(date)
+    .startOf('month')
+    .add(monthCount, 'months')
+    .format(ISO_DATE_FORMAT);
+}
+
+/** Returns the whole weeks that cover the month of date. */
+export function getMonthWeeks(date: IsoDate): IsoDate[][] {
+  const firstWeekStart = getWeekStart(getMonthStart(date));
+  const dayCount = countDaysBetween(firstWeekStart, getMonthStart(date, 1));
+  return Array.from(
+    { length: Math.ceil(dayCount / DAYS_PER_WEEK) },
+    (_, index) => getWeekDates(addDays(firstWeekStart, index * DAYS_PER_WEEK)),
+  );
+}
