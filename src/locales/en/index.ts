@@ -12,6 +12,7 @@ import incidents from './incidents.json';
 import messaging from './messaging.json';
 import more from './more.json';
 import notifications from './notifications.json';
+import offline from './offline.json';
 import payroll from './payroll.json';
 import profile from './profile.json';
 import roster from './roster.json';
@@ -36,6 +37,7 @@ export const en = {
   messaging,
   more,
   notifications,
+  offline,
   payroll,
   profile,
   roster,

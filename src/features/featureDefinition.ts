@@ -1,0 +1,95 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+
+import type { IconName } from '@/components';
+import type { i18n } from '@/locales/i18n';
+import type { RouteName, ScreenProps, TabName } from '@/navigation/routes';
+import type { PermissionRequirement } from '@/services/session/permissions';
+import type { Tone } from '@/theme';
+
+interface Entry {
+  /** Without it, every signed-in user gets the entry. */
+  permission?: PermissionRequirement;
+}
+
+interface OrderedEntry extends Entry {
+  id: string;
+  /** Entries of all features are sorted by it, lowest first. */
+  order: number;
+}
+
+export type ScreenEntry = {
+  [Name in RouteName]: Entry & {
+    name: Name;
+    component: ComponentType<ScreenProps<Name>>;
+    options?: NativeStackNavigationOptions;
+  };
+}[RouteName];
+
+export interface TabEntry extends Entry {
+  name: TabName;
+  component: ComponentType;
+  icon: IconName;
+  getLabel(t: typeof i18n.t): string;
+  useBadgeCount?(): number;
+}
+
+export interface ComponentEntry extends OrderedEntry {
+  component: ComponentType;
+}
+
+export type MoreGroup =
+  'work' | 'readiness' | 'management' | 'administration' | 'account';
+
+export interface MoreRowEntry extends ComponentEntry {
+  group: MoreGroup;
+}
+
+export interface TodoItem {
+  id: string;
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  subtitle?: string;
+  onPress(): void;
+}
+
+export interface TodoSourceEntry extends OrderedEntry {
+  useTodoItems(): TodoItem[];
+}
+
+export interface QuickActionEntry extends OrderedEntry {
+  icon: IconName;
+  tone: Tone;
+  getLabel(t: typeof i18n.t): string;
+  onPress(): void;
+}
+
+export interface NotificationTargetEntry extends Entry {
+  kinds: readonly string[];
+  /** `data` holds the notification's ids, such as `shiftId`. */
+  open(data: Partial<Record<string, string>>): void;
+}
+
+/** Mounted for as long as a user is signed in. */
+export interface BackgroundEntry extends Entry {
+  id: string;
+  component: ComponentType;
+}
+
+export interface FeatureEntries {
+  screens: ScreenEntry;
+  tabs: TabEntry;
+  moreRows: MoreRowEntry;
+  homeSections: ComponentEntry;
+  todoSources: TodoSourceEntry;
+  quickActions: QuickActionEntry;
+  profileRows: ComponentEntry;
+  notificationTargets: NotificationTargetEntry;
+  backgroundComponents: BackgroundEntry;
+}
+
+/** What a feature adds to the app. navigation/features.ts lists every one. */
+export type FeatureDefinition = {
+  [Key in keyof FeatureEntries]?: readonly FeatureEntries[Key][];
+};

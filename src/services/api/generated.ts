@@ -1,0 +1,867 @@
+import { baseApi as api } from "./baseApi";
+export const addTagTypes = [
+  "Health",
+  "ErrorReports",
+  "Auth",
+  "Me",
+  "SocketTickets",
+  "Notifications",
+  "NotificationSettings",
+  "PushTokens",
+  "Threads",
+  "ThreadMembers",
+  "Messages",
+  "Contacts",
+  "Venues",
+] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+        query: () => ({ url: `/health` }),
+        providesTags: ["Health"],
+      }),
+      getReadiness: build.query<GetReadinessApiResponse, GetReadinessApiArg>({
+        query: () => ({ url: `/ready` }),
+        providesTags: ["Health"],
+      }),
+      createErrorReport: build.mutation<
+        CreateErrorReportApiResponse,
+        CreateErrorReportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/errors`,
+          method: "POST",
+          body: queryArg.errorReportRequest,
+        }),
+        invalidatesTags: ["ErrorReports"],
+      }),
+      listErrorReports: build.query<
+        ListErrorReportsApiResponse,
+        ListErrorReportsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/errors`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["ErrorReports"],
+      }),
+      getSignInOptions: build.query<
+        GetSignInOptionsApiResponse,
+        GetSignInOptionsApiArg
+      >({
+        query: () => ({ url: `/auth/options` }),
+        providesTags: ["Auth"],
+      }),
+      logIn: build.mutation<LogInApiResponse, LogInApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/login`,
+          method: "POST",
+          body: queryArg.loginRequest,
+        }),
+        invalidatesTags: ["Auth"],
+      }),
+      sendCode: build.mutation<SendCodeApiResponse, SendCodeApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/codes`,
+          method: "POST",
+          body: queryArg.codeRequest,
+        }),
+        invalidatesTags: ["Auth"],
+      }),
+      verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/codes/verify`,
+          method: "POST",
+          body: queryArg.codeVerification,
+        }),
+        invalidatesTags: ["Auth"],
+      }),
+      verifyFace: build.mutation<VerifyFaceApiResponse, VerifyFaceApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/face`,
+          method: "POST",
+          body: queryArg.faceRequest,
+        }),
+        invalidatesTags: ["Auth"],
+      }),
+      logOut: build.mutation<LogOutApiResponse, LogOutApiArg>({
+        query: () => ({ url: `/auth/logout`, method: "POST" }),
+        invalidatesTags: ["Auth"],
+      }),
+      logOutEverywhere: build.mutation<
+        LogOutEverywhereApiResponse,
+        LogOutEverywhereApiArg
+      >({
+        query: () => ({ url: `/auth/logout-all`, method: "POST" }),
+        invalidatesTags: ["Auth"],
+      }),
+      requestPasswordReset: build.mutation<
+        RequestPasswordResetApiResponse,
+        RequestPasswordResetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/reset`,
+          method: "POST",
+          body: queryArg.resetRequest,
+        }),
+        invalidatesTags: ["Auth"],
+      }),
+      setPassword: build.mutation<SetPasswordApiResponse, SetPasswordApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/password`,
+          method: "POST",
+          body: queryArg.setPasswordRequest,
+        }),
+        invalidatesTags: ["Auth"],
+      }),
+      changePassword: build.mutation<
+        ChangePasswordApiResponse,
+        ChangePasswordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/password`,
+          method: "POST",
+          body: queryArg.changePasswordRequest,
+        }),
+        invalidatesTags: ["Auth"],
+      }),
+      getMe: build.query<GetMeApiResponse, GetMeApiArg>({
+        query: () => ({ url: `/me` }),
+        providesTags: ["Me"],
+      }),
+      updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
+        query: (queryArg) => ({
+          url: `/me`,
+          method: "PATCH",
+          body: queryArg.meUpdate,
+        }),
+        invalidatesTags: ["Me"],
+      }),
+      createSocketTicket: build.mutation<
+        CreateSocketTicketApiResponse,
+        CreateSocketTicketApiArg
+      >({
+        query: () => ({ url: `/auth/socket-tickets`, method: "POST" }),
+        invalidatesTags: ["SocketTickets"],
+      }),
+      listNotifications: build.query<
+        ListNotificationsApiResponse,
+        ListNotificationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Notifications"],
+      }),
+      getUnreadNotificationCount: build.query<
+        GetUnreadNotificationCountApiResponse,
+        GetUnreadNotificationCountApiArg
+      >({
+        query: () => ({ url: `/notifications/unread-count` }),
+        providesTags: ["Notifications"],
+      }),
+      markNotificationRead: build.mutation<
+        MarkNotificationReadApiResponse,
+        MarkNotificationReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications/${queryArg.notificationId}/read`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Notifications"],
+      }),
+      markAllNotificationsRead: build.mutation<
+        MarkAllNotificationsReadApiResponse,
+        MarkAllNotificationsReadApiArg
+      >({
+        query: () => ({ url: `/notifications/read-all`, method: "POST" }),
+        invalidatesTags: ["Notifications"],
+      }),
+      listNotificationSettings: build.query<
+        ListNotificationSettingsApiResponse,
+        ListNotificationSettingsApiArg
+      >({
+        query: () => ({ url: `/notification-settings` }),
+        providesTags: ["NotificationSettings"],
+      }),
+      updateNotificationSetting: build.mutation<
+        UpdateNotificationSettingApiResponse,
+        UpdateNotificationSettingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notification-settings`,
+          method: "PATCH",
+          body: queryArg.notificationSetting,
+        }),
+        invalidatesTags: ["NotificationSettings"],
+      }),
+      registerPushToken: build.mutation<
+        RegisterPushTokenApiResponse,
+        RegisterPushTokenApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/push-token`,
+          method: "PUT",
+          body: queryArg.pushToken,
+        }),
+        invalidatesTags: ["PushTokens"],
+      }),
+      listThreads: build.query<ListThreadsApiResponse, ListThreadsApiArg>({
+        query: (queryArg) => ({
+          url: `/threads`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            q: queryArg.q,
+          },
+        }),
+        providesTags: ["Threads"],
+      }),
+      createThread: build.mutation<CreateThreadApiResponse, CreateThreadApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/threads`,
+            method: "POST",
+            body: queryArg.threadCreate,
+          }),
+          invalidatesTags: ["Threads"],
+        },
+      ),
+      getUnreadMessageCount: build.query<
+        GetUnreadMessageCountApiResponse,
+        GetUnreadMessageCountApiArg
+      >({
+        query: () => ({ url: `/threads/unread-count` }),
+        providesTags: ["Threads"],
+      }),
+      getThread: build.query<GetThreadApiResponse, GetThreadApiArg>({
+        query: (queryArg) => ({ url: `/threads/${queryArg.threadId}` }),
+        providesTags: ["Threads"],
+      }),
+      listThreadMembers: build.query<
+        ListThreadMembersApiResponse,
+        ListThreadMembersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/threads/${queryArg.threadId}/members`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["ThreadMembers"],
+      }),
+      markThreadRead: build.mutation<
+        MarkThreadReadApiResponse,
+        MarkThreadReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/threads/${queryArg.threadId}/read`,
+          method: "POST",
+          body: queryArg.threadRead,
+        }),
+        invalidatesTags: ["Threads"],
+      }),
+      listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
+        query: (queryArg) => ({
+          url: `/threads/${queryArg.threadId}/messages`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            after: queryArg.after,
+          },
+        }),
+        providesTags: ["Messages"],
+      }),
+      sendMessage: build.mutation<SendMessageApiResponse, SendMessageApiArg>({
+        query: (queryArg) => ({
+          url: `/threads/${queryArg.threadId}/messages`,
+          method: "POST",
+          body: queryArg.messageCreate,
+        }),
+        invalidatesTags: ["Messages"],
+      }),
+      listContacts: build.query<ListContactsApiResponse, ListContactsApiArg>({
+        query: (queryArg) => ({
+          url: `/contacts`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            q: queryArg.q,
+          },
+        }),
+        providesTags: ["Contacts"],
+      }),
+      listVenues: build.query<ListVenuesApiResponse, ListVenuesApiArg>({
+        query: (queryArg) => ({
+          url: `/venues`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            q: queryArg.q,
+          },
+        }),
+        providesTags: ["Venues"],
+      }),
+      createVenue: build.mutation<CreateVenueApiResponse, CreateVenueApiArg>({
+        query: (queryArg) => ({
+          url: `/venues`,
+          method: "POST",
+          body: queryArg.venueCreate,
+        }),
+        invalidatesTags: ["Venues"],
+      }),
+      getVenue: build.query<GetVenueApiResponse, GetVenueApiArg>({
+        query: (queryArg) => ({ url: `/venues/${queryArg.venueId}` }),
+        providesTags: ["Venues"],
+      }),
+      updateVenue: build.mutation<UpdateVenueApiResponse, UpdateVenueApiArg>({
+        query: (queryArg) => ({
+          url: `/venues/${queryArg.venueId}`,
+          method: "PATCH",
+          body: queryArg.venueUpdate,
+        }),
+        invalidatesTags: ["Venues"],
+      }),
+      deleteVenue: build.mutation<DeleteVenueApiResponse, DeleteVenueApiArg>({
+        query: (queryArg) => ({
+          url: `/venues/${queryArg.venueId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Venues"],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as api };
+export type GetHealthApiResponse = /** status 200 OK */ Health;
+export type GetHealthApiArg = void;
+export type GetReadinessApiResponse = /** status 200 OK */ Health;
+export type GetReadinessApiArg = void;
+export type CreateErrorReportApiResponse =
+  /** status 201 Created */ ErrorReport;
+export type CreateErrorReportApiArg = {
+  errorReportRequest: ErrorReportRequest;
+};
+export type ListErrorReportsApiResponse = /** status 200 OK */ ErrorReportPage;
+export type ListErrorReportsApiArg = {
+  limit?: number;
+  cursor?: string;
+};
+export type GetSignInOptionsApiResponse = /** status 200 OK */ SignInOptions;
+export type GetSignInOptionsApiArg = void;
+export type LogInApiResponse = /** status 200 OK */ SignIn;
+export type LogInApiArg = {
+  loginRequest: LoginRequest;
+};
+export type SendCodeApiResponse = unknown;
+export type SendCodeApiArg = {
+  codeRequest: CodeRequest;
+};
+export type VerifyCodeApiResponse = /** status 200 OK */ SignIn;
+export type VerifyCodeApiArg = {
+  codeVerification: CodeVerification;
+};
+export type VerifyFaceApiResponse = /** status 200 OK */ Session;
+export type VerifyFaceApiArg = {
+  faceRequest: FaceRequest;
+};
+export type LogOutApiResponse = unknown;
+export type LogOutApiArg = void;
+export type LogOutEverywhereApiResponse = unknown;
+export type LogOutEverywhereApiArg = void;
+export type RequestPasswordResetApiResponse = unknown;
+export type RequestPasswordResetApiArg = {
+  resetRequest: ResetRequest;
+};
+export type SetPasswordApiResponse = unknown;
+export type SetPasswordApiArg = {
+  setPasswordRequest: SetPasswordRequest;
+};
+export type ChangePasswordApiResponse = unknown;
+export type ChangePasswordApiArg = {
+  changePasswordRequest: ChangePasswordRequest;
+};
+export type GetMeApiResponse = /** status 200 OK */ Me;
+export type GetMeApiArg = void;
+export type UpdateMeApiResponse = /** status 200 OK */ Me;
+export type UpdateMeApiArg = {
+  meUpdate: MeUpdate;
+};
+export type CreateSocketTicketApiResponse =
+  /** status 201 Created */ SocketTicket;
+export type CreateSocketTicketApiArg = void;
+export type ListNotificationsApiResponse =
+  /** status 200 OK */ NotificationPage;
+export type ListNotificationsApiArg = {
+  limit?: number;
+  cursor?: string;
+};
+export type GetUnreadNotificationCountApiResponse =
+  /** status 200 OK */ UnreadCount;
+export type GetUnreadNotificationCountApiArg = void;
+export type MarkNotificationReadApiResponse = /** status 200 OK */ Notification;
+export type MarkNotificationReadApiArg = {
+  notificationId: string;
+};
+export type MarkAllNotificationsReadApiResponse = unknown;
+export type MarkAllNotificationsReadApiArg = void;
+export type ListNotificationSettingsApiResponse =
+  /** status 200 OK */ NotificationSettingList;
+export type ListNotificationSettingsApiArg = void;
+export type UpdateNotificationSettingApiResponse =
+  /** status 200 OK */ NotificationSettingList;
+export type UpdateNotificationSettingApiArg = {
+  notificationSetting: NotificationSetting;
+};
+export type RegisterPushTokenApiResponse = unknown;
+export type RegisterPushTokenApiArg = {
+  pushToken: PushToken;
+};
+export type ListThreadsApiResponse = /** status 200 OK */ ThreadPage;
+export type ListThreadsApiArg = {
+  limit?: number;
+  cursor?: string;
+  q?: string;
+};
+export type CreateThreadApiResponse = /** status 201 Created */ Thread;
+export type CreateThreadApiArg = {
+  threadCreate: ThreadCreate;
+};
+export type GetUnreadMessageCountApiResponse = /** status 200 OK */ UnreadCount;
+export type GetUnreadMessageCountApiArg = void;
+export type GetThreadApiResponse = /** status 200 OK */ Thread;
+export type GetThreadApiArg = {
+  threadId: string;
+};
+export type ListThreadMembersApiResponse =
+  /** status 200 OK */ ThreadMemberPage;
+export type ListThreadMembersApiArg = {
+  threadId: string;
+  limit?: number;
+  cursor?: string;
+};
+export type MarkThreadReadApiResponse = /** status 200 OK */ Thread;
+export type MarkThreadReadApiArg = {
+  threadId: string;
+  threadRead: ThreadRead;
+};
+export type ListMessagesApiResponse = /** status 200 OK */ MessagePage;
+export type ListMessagesApiArg = {
+  threadId: string;
+  limit?: number;
+  cursor?: string;
+  after?: string;
+};
+export type SendMessageApiResponse =
+  | /** status 200 The id was already stored */ Message
+  | /** status 201 Created */ Message;
+export type SendMessageApiArg = {
+  threadId: string;
+  messageCreate: MessageCreate;
+};
+export type ListContactsApiResponse = /** status 200 OK */ ContactPage;
+export type ListContactsApiArg = {
+  limit?: number;
+  cursor?: string;
+  q?: string;
+};
+export type ListVenuesApiResponse = /** status 200 OK */ VenuePage;
+export type ListVenuesApiArg = {
+  limit?: number;
+  cursor?: string;
+  q?: string;
+};
+export type CreateVenueApiResponse = /** status 201 Created */ Venue;
+export type CreateVenueApiArg = {
+  venueCreate: VenueCreate;
+};
+export type GetVenueApiResponse = /** status 200 OK */ Venue;
+export type GetVenueApiArg = {
+  venueId: string;
+};
+export type UpdateVenueApiResponse = /** status 200 OK */ Venue;
+export type UpdateVenueApiArg = {
+  venueId: string;
+  venueUpdate: VenueUpdate;
+};
+export type DeleteVenueApiResponse = unknown;
+export type DeleteVenueApiArg = {
+  venueId: string;
+};
+export type Health = {
+  status: string;
+};
+export type Error = {
+  code: string;
+  message: string;
+  fields?: {
+    [key: string]: string;
+  };
+};
+export type ErrorReport = {
+  id: string;
+  userId: string | null;
+  userName: string | null;
+  screen: string;
+  message: string;
+  stack: string;
+  appVersion: string;
+  at: string;
+};
+export type ErrorReportRequest = {
+  /** Ignored: the token identifies the user. */
+  userId?: string | null;
+  screen: string;
+  message: string;
+  stack?: string;
+  appVersion: string;
+  at?: string;
+};
+export type ErrorReportPage = {
+  items: ErrorReport[];
+  nextCursor: string | null;
+};
+export type SignInOptions = {
+  isPhoneSignInAvailable: boolean;
+};
+export type SignIn = {
+  token: string;
+  faceStep: "enrol" | "verify" | "none";
+};
+export type LoginRequest = {
+  email: string;
+  password: string;
+};
+export type CodeRequest = {
+  phone: string;
+};
+export type CodeVerification = {
+  phone: string;
+  code: string;
+};
+export type Me = {
+  id: string;
+  name: string;
+  phone: string | null;
+  status: "active" | "deactivated" | "deletion_requested";
+  payrollId: string | null;
+  roleId: string;
+  roleName: string;
+  orgId: string;
+  orgName: string;
+  orgType: "agency" | "client";
+  faceState: "not_enrolled" | "enrolled" | "exempt";
+  faceEnrolledAt: string | null;
+  createdAt: string;
+  email: string;
+  permissions: (
+    | "shifts.view"
+    | "timesheets.submit"
+    | "pay.view"
+    | "messages.send"
+    | "training.view"
+    | "documents.upload"
+    | "events.view"
+    | "shifts.manage"
+    | "attendance.confirm"
+    | "timesheets.approve"
+    | "incidents.report"
+    | "map.view"
+    | "events.manage"
+    | "events.all"
+    | "dashboard.view"
+    | "users.manage"
+    | "roles.manage"
+    | "training.manage"
+    | "documents.review"
+    | "payroll.run"
+    | "settings.manage"
+  )[];
+  agencyName: string;
+  timeZone: string;
+  currency: string;
+  phoneRegion: string;
+};
+export type Session = {
+  token: string;
+  user: Me;
+};
+export type FaceRequest = {
+  descriptor: number[];
+  hasConsent?: boolean;
+};
+export type ResetRequest = {
+  email: string;
+};
+export type SetPasswordRequest = {
+  token: string;
+  password: string;
+};
+export type ChangePasswordRequest = {
+  currentPassword: string;
+  password: string;
+};
+export type MeUpdate = {
+  name?: string;
+  phone?: string | null;
+};
+export type SocketTicket = {
+  token: string;
+};
+export type Notification = {
+  id: string;
+  kind:
+    | "message"
+    | "shift_assigned"
+    | "shift_changed"
+    | "shift_cancelled"
+    | "shift_unassigned"
+    | "shift_confirmation_reminder"
+    | "event_changed"
+    | "shift_opened"
+    | "clock_in_confirmed"
+    | "clock_in_rejected"
+    | "clock_event_recorded"
+    | "clock_out_reminder"
+    | "shift_auto_closed"
+    | "no_show_marked"
+    | "timesheet_reminder"
+    | "timesheet_approved"
+    | "timesheet_rejected"
+    | "timesheet_adjusted"
+    | "pay_adjusted"
+    | "pay_paid"
+    | "training_assigned"
+    | "training_due"
+    | "certification_expiring"
+    | "certification_verified"
+    | "certification_rejected"
+    | "clock_in_pending"
+    | "staff_not_arrived"
+    | "shift_released"
+    | "shift_claimed"
+    | "event_assigned"
+    | "timesheet_submitted"
+    | "certification_submitted"
+    | "requirement_lapsed"
+    | "incident_reported"
+    | "incident_resolved"
+    | "deletion_requested"
+    | "deletion_due";
+  title: string;
+  body: string;
+  /** Ids that identify the screen to open, such as shiftId, eventId or threadId. */
+  data: {
+    [key: string]: string;
+  };
+  createdAt: string;
+  readAt: string | null;
+};
+export type NotificationPage = {
+  unreadCount: number;
+  items: Notification[];
+  nextCursor: string | null;
+};
+export type UnreadCount = {
+  unreadCount: number;
+};
+export type NotificationSetting = {
+  group:
+    | "messages"
+    | "shifts"
+    | "open_shifts"
+    | "attendance"
+    | "pay"
+    | "training"
+    | "team"
+    | "administration";
+  isEnabled: boolean;
+};
+export type NotificationSettingList = {
+  items: NotificationSetting[];
+};
+export type PushToken = {
+  token: string;
+  platform: "ios" | "android";
+};
+export type MessagePreview = {
+  id: string;
+  senderId: string;
+  senderName: string;
+  text: string;
+};
+export type Thread = {
+  /** A team thread has the id of its event. */
+  id: string;
+  type: "direct" | "event";
+  /** The other person's name, or the event's. */
+  title: string;
+  eventId: string | null;
+  /** In a list, at most 50. */
+  memberIds: string[];
+  memberCount: number;
+  unreadCount: number;
+  lastMessage: MessagePreview | null;
+  lastMessageAt: string | null;
+};
+export type ThreadPage = {
+  items: Thread[];
+  nextCursor: string | null;
+};
+export type ThreadCreate = {
+  type: "direct";
+  memberIds: string[];
+};
+export type ThreadMember = {
+  id: string;
+  name: string;
+  roleName: string;
+  isManager: boolean;
+};
+export type ThreadMemberPage = {
+  items: ThreadMember[];
+  nextCursor: string | null;
+};
+export type ThreadRead = {
+  /** The last message read. By default, the newest. */
+  messageId?: string;
+};
+export type Message = {
+  id: string;
+  threadId: string;
+  /** The position in the thread, from 1. */
+  sequence: number;
+  senderId: string;
+  senderName: string;
+  isFromManager: boolean;
+  text: string;
+  sentAt: string;
+  offline: boolean;
+  /** At most 20 of the readers, starting with the caller. */
+  readBy: string[];
+  readCount: number;
+};
+export type MessagePage = {
+  items: Message[];
+  nextCursor: string | null;
+};
+export type MessageCreate = {
+  id: string;
+  text: string;
+  /** Kept only when offline is true. */
+  sentAt: string;
+  offline?: boolean;
+};
+export type Contact = {
+  id: string;
+  name: string;
+  roleName: string;
+  orgName: string;
+};
+export type ContactPage = {
+  items: Contact[];
+  nextCursor: string | null;
+};
+export type Venue = {
+  id: string;
+  name: string;
+  address: string;
+  entryInstructions: string;
+  lat: number;
+  lng: number;
+  radiusM: number;
+  weakGps: boolean;
+  timeZone: string;
+};
+export type VenuePage = {
+  items: Venue[];
+  nextCursor: string | null;
+};
+export type VenueCreate = {
+  name: string;
+  address?: string;
+  entryInstructions?: string;
+  lat: number;
+  lng: number;
+  radiusM?: number;
+  weakGps?: boolean;
+  timeZone: string;
+};
+export type VenueUpdate = {
+  name?: string;
+  address?: string;
+  entryInstructions?: string;
+  lat?: number;
+  lng?: number;
+  radiusM?: number;
+  weakGps?: boolean;
+  timeZone?: string;
+};
+export const {
+  useGetHealthQuery,
+  useLazyGetHealthQuery,
+  useGetReadinessQuery,
+  useLazyGetReadinessQuery,
+  useCreateErrorReportMutation,
+  useListErrorReportsQuery,
+  useLazyListErrorReportsQuery,
+  useGetSignInOptionsQuery,
+  useLazyGetSignInOptionsQuery,
+  useLogInMutation,
+  useSendCodeMutation,
+  useVerifyCodeMutation,
+  useVerifyFaceMutation,
+  useLogOutMutation,
+  useLogOutEverywhereMutation,
+  useRequestPasswordResetMutation,
+  useSetPasswordMutation,
+  useChangePasswordMutation,
+  useGetMeQuery,
+  useLazyGetMeQuery,
+  useUpdateMeMutation,
+  useCreateSocketTicketMutation,
+  useListNotificationsQuery,
+  useLazyListNotificationsQuery,
+  useGetUnreadNotificationCountQuery,
+  useLazyGetUnreadNotificationCountQuery,
+  useMarkNotificationReadMutation,
+  useMarkAllNotificationsReadMutation,
+  useListNotificationSettingsQuery,
+  useLazyListNotificationSettingsQuery,
+  useUpdateNotificationSettingMutation,
+  useRegisterPushTokenMutation,
+  useListThreadsQuery,
+  useLazyListThreadsQuery,
+  useCreateThreadMutation,
+  useGetUnreadMessageCountQuery,
+  useLazyGetUnreadMessageCountQuery,
+  useGetThreadQuery,
+  useLazyGetThreadQuery,
+  useListThreadMembersQuery,
+  useLazyListThreadMembersQuery,
+  useMarkThreadReadMutation,
+  useListMessagesQuery,
+  useLazyListMessagesQuery,
+  useSendMessageMutation,
+  useListContactsQuery,
+  useLazyListContactsQuery,
+  useListVenuesQuery,
+  useLazyListVenuesQuery,
+  useCreateVenueMutation,
+  useGetVenueQuery,
+  useLazyGetVenueQuery,
+  useUpdateVenueMutation,
+  useDeleteVenueMutation,
+} = injectedRtkApi;

@@ -1,0 +1,45 @@
+import type { ApiError } from '@/services/api/apiError';
+
+export interface ClockEventBody {
+  id: string;
+  shiftId: string;
+  type: 'in' | 'out';
+  at: string;
+  lat: number | null;
+  lng: number | null;
+  accuracyM: number | null;
+  descriptor: number[] | null;
+  isMocked?: boolean;
+  reviewReason?: string;
+  /** With `reason`, when a manager records another person's time. */
+  userId?: string;
+  reason?: string;
+}
+
+export interface MessageBody {
+  id: string;
+  text: string;
+  sentAt: string;
+}
+
+/** `title` names the item in the list of unsent items. */
+export type QueueInput =
+  | { kind: 'clockEvent'; title: string; body: ClockEventBody }
+  | { kind: 'message'; title: string; threadId: string; body: MessageBody };
+
+export type QueueItemKind = QueueInput['kind'];
+
+/** A stored clock event has a null `descriptor`; its value is in secure storage. */
+export type QueueItem<Kind extends QueueItemKind = QueueItemKind> = Extract<
+  QueueInput,
+  { kind: Kind }
+> & {
+  id: string;
+  status: 'waiting' | 'refused';
+  refusalMessage?: string;
+};
+
+export type SubmitOutcome<Response = unknown> =
+  | { status: 'sent'; response: Response }
+  | { status: 'queued' }
+  | { status: 'refused'; error: ApiError };

@@ -1,0 +1,96 @@
+import { setupListeners } from '@reduxjs/toolkit/query';
+import { AppState } from 'react-native';
+import type { Persistor } from 'redux-persist';
+
+import { showToast } from '@/components';
+import type { Unsubscribe } from '@/device';
+import { i18n } from '@/locales/i18n';
+import type { Services } from '@/services/createServices';
+
+import { invalidateTags } from './cacheUpdates';
+import type { AppStore } from './createStore';
+import { endSession, restoreSession } from './sessionThunks';
+
+const TAGS_BY_QUEUE_ITEM_KIND = {
+  clockEvent: ['Shifts', 'ClockEvents', 'Timesheets', 'Roster', 'Events'],
+  message: ['Threads'],
+};
+
+function listenForResumeAndReconnect(
+  store: AppStore,
+  persistor: Persistor,
+  { connectivity, errorReporter, offlineQueue }: Services,
+): Unsubscribe {
+  function sendUnsentData() {
+    void offlineQueue.flush();
+    void errorReporter.flush();
+  }
+
+  return setupListeners(store.dispatch, (dispatch, actions) => {
+    const unsubscribe = connectivity.changed.subscribe((isOnline) => {
+      dispatch(isOnline ? actions.onOnline() : actions.onOffline());
+      if (isOnline) {
+        sendUnsentData();
+      }
+    });
+    const subscription = AppState.addEventListener('change', (status) => {
+      if (status === 'active') {
+        dispatch(actions.onFocus());
+        sendUnsentData();
+      } else if (status === 'background') {
+        dispatch(actions.onFocusLost());
+        void persistor.flush();
+      }
+    });
+    return () => {
+      unsubscribe();
+      subscription.remove();
+    };
+  });
+}
+
+/** Writes show their own toast, in `useWrite`. */
+function listenForReadTimeouts(
+  store: AppStore,
+  { apiClient, connectivity }: Services,
+): Unsubscribe {
+  return apiClient.failed.subscribe((error, method) => {
+    const isReadTimeout = error.kind === 'timeout' && method === 'GET';
+    if (isReadTimeout && connectivity.getIsOnline()) {
+      showToast({
+        tone: 'warning',
+        title: error.message,
+        action: {
+          label: i18n.t('actions.retry'),
+          onPress: () => store.dispatch(invalidateTags()),
+        },
+      });
+    }
+  });
+}
+
+/** Connects the services to the rehydrated store, and restores the session. */
+export function startServices(
+  store: AppStore,
+  persistor: Persistor,
+  services: Services,
+): Unsubscribe {
+  const subscriptions = [
+    services.connectivity.start(),
+    listenForResumeAndReconnect(store, persistor, services),
+    listenForReadTimeouts(store, services),
+    services.apiClient.unauthorized.subscribe((error) => {
+      void store.dispatch(endSession(error.message));
+    }),
+    services.offlineQueue.delivered.subscribe(({ kind }) => {
+      store.dispatch(invalidateTags(TAGS_BY_QUEUE_ITEM_KIND[kind]));
+    }),
+  ];
+  void store.dispatch(restoreSession());
+  void services.errorReporter.flush();
+
+  return () => {
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+    void persistor.flush();
+  };
+}

@@ -1,0 +1,29 @@
+jest.mock('react-native-worklets', () =>
+  require('react-native-worklets/lib/module/mock'),
+);
+jest.mock('react-native-reanimated', () => ({
+  ...require('react-native-reanimated/mock'),
+  useReducedMotion: () => true,
+}));
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('expo-crypto', () => ({
+  randomUUID: () => require('node:crypto').randomUUID(),
+}));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [
+    { languageTag: 'en-GB', regionCode: 'GB', measurementSystem: 'metric' },
+  ],
+  getCalendars: () => [
+    { timeZone: 'Europe/London', uses24hourClock: true, firstWeekday: 2 },
+  ],
+}));
