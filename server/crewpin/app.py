@@ -10,6 +10,7 @@ from flask_migrate import Migrate
 from flask_smorest import Api
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from crewpin.attendance import routes as attendance_routes
 from crewpin.auth import pages as password_pages
 from crewpin.auth import routes as auth_routes
 from crewpin.auth.authentication import enforce_access_policy
@@ -28,8 +29,9 @@ from crewpin.jobs import run_jobs
 from crewpin.messaging import routes as messaging_routes
 from crewpin.notifications import routes as notification_routes
 from crewpin.payroll import models as payroll_models  # noqa: F401
-from crewpin.scheduling import venue_routes
+from crewpin.scheduling import availability_routes, venue_routes
 from crewpin.sockets.routes import init_sockets, ticket_blueprint
+from crewpin.staffing import worker_routes
 from crewpin.users import routes as profile_routes
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
@@ -43,6 +45,9 @@ BLUEPRINTS: list[ApiBlueprint] = [
     notification_routes.blueprint,
     messaging_routes.blueprint,
     venue_routes.blueprint,
+    worker_routes.blueprint,
+    availability_routes.blueprint,
+    attendance_routes.blueprint,
 ]
 
 

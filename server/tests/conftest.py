@@ -20,6 +20,8 @@ from dev.recorders import DeliveryRecorder
 from tests.support.client import ValidatingClient
 from tests.support.clock import START_TIME, MovableClock
 
+# One factory module can import another before pytest loads that one as a plugin.
+pytest.register_assert_rewrite("tests.factories")
 pytest_plugins = [
     f"tests.factories.{path.stem}" for path in sorted(Path(__file__).with_name("factories").glob("[a-z]*.py"))
 ]

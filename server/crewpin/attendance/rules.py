@@ -3,11 +3,12 @@
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from crewpin.attendance.enums import ClockEventFlag, RejectReason
-from crewpin.scheduling.enums import ClockEventStatus
+from crewpin.attendance.enums import ClockEventConflict, ClockEventFlag, ClockEventType, RejectReason
+from crewpin.scheduling.enums import ClockEventStatus, ShiftStatus
 
 CLOCK_IN_LEAD = timedelta(minutes=30)
 MAX_CLOCK_SKEW_S = 120
+AUTO_CLOSE_DELAY = timedelta(hours=4)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -55,12 +56,12 @@ def decide_clock_in(checks: ClockInChecks) -> ClockInDecision:
 
 
 def _find_reject_reason(checks: ClockInChecks) -> RejectReason | None:
+    if checks.face_match is False and not (checks.is_offline or checks.is_review_requested):
+        return RejectReason.FACE_MISMATCH
     if not checks.is_in_window and not checks.has_clock_skew:
         return RejectReason.OUTSIDE_WINDOW
     if checks.geofence_status is ClockEventStatus.REJECTED:
         return RejectReason.OUTSIDE_GEOFENCE
-    if checks.face_match is False and not (checks.is_offline or checks.is_review_requested):
-        return RejectReason.FACE_MISMATCH
     return None
 
 
@@ -86,3 +87,20 @@ def compute_auto_close_time(
     """Return the clock-out time to record for a worker who never clocked out."""
     closed_at = end if next_clock_in_at is None else min(end, next_clock_in_at)
     return max(closed_at, clock_in_at)
+
+
+def find_conflict(
+    event_type: ClockEventType, *, is_assignee: bool, shift_status: ShiftStatus
+) -> ClockEventConflict | None:
+    """Return why an event of event_type does not fit the shift's current state, or None if it does."""
+    if not is_assignee:
+        return ClockEventConflict.SHIFT_REASSIGNED
+    match shift_status, event_type:
+        case ShiftStatus.CANCELLED, _:
+            return ClockEventConflict.SHIFT_CANCELLED
+        case (ShiftStatus.ASSIGNED, ClockEventType.IN) | (ShiftStatus.IN_PROGRESS, ClockEventType.OUT):
+            return None
+        case ShiftStatus.ASSIGNED, ClockEventType.OUT:
+            return ClockEventConflict.NO_CLOCK_IN
+        case _:
+            return ClockEventConflict.ALREADY_RECORDED

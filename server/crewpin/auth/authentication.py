@@ -23,14 +23,18 @@ def enforce_access_policy() -> None:
             _identify_user(allow_face_step=True)
         return
 
-    _identify_user(allow_face_step=policy.session is SessionRequirement.FACE_STEP)
+    _identify_user(
+        allow_face_step=policy.session is SessionRequirement.FACE_STEP, allow_face_lockout=policy.allows_face_lockout
+    )
     if policy.any_of_permissions and policy.any_of_permissions.isdisjoint(g.acting_user.permissions):
         raise ForbiddenError(f"user_id={g.acting_user.id} endpoint={request.endpoint}")
 
 
-def _identify_user(*, allow_face_step: bool) -> None:
+def _identify_user(*, allow_face_step: bool, allow_face_lockout: bool = False) -> None:
     scheme, _, token = request.headers.get("Authorization", "").partition(" ")
     if scheme.lower() != "bearer":
         raise UnauthorizedError("Authorization header has no bearer token")
     g.session_id = decode_session_id(token)
-    g.acting_user = authenticate_session(g.session_id, now=get_now(), allow_face_step=allow_face_step)
+    g.acting_user = authenticate_session(
+        g.session_id, now=get_now(), allow_face_step=allow_face_step, allow_face_lockout=allow_face_lockout
+    )

@@ -13,12 +13,11 @@ from sqlalchemy import bindparam, select, update
 from crewpin.core.database import db
 from crewpin.core.dependencies import get_config
 from crewpin.users.models import User, UserSession
-from crewpin.users.sessions import revoke_session
+from crewpin.users.sessions import MAX_CONSECUTIVE_MISMATCHES, revoke_session
 
 DESCRIPTOR_LENGTH = 128
 FACE_MODEL_VERSION = "dlib-resnet-v1"
 MATCH_THRESHOLD = 0.6
-MAX_CONSECUTIVE_MISMATCHES = 3
 
 _NONCE_LENGTH = 12
 _DESCRIPTOR_FORMAT = struct.Struct(f"<{DESCRIPTOR_LENGTH}d")

@@ -1,7 +1,7 @@
 """Each view declares who may call it. crewpin.auth.authentication enforces that before the view runs."""
 
 from collections.abc import Callable
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from enum import Enum, auto
 from typing import Any, TypeVar, cast
 from uuid import UUID
@@ -22,6 +22,8 @@ class ActingUser:
     is_client: bool
     is_face_exempt: bool
     permissions: frozenset[Permission]
+    # True only in a view with allow_face_lockout.
+    is_face_locked_out: bool = False
 
     def has_permission(self, permission: Permission) -> bool:
         return permission in self.permissions
@@ -42,6 +44,7 @@ class SessionRequirement(Enum):
 class AccessPolicy:
     session: SessionRequirement
     any_of_permissions: frozenset[Permission] = frozenset()
+    allows_face_lockout: bool = False
 
 
 def require_permission(permission: Permission, *alternatives: Permission) -> Callable[[View], View]:
@@ -57,6 +60,11 @@ def require_sign_in(view: View) -> View:
 def allow_face_step(view: View) -> View:
     """Admit any live session, including one that has not passed the face check."""
     return _set_access_policy(view, AccessPolicy(SessionRequirement.FACE_STEP))
+
+
+def allow_face_lockout(view: View) -> View:
+    """Also admit a session that face mismatches have just ended. Put it above the view's access decorator."""
+    return _set_access_policy(view, replace(get_access_policy(view), allows_face_lockout=True))
 
 
 def allow_anonymous(view: View) -> View:

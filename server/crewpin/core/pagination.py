@@ -1,5 +1,6 @@
 """Keyset pagination: {items, nextCursor}."""
 
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from functools import cache
 from typing import Any, Unpack
@@ -7,17 +8,18 @@ from typing import Any, Unpack
 from flask import Response, jsonify
 from itsdangerous import BadData, URLSafeSerializer
 from marshmallow import fields, validate
-from sqlakeyset import select_page
-from sqlalchemy import Select
+from sqlakeyset import Marker, select_page, serialize_bookmark
+from sqlalchemy import Select, bindparam
 
 from crewpin.core.database import JsonObject, db
 from crewpin.core.dependencies import get_config
 from crewpin.core.errors import InvalidInputError
 from crewpin.core.limits import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE
 from crewpin.core.schemas import Schema, Text
-from crewpin.core.serialization import serialize_rows
+from crewpin.core.serialization import AnyRow, serialize_rows
 
 AnySelect = Select[Unpack[tuple[Any, ...]]]  # noqa: UP044
+RowSerializer = Callable[[Sequence[AnyRow]], list[JsonObject]]
 
 
 class InvalidCursorError(InvalidInputError):
@@ -57,7 +59,7 @@ def build_page_schema(item_schema: type[Schema]) -> type[Schema]:
     )
 
 
-def paginate(query: AnySelect, arguments: JsonObject) -> Page:
+def paginate(query: AnySelect, arguments: JsonObject, *, serialize: RowSerializer = serialize_rows) -> Page:
     """Run one page of a column select whose ORDER BY is unique and has no nullable column.
 
     arguments is the result of loading PageQuerySchema or a subclass.
@@ -66,7 +68,31 @@ def paginate(query: AnySelect, arguments: JsonObject) -> Page:
     bookmark = _decode_cursor(cursor, query) if cursor else None
     rows = select_page(db.session(), query, per_page=arguments["limit"], page=bookmark)
     next_cursor = _build_cursor_serializer(query).dumps(rows.paging.bookmark_next) if rows.paging.has_next else None
-    return Page(serialize_rows(rows), next_cursor)
+    return Page(serialize(rows), next_cursor)
+
+
+class PrebuiltList:
+    """A busy list. Its first page runs a statement that is built once, which costs a fraction of paginate.
+
+    query takes its values as bind parameters. order_labels names the selected columns of its ORDER BY.
+    """
+
+    def __init__(self, query: AnySelect, *, order_labels: Sequence[str], serialize: RowSerializer) -> None:
+        self._query = query
+        self._first_page_query = query.limit(bindparam("row_limit"))
+        self._order_labels = order_labels
+        self._serialize = serialize
+
+    def load_page(self, arguments: JsonObject, **parameters: object) -> Page:
+        if arguments.get("cursor"):
+            return paginate(self._query.params(parameters), arguments, serialize=self._serialize)
+        limit = arguments["limit"]
+        rows = db.session.connection().execute(self._first_page_query, {**parameters, "row_limit": limit + 1}).all()
+        if len(rows) <= limit:
+            return Page(self._serialize(rows))
+        last_key = tuple(getattr(rows[limit - 1], label) for label in self._order_labels)
+        next_cursor = _build_cursor_serializer(self._query).dumps(serialize_bookmark(Marker(last_key)))
+        return Page(self._serialize(rows[:limit]), next_cursor)
 
 
 def _decode_cursor(cursor: str, query: AnySelect) -> str:

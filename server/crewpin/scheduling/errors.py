@@ -60,3 +60,24 @@ class ShiftUnassignedError(ConflictError):
 class OnTheWayTooEarlyError(ConflictError):
     code = "on_the_way_too_early"
     message = "You can say you're on your way from an hour before the shift starts."
+
+
+class EventCancelledError(ConflictError):
+    code = "event_cancelled"
+    message = "This event has been cancelled."
+
+
+class ShiftOverlapError(ConflictError):
+    code = "shift_overlap"
+    message = "That would book someone for two shifts at the same time."
+
+
+class InvalidAssigneeError(InvalidInputError):
+    code = "invalid_assignee"
+    message = "This person is deactivated or doesn't work shifts."
+    field = "userId"
+
+
+class MarkedNoShowError(ConflictError):
+    code = "marked_no_show"
+    message = "This shift is marked as a no-show. Talk to your manager."

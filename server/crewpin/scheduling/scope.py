@@ -57,3 +57,8 @@ def list_event_viewer_ids(event_id: UUID, permission: Permission = Permission.EV
     )
     agency_wide_users = select_user_ids_with_permission(permission, Permission.EVENTS_ALL)
     return list(db.session.scalars(event_users.union(agency_wide_users)))
+
+
+def list_event_contact_ids(event_id: UUID) -> list[UUID]:
+    """List who is told about a problem at the event: its managers, or without any, everyone who can manage it."""
+    return list_event_manager_ids(event_id) or list_event_viewer_ids(event_id, Permission.SHIFTS_MANAGE)

@@ -9,6 +9,7 @@ from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import QueryableAttribute, aliased
 
 from crewpin.core.database import JsonObject, db
+from crewpin.core.pagination import PrebuiltList
 from crewpin.core.serialization import AnyRow, serialize_rows, to_camel_case
 from crewpin.scheduling.enums import ShiftStatus
 from crewpin.scheduling.models import Event, EventManager, Shift, Venue
@@ -23,6 +24,17 @@ def build_json_object(*columns: QueryableAttribute[Any]) -> ColumnElement[Any]:
     pairs = [(literal_column(f"'{to_camel_case(column.key)}'"), column) for column in columns]
     return func.json_build_object(*(argument for pair in pairs for argument in pair), type_=JSON)
 
+
+# Shifts that agree in these columns form one line of an event, such as "8 x Bartender, 18:00 to 02:00".
+LINE_COLUMNS = (
+    Shift.event_id,
+    Shift.position_id,
+    Shift.role,
+    Shift.start,
+    Shift.end,
+    Shift.break_min,
+    Shift.rate_cents,
+)
 
 VENUE_COLUMNS = (
     Venue.id,
@@ -83,15 +95,6 @@ SELECT_SHIFTS = (
     .join(Venue)
 )
 
-# The statements below take the parameters user_id and now.
-_IS_UPCOMING = or_(
-    Shift.status == ShiftStatus.IN_PROGRESS,
-    and_(Shift.status != ShiftStatus.COMPLETED, Shift.end >= bindparam("now")),
-)
-_SELECT_OWN_SHIFTS = SELECT_SHIFTS.where(Shift.user_id == bindparam("user_id"))
-SELECT_UPCOMING_SHIFTS = _SELECT_OWN_SHIFTS.where(_IS_UPCOMING).order_by(Shift.start, Shift.id)
-SELECT_PAST_SHIFTS = _SELECT_OWN_SHIFTS.where(not_(_IS_UPCOMING)).order_by(Shift.start.desc(), Shift.id.desc())
-
 
 def serialize_shifts(rows: Sequence[AnyRow]) -> list[JsonObject]:
     items = serialize_rows(rows)
@@ -107,3 +110,21 @@ def load_shifts(shift_ids: Collection[UUID]) -> list[JsonObject]:
 
 def load_shift(shift_id: UUID) -> JsonObject:
     return load_shifts([shift_id])[0]
+
+
+# Both lists take the parameters user_id and now.
+_SELECT_OWN_SHIFTS = SELECT_SHIFTS.where(Shift.user_id == bindparam("user_id"))
+_IS_UPCOMING = or_(
+    Shift.status == ShiftStatus.IN_PROGRESS,
+    and_(Shift.status != ShiftStatus.COMPLETED, Shift.end >= bindparam("now")),
+)
+UPCOMING_SHIFTS = PrebuiltList(
+    _SELECT_OWN_SHIFTS.where(_IS_UPCOMING).order_by(Shift.start, Shift.id),
+    order_labels=("start", "id"),
+    serialize=serialize_shifts,
+)
+PAST_SHIFTS = PrebuiltList(
+    _SELECT_OWN_SHIFTS.where(not_(_IS_UPCOMING)).order_by(Shift.start.desc(), Shift.id.desc()),
+    order_labels=("start", "id"),
+    serialize=serialize_shifts,
+)

@@ -1,5 +1,6 @@
 """Session rows, and the acting user that a session or a user id stands for."""
 
+from dataclasses import replace
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
@@ -16,6 +17,9 @@ from crewpin.users.roles import compute_permissions
 
 SESSION_LIFETIME = timedelta(days=90)
 FACE_STEP_LIFETIME = timedelta(minutes=30)
+MAX_CONSECUTIVE_MISMATCHES = 3
+# How long after the last face mismatch the worker can still ask their manager to confirm a clock-in.
+FACE_LOCKOUT_GRACE = timedelta(minutes=10)
 
 _SELECT_ACTING_USER = (
     select(User.id, User.name, User.org_id, User.is_face_exempt, Organization.type.label("org_type"), Role.permissions)
@@ -25,7 +29,11 @@ _SELECT_ACTING_USER = (
 # Built once, because every authenticated request runs it.
 _SELECT_SESSION = (
     _SELECT_ACTING_USER.add_columns(
-        User.status, UserSession.is_face_step_pending, UserSession.expires_at, UserSession.revoked_at
+        User.status,
+        UserSession.is_face_step_pending,
+        UserSession.expires_at,
+        UserSession.revoked_at,
+        UserSession.face_mismatch_count,
     )
     .join(UserSession, UserSession.user_id == User.id)
     .where(UserSession.id == bindparam("session_id"))
@@ -40,6 +48,11 @@ class SessionEndedError(UnauthorizedError):
 class DeactivatedError(UnauthorizedError):
     code = "deactivated"
     message = "Your account has been deactivated. Contact your agency if this is a mistake."
+
+
+class FaceLockedOutError(UnauthorizedError):
+    code = "face_locked_out"
+    message = "We couldn't match your face. Please sign in again."
 
 
 class FaceCheckRequiredError(UnauthorizedError):
@@ -59,16 +72,27 @@ def create_session(user_id: UUID, *, is_face_step_pending: bool, now: datetime) 
     return session
 
 
-def authenticate_session(session_id: UUID, *, now: datetime, allow_face_step: bool = False) -> ActingUser:
+def authenticate_session(
+    session_id: UUID, *, now: datetime, allow_face_step: bool = False, allow_face_lockout: bool = False
+) -> ActingUser:
     """Return the session's user with their current permissions, or raise an UnauthorizedError."""
     row = db.session.connection().execute(_SELECT_SESSION, {"session_id": session_id}).first()
     if row is not None and row.status is UserStatus.DEACTIVATED:
         raise DeactivatedError(f"user_id={row.id}")
+    if row is not None and _is_in_lockout_grace(row, now=now):
+        if not allow_face_lockout:
+            raise FaceLockedOutError(f"session_id={session_id}")
+        return replace(_build_acting_user(row), is_face_locked_out=True)
     if row is None or row.revoked_at is not None or row.expires_at <= now:
         raise SessionEndedError(f"session_id={session_id}")
     if row.is_face_step_pending and not allow_face_step:
         raise FaceCheckRequiredError(f"session_id={session_id}")
     return _build_acting_user(row)
+
+
+def _is_in_lockout_grace(row: AnyRow, *, now: datetime) -> bool:
+    is_locked_out = row.face_mismatch_count >= MAX_CONSECUTIVE_MISMATCHES and not row.is_face_step_pending
+    return bool(is_locked_out and row.revoked_at is not None and now < row.revoked_at + FACE_LOCKOUT_GRACE)
 
 
 def load_acting_user(user_id: UUID) -> ActingUser:

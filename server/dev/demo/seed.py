@@ -3,10 +3,13 @@ from datetime import datetime
 
 from crewpin.core.database import db
 from dev.demo.context import DemoContext
+from dev.demo.scheduling import seed_scheduling
 from dev.demo.users import seed_users
 
 # Each step can query the rows of the steps before it.
-SEED_STEPS: list[Callable[[DemoContext], None]] = []
+SEED_STEPS: list[Callable[[DemoContext], None]] = [
+    seed_scheduling,
+]
 
 
 def seed_demo_data(*, now: datetime) -> None:

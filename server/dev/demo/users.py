@@ -17,6 +17,7 @@ from dev.demo.context import DemoContext
 
 LOGINS_FILE = Path(__file__).parents[3] / "dev" / "logins.json"
 
+AGENCY_NAME = "Harbour Event Staff"
 MANAGER_NAMES = ["Sam Ward", "Nadia Haddad", "Owen Pritchard", "Grace Adeyemi"]
 CREW_NAMES = [
     "Leo Okafor", "Ada Novak", "Ines Silva", "Tom Becker", "Priya Nair", "Omar Aziz", "Freya Lindqvist", "Ben Carter",
@@ -40,7 +41,7 @@ CLIENT_CONTACTS = {
 
 def seed_users(*, now: datetime) -> DemoContext:
     random = Random(1)
-    agency = create_agency(name="Harbour Event Staff", time_zone="Europe/London", currency="GBP", phone_region="GB")
+    agency = create_agency(name=AGENCY_NAME, time_zone="Europe/London", currency="GBP", phone_region="GB")
     role_ids = {role.name: role.id for role in db.session.scalars(select(Role))}
     people: dict[str, User] = {}
 

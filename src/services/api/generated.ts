@@ -13,6 +13,9 @@ export const addTagTypes = [
   "Messages",
   "Contacts",
   "Venues",
+  "Shifts",
+  "Availability",
+  "ClockEvents",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -341,6 +344,171 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Venues"],
       }),
+      listShifts: build.query<ListShiftsApiResponse, ListShiftsApiArg>({
+        query: (queryArg) => ({
+          url: `/shifts`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            period: queryArg.period,
+            grouped: queryArg.grouped,
+          },
+        }),
+        providesTags: ["Shifts"],
+      }),
+      getShift: build.query<GetShiftApiResponse, GetShiftApiArg>({
+        query: (queryArg) => ({ url: `/shifts/${queryArg.shiftId}` }),
+        providesTags: ["Shifts"],
+      }),
+      claimShift: build.mutation<ClaimShiftApiResponse, ClaimShiftApiArg>({
+        query: (queryArg) => ({
+          url: `/shifts/${queryArg.shiftId}/claim`,
+          method: "POST",
+          body: queryArg.shiftClaim,
+        }),
+        invalidatesTags: ["Shifts"],
+      }),
+      confirmShift: build.mutation<ConfirmShiftApiResponse, ConfirmShiftApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/shifts/${queryArg.shiftId}/confirm`,
+            method: "POST",
+          }),
+          invalidatesTags: ["Shifts"],
+        },
+      ),
+      releaseShift: build.mutation<ReleaseShiftApiResponse, ReleaseShiftApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/shifts/${queryArg.shiftId}/release`,
+            method: "POST",
+            body: queryArg.shiftRelease,
+          }),
+          invalidatesTags: ["Shifts"],
+        },
+      ),
+      markOnTheWay: build.mutation<MarkOnTheWayApiResponse, MarkOnTheWayApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/shifts/${queryArg.shiftId}/on-the-way`,
+            method: "POST",
+          }),
+          invalidatesTags: ["Shifts"],
+        },
+      ),
+      getUnavailableDates: build.query<
+        GetUnavailableDatesApiResponse,
+        GetUnavailableDatesApiArg
+      >({
+        query: () => ({ url: `/unavailable-dates` }),
+        providesTags: ["Availability"],
+      }),
+      replaceUnavailableDates: build.mutation<
+        ReplaceUnavailableDatesApiResponse,
+        ReplaceUnavailableDatesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/unavailable-dates`,
+          method: "PUT",
+          body: queryArg.unavailableDates,
+        }),
+        invalidatesTags: ["Availability"],
+      }),
+      createClockEvent: build.mutation<
+        CreateClockEventApiResponse,
+        CreateClockEventApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/clock-events`,
+          method: "POST",
+          body: queryArg.clockEventCreate,
+        }),
+        invalidatesTags: ["ClockEvents"],
+      }),
+      listPendingClockEvents: build.query<
+        ListPendingClockEventsApiResponse,
+        ListPendingClockEventsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/clock-events/pending`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            eventId: queryArg.eventId,
+          },
+        }),
+        providesTags: ["ClockEvents"],
+      }),
+      listShiftClockEvents: build.query<
+        ListShiftClockEventsApiResponse,
+        ListShiftClockEventsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/shifts/${queryArg.shiftId}/clock-events`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["ClockEvents"],
+      }),
+      confirmClockEvent: build.mutation<
+        ConfirmClockEventApiResponse,
+        ConfirmClockEventApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/clock-events/${queryArg.clockEventId}/confirm`,
+          method: "POST",
+        }),
+        invalidatesTags: ["ClockEvents"],
+      }),
+      rejectClockEvent: build.mutation<
+        RejectClockEventApiResponse,
+        RejectClockEventApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/clock-events/${queryArg.clockEventId}/reject`,
+          method: "POST",
+          body: queryArg.clockEventRejection,
+        }),
+        invalidatesTags: ["ClockEvents"],
+      }),
+      confirmClockEvents: build.mutation<
+        ConfirmClockEventsApiResponse,
+        ConfirmClockEventsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/clock-events/confirm`,
+          method: "POST",
+          body: queryArg.clockEventBatch,
+        }),
+        invalidatesTags: ["ClockEvents"],
+      }),
+      rejectClockEvents: build.mutation<
+        RejectClockEventsApiResponse,
+        RejectClockEventsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/clock-events/reject`,
+          method: "POST",
+          body: queryArg.clockEventBatchRejection,
+        }),
+        invalidatesTags: ["ClockEvents"],
+      }),
+      markNoShow: build.mutation<MarkNoShowApiResponse, MarkNoShowApiArg>({
+        query: (queryArg) => ({
+          url: `/shifts/${queryArg.shiftId}/no-show`,
+          method: "POST",
+        }),
+        invalidatesTags: ["ClockEvents"],
+      }),
+      clearNoShow: build.mutation<ClearNoShowApiResponse, ClearNoShowApiArg>({
+        query: (queryArg) => ({
+          url: `/shifts/${queryArg.shiftId}/no-show`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["ClockEvents"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -499,6 +667,91 @@ export type UpdateVenueApiArg = {
 export type DeleteVenueApiResponse = unknown;
 export type DeleteVenueApiArg = {
   venueId: string;
+};
+export type ListShiftsApiResponse = /** status 200 OK */ ShiftPage;
+export type ListShiftsApiArg = {
+  limit?: number;
+  cursor?: string;
+  period?: "upcoming" | "past" | "open";
+  /** In the open list, one item with openSlotCount for all shifts with the same terms. */
+  grouped?: boolean;
+};
+export type GetShiftApiResponse = /** status 200 OK */ Shift;
+export type GetShiftApiArg = {
+  shiftId: string;
+};
+export type ClaimShiftApiResponse = /** status 200 OK */ Shift;
+export type ClaimShiftApiArg = {
+  shiftId: string;
+  shiftClaim: ShiftClaim;
+};
+export type ConfirmShiftApiResponse = /** status 200 OK */ Shift;
+export type ConfirmShiftApiArg = {
+  shiftId: string;
+};
+export type ReleaseShiftApiResponse = /** status 200 OK */ Shift;
+export type ReleaseShiftApiArg = {
+  shiftId: string;
+  shiftRelease: ShiftRelease;
+};
+export type MarkOnTheWayApiResponse = /** status 200 OK */ Shift;
+export type MarkOnTheWayApiArg = {
+  shiftId: string;
+};
+export type GetUnavailableDatesApiResponse =
+  /** status 200 OK */ UnavailableDates;
+export type GetUnavailableDatesApiArg = void;
+export type ReplaceUnavailableDatesApiResponse =
+  /** status 200 OK */ UnavailableDates;
+export type ReplaceUnavailableDatesApiArg = {
+  unavailableDates: UnavailableDates;
+};
+export type CreateClockEventApiResponse =
+  | /** status 200 A repeated id */ ClockEventResult
+  | /** status 201 Created */ ClockEventResult;
+export type CreateClockEventApiArg = {
+  clockEventCreate: ClockEventCreate;
+};
+export type ListPendingClockEventsApiResponse =
+  /** status 200 OK */ PendingClockEventPage;
+export type ListPendingClockEventsApiArg = {
+  limit?: number;
+  cursor?: string;
+  eventId?: string;
+};
+export type ListShiftClockEventsApiResponse =
+  /** status 200 OK */ ClockEventPage;
+export type ListShiftClockEventsApiArg = {
+  shiftId: string;
+  limit?: number;
+  cursor?: string;
+};
+export type ConfirmClockEventApiResponse = /** status 200 OK */ ClockEvent;
+export type ConfirmClockEventApiArg = {
+  clockEventId: string;
+};
+export type RejectClockEventApiResponse = /** status 200 OK */ ClockEvent;
+export type RejectClockEventApiArg = {
+  clockEventId: string;
+  clockEventRejection: ClockEventRejection;
+};
+export type ConfirmClockEventsApiResponse =
+  /** status 200 OK */ ClockEventBatchResult;
+export type ConfirmClockEventsApiArg = {
+  clockEventBatch: ClockEventBatch;
+};
+export type RejectClockEventsApiResponse =
+  /** status 200 OK */ ClockEventBatchResult;
+export type RejectClockEventsApiArg = {
+  clockEventBatchRejection: ClockEventBatchRejection;
+};
+export type MarkNoShowApiResponse = unknown;
+export type MarkNoShowApiArg = {
+  shiftId: string;
+};
+export type ClearNoShowApiResponse = unknown;
+export type ClearNoShowApiArg = {
+  shiftId: string;
 };
 export type Health = {
   status: string;
@@ -809,6 +1062,209 @@ export type VenueUpdate = {
   weakGps?: boolean;
   timeZone?: string;
 };
+export type ShiftEvent = {
+  id: string;
+  name: string;
+  dress: string;
+  notes: string;
+};
+export type EventManager = {
+  id: string;
+  name: string;
+  phone: string | null;
+};
+export type Shift = {
+  id: string;
+  eventId: string;
+  userId: string | null;
+  positionId: string | null;
+  role: string;
+  start: string;
+  end: string;
+  workDate: string;
+  status: "open" | "assigned" | "in_progress" | "completed" | "cancelled";
+  rateCents: number;
+  breakMin: number;
+  claimable: boolean;
+  confirmedAt: string | null;
+  onTheWayAt: string | null;
+  noShowAt: string | null;
+  clockInAt: string | null;
+  clockInStatus: "accepted" | "pending_confirmation" | "rejected" | null;
+  clockOutAt: string | null;
+  isTrackingUnavailable: boolean;
+  trackingStoppedAt: string | null;
+  trackingEndsAt: string | null;
+  event: ShiftEvent;
+  venue: Venue;
+  managers: EventManager[];
+  /** Only in the open list with grouped=true. */
+  openSlotCount?: number;
+};
+export type ShiftPage = {
+  items: Shift[];
+  nextCursor: string | null;
+};
+export type ShiftClaim = {
+  /** If this shift is taken, claim another with the same terms. */
+  anySlot?: boolean;
+};
+export type ShiftRelease = {
+  reason?: string;
+};
+export type UnavailableDates = {
+  dates: string[];
+};
+export type ClockEventResult = {
+  id: string;
+  shiftId: string;
+  userId: string;
+  type: "in" | "out";
+  at: string;
+  offline: boolean;
+  clockSkewS: number | null;
+  lat: number | null;
+  lng: number | null;
+  accuracyM: number | null;
+  distanceM: number | null;
+  faceMatch: boolean | null;
+  status: "accepted" | "pending_confirmation" | "rejected";
+  rejectReason:
+    | "outside_geofence"
+    | "outside_window"
+    | "face_mismatch"
+    | "rejected_by_manager"
+    | null;
+  flags: (
+    | "weak_gps"
+    | "mocked_location"
+    | "no_location"
+    | "no_face_check"
+    | "face_mismatch"
+    | "review_requested"
+    | "outside_window"
+    | "marked_no_show"
+    | "offline"
+    | "clock_skew"
+    | "off_site"
+    | "auto_closed"
+    | "interrupted"
+    | "recorded_by_manager"
+    | "self_reviewed"
+  )[];
+  conflict:
+    | "shift_reassigned"
+    | "shift_cancelled"
+    | "already_recorded"
+    | "no_clock_in"
+    | null;
+  reason: string | null;
+  recordedBy: string | null;
+  confirmedBy: string | null;
+  reviewNote: string | null;
+  trackingEndsAt: string | null;
+  /** At 0 the session accepts only a review request. */
+  remainingFaceAttempts: number | null;
+  timesheetId: string | null;
+  hours: number | null;
+};
+export type ClockEventCreate = {
+  id: string;
+  shiftId: string;
+  type: "in" | "out";
+  at: string;
+  offline: boolean;
+  lat?: number | null;
+  lng?: number | null;
+  accuracyM?: number | null;
+  descriptor?: number[] | null;
+  /** The device's time when it sent this request. */
+  sentAt?: string;
+  isMocked?: boolean;
+  /** Makes this an "Ask my manager". */
+  reviewReason?: string | null;
+  /** For a manager: the worker whose time this records. */
+  userId?: string;
+  /** Required with userId. */
+  reason?: string;
+};
+export type ClockEvent = {
+  id: string;
+  shiftId: string;
+  userId: string;
+  type: "in" | "out";
+  at: string;
+  offline: boolean;
+  clockSkewS: number | null;
+  lat: number | null;
+  lng: number | null;
+  accuracyM: number | null;
+  distanceM: number | null;
+  faceMatch: boolean | null;
+  status: "accepted" | "pending_confirmation" | "rejected";
+  rejectReason:
+    | "outside_geofence"
+    | "outside_window"
+    | "face_mismatch"
+    | "rejected_by_manager"
+    | null;
+  flags: (
+    | "weak_gps"
+    | "mocked_location"
+    | "no_location"
+    | "no_face_check"
+    | "face_mismatch"
+    | "review_requested"
+    | "outside_window"
+    | "marked_no_show"
+    | "offline"
+    | "clock_skew"
+    | "off_site"
+    | "auto_closed"
+    | "interrupted"
+    | "recorded_by_manager"
+    | "self_reviewed"
+  )[];
+  conflict:
+    | "shift_reassigned"
+    | "shift_cancelled"
+    | "already_recorded"
+    | "no_clock_in"
+    | null;
+  reason: string | null;
+  recordedBy: string | null;
+  confirmedBy: string | null;
+  reviewNote: string | null;
+  userName: string;
+  role: string;
+  shiftStart: string;
+  shiftEnd: string;
+  eventId: string;
+  eventName: string;
+  timeZone: string;
+};
+export type PendingClockEventPage = {
+  items: ClockEvent[];
+  nextCursor: string | null;
+  totalCount: number;
+};
+export type ClockEventPage = {
+  items: ClockEvent[];
+  nextCursor: string | null;
+};
+export type ClockEventRejection = {
+  reason: string;
+};
+export type ClockEventBatchResult = {
+  reviewedIds: string[];
+};
+export type ClockEventBatch = {
+  ids: string[];
+};
+export type ClockEventBatchRejection = {
+  reason: string;
+  ids: string[];
+};
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
@@ -864,4 +1320,26 @@ export const {
   useLazyGetVenueQuery,
   useUpdateVenueMutation,
   useDeleteVenueMutation,
+  useListShiftsQuery,
+  useLazyListShiftsQuery,
+  useGetShiftQuery,
+  useLazyGetShiftQuery,
+  useClaimShiftMutation,
+  useConfirmShiftMutation,
+  useReleaseShiftMutation,
+  useMarkOnTheWayMutation,
+  useGetUnavailableDatesQuery,
+  useLazyGetUnavailableDatesQuery,
+  useReplaceUnavailableDatesMutation,
+  useCreateClockEventMutation,
+  useListPendingClockEventsQuery,
+  useLazyListPendingClockEventsQuery,
+  useListShiftClockEventsQuery,
+  useLazyListShiftClockEventsQuery,
+  useConfirmClockEventMutation,
+  useRejectClockEventMutation,
+  useConfirmClockEventsMutation,
+  useRejectClockEventsMutation,
+  useMarkNoShowMutation,
+  useClearNoShowMutation,
 } = injectedRtkApi;

@@ -1,0 +1,75 @@
+"""Finds and locks the rows that a clock event depends on."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import bindparam, exists, or_, select
+from sqlalchemy.orm import aliased
+
+from crewpin.attendance.errors import ClockEventIdTakenError
+from crewpin.attendance.models import ClockEvent
+from crewpin.attendance.submission import Submission
+from crewpin.core.access import ActingUser
+from crewpin.core.database import db
+from crewpin.core.permissions import Permission
+from crewpin.scheduling.enums import ShiftStatus
+from crewpin.scheduling.errors import ShiftNotFoundError
+from crewpin.scheduling.models import Event, FormerAssignee, Shift, Venue
+from crewpin.scheduling.scope import build_event_scope
+
+_OtherShift = aliased(Shift, name="other_shifts")
+_PREVIOUS_SHIFT_ID = (
+    select(_OtherShift.id)
+    .where(
+        _OtherShift.user_id == bindparam("worker_id"),
+        _OtherShift.status == ShiftStatus.IN_PROGRESS,
+        _OtherShift.id != Shift.id,
+    )
+    .label("previous_shift_id")
+)
+_WAS_ASSIGNEE = exists().where(FormerAssignee.shift_id == Shift.id, FormerAssignee.user_id == bindparam("worker_id"))
+# Built once, because a whole crew clocks in within minutes.
+_LOCK_SHIFT = (
+    select(Shift, Venue, _PREVIOUS_SHIFT_ID)
+    .join_from(Shift, Event)
+    .join(Venue)
+    .where(Shift.id == bindparam("shift_id"), or_(Shift.user_id == bindparam("worker_id"), _WAS_ASSIGNEE))
+    .with_for_update(of=Shift, key_share=True)
+)
+
+
+@dataclass(frozen=True)
+class ClockContext:
+    shift: Shift
+    venue: Venue
+    # Another shift that the worker is still clocked in to.
+    previous_shift: Shift | None
+
+
+def lock_clock_context(submission: Submission, *, actor: ActingUser) -> ClockContext:
+    """The worker must be, or have been, the shift's assignee. A manager must also oversee its event."""
+    if submission.user_id is None:
+        actor.check_permission(Permission.SHIFTS_VIEW)
+        query = _LOCK_SHIFT
+    else:
+        actor.check_permission(Permission.ATTENDANCE_CONFIRM)
+        query = _LOCK_SHIFT.where(build_event_scope(actor))
+
+    parameters = {"shift_id": submission.shift_id, "worker_id": submission.user_id or actor.id}
+    row = db.session.execute(query, parameters).first()
+    if row is None:
+        raise ShiftNotFoundError(f"shift_id={submission.shift_id} actor_id={actor.id}")
+    shift, venue, previous_shift_id = row
+    return ClockContext(shift, venue, _lock_if_in_progress(previous_shift_id) if previous_shift_id else None)
+
+
+def _lock_if_in_progress(shift_id: UUID) -> Shift | None:
+    query = select(Shift).where(Shift.id == shift_id, Shift.status == ShiftStatus.IN_PROGRESS)
+    return db.session.scalar(query.with_for_update(key_share=True))
+
+
+def check_resubmission(stored_event: ClockEvent, submission: Submission, *, actor: ActingUser) -> None:
+    """A repeated id returns the stored event only to the user who sent it, for the same shift."""
+    sender_id = stored_event.recorded_by or stored_event.user_id
+    if (sender_id, stored_event.shift_id) != (actor.id, submission.shift_id):
+        raise ClockEventIdTakenError(f"clock_event_id={submission.id} actor_id={actor.id}")

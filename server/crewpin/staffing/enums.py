@@ -1,0 +1,14 @@
+from enum import StrEnum
+
+
+class IneligibilityReason(StrEnum):
+    ALREADY_BOOKED = "already_booked"
+    UNAVAILABLE = "unavailable"
+    NOT_IN_POSITION = "not_in_position"
+
+
+class ReadinessGap(StrEnum):
+    UNFILLED = "unfilled"
+    INELIGIBLE = "ineligible"
+    NEVER_SIGNED_IN = "never_signed_in"
+    UNCONFIRMED = "unconfirmed"
