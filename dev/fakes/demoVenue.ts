@@ -14,3 +14,10 @@ export function getPositionNorthOf(
     lng: origin.lng,
   };
 }
+
+export function getDistanceNorthOf(
+  origin: Coordinates,
+  position: Coordinates,
+): number {
+  return (position.lat - origin.lat) * METERS_PER_DEGREE_LAT;
+}

@@ -15,7 +15,7 @@ export interface FakeFix extends Coordinates {
   isMocked?: boolean;
 }
 
-const DEFAULT_FIX: FakeFix = {
+export const DEFAULT_FIX: FakeFix = {
   ...getPositionNorthOf(DEMO_VENUE, 40),
   accuracyM: 20,
 };

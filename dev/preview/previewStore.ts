@@ -1,0 +1,58 @@
+import { DEFAULT_FIX } from '@dev/fakes/fakeLocation';
+import { createEmitter } from '@dev/fakes/emitter';
+
+import type { PreviewState } from './previewControls';
+
+const STORAGE_KEY = 'previewState';
+
+const DEFAULT_STATE: PreviewState = {
+  face: 'person-1',
+  turnsHead: true,
+  fix: DEFAULT_FIX,
+  cameraPermission: 'granted',
+  locationPermission: 'granted',
+  backgroundLocationPermission: 'granted',
+  notificationPermission: 'granted',
+  connectivity: 'online',
+  isMapAvailable: true,
+};
+
+function readStoredChanges(): Partial<PreviewState> {
+  return JSON.parse(sessionStorage.getItem(STORAGE_KEY) ?? '{}');
+}
+
+export function createPreviewStore() {
+  const changeEmitter = createEmitter<Partial<PreviewState>>();
+  let state: PreviewState = {
+    ...DEFAULT_STATE,
+    ...window.crewpinPreviewState,
+    ...readStoredChanges(),
+  };
+
+  return {
+    subscribe: changeEmitter.subscribe,
+    getState: () => state,
+    setState(changes: Partial<PreviewState>) {
+      state = { ...state, ...changes };
+      sessionStorage.setItem(
+        STORAGE_KEY,
+        JSON.stringify({ ...readStoredChanges(), ...changes }),
+      );
+      changeEmitter.emit(changes);
+    },
+    /** Calls `listener` with the current value, and with each value that is set later. */
+    observeValue<Key extends keyof PreviewState>(
+      key: Key,
+      listener: (value: PreviewState[Key]) => void,
+    ) {
+      listener(state[key]);
+      changeEmitter.subscribe((changes) => {
+        if (key in changes) {
+          listener(state[key]);
+        }
+      });
+    },
+  };
+}
+
+export type PreviewStore = ReturnType<typeof createPreviewStore>;
