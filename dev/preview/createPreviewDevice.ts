@@ -27,7 +27,10 @@ const DEFAULT_API_URL = 'http://localhost:5001';
 /** Creates the stand-ins and keeps them in step with `store`. */
 export function createPreviewDevice(store: PreviewStore) {
   const apiUrl = window.crewpinApiUrl ?? DEFAULT_API_URL;
-  const camera = createFakeCamera({ loadPhoto: loadBrowserPhoto });
+  const camera = createFakeCamera({
+    loadPhoto: loadBrowserPhoto,
+    captureDurationMs: 400,
+  });
   const location = createFakeLocation();
   const localNotifications = createFakeLocalNotifications();
   const network = createBrowserNetwork(store);

@@ -1,15 +1,5 @@
 export type FileSource = 'camera' | 'gallery' | 'document' | 'spreadsheet';
 
-export const MIME_TYPES_BY_SOURCE = {
-  document: ['application/pdf', 'image/*'],
-  spreadsheet: [
-    'text/csv',
-    // Android's name for text/csv.
-    'text/comma-separated-values',
-    'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-  ],
-};
-
 export interface PickedFile {
   uri: string;
   name: string;

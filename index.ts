@@ -1,0 +1,23 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { createElement } from 'react';
+
+import { App } from '@/App';
+import { createNativeDependencies } from '@/device/native/createNativeDependencies';
+
+import { version } from './package.json';
+
+const { apiUrl, hasGoogleMapsKey } = Constants.expoConfig?.extra ?? {};
+if (!apiUrl) {
+  throw new Error(
+    'extra.apiUrl is missing from the app config: set API_URL when building',
+  );
+}
+
+const dependencies = createNativeDependencies({
+  apiUrl,
+  appVersion: version,
+  hasGoogleMapsKey,
+});
+
+registerRootComponent(() => createElement(App, { dependencies }));
