@@ -1,0 +1,49 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { useEmitter } from '@/hooks/useEmitter';
+import { useServices } from '@/hooks/useServices';
+import { useSessionEnd } from '@/hooks/useSession';
+import { useSocketFrame, useSocketResync } from '@/hooks/useSocket';
+
+import { listQueuedClockInShiftIds } from '../queuedClockIns';
+import { getDeadlineMs } from '../tracker/trackingState';
+import { useTracker, useTrackingState } from './useTracker';
+
+/** Connects the tracker to the app's launch, resume, sign-out and server events. */
+export function useTrackerLifecycle(): void {
+  const tracker = useTracker();
+  const { offlineQueue } = useServices();
+  const { sessions } = useTrackingState();
+
+  useEffect(() => {
+    void tracker.resume();
+    const subscription = AppState.addEventListener('change', (status) => {
+      if (status === 'active') {
+        void tracker.resume();
+      }
+    });
+    return () => subscription.remove();
+  }, [tracker]);
+
+  // The task enforces the deadline only when a fix arrives.
+  const nextDeadlineMs = Math.min(...sessions.map(getDeadlineMs));
+  useEffect(() => {
+    if (Number.isFinite(nextDeadlineMs)) {
+      const timer = setTimeout(() => void tracker.store.update(), nextDeadlineMs - Date.now());
+      return () => clearTimeout(timer);
+    }
+  }, [tracker, nextDeadlineMs]);
+
+  useSessionEnd(() => void tracker.clear());
+  useSocketResync(() => void tracker.syncWithServer());
+  useSocketFrame('data.changed', ({ tags, id }) => {
+    const isTrackedShift = sessions.some(({ shiftId }) => !id || shiftId === id);
+    if (tags.includes('Shifts') && isTrackedShift) {
+      void tracker.syncWithServer();
+    }
+  });
+  useEmitter(offlineQueue.changed, () => {
+    void tracker.releaseHeldShifts(listQueuedClockInShiftIds(offlineQueue.getItems()));
+  });
+}
