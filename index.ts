@@ -4,6 +4,7 @@ import { createElement } from 'react';
 
 import { App } from '@/App';
 import { createNativeDependencies } from '@/device/native/createNativeDependencies';
+import { defineTrackingTask } from '@/features/tracking/tracker/trackingTask';
 
 import { version } from './package.json';
 
@@ -20,4 +21,5 @@ const dependencies = createNativeDependencies({
   hasGoogleMapsKey,
 });
 
+defineTrackingTask(dependencies);
 registerRootComponent(() => createElement(App, { dependencies }));

@@ -4,6 +4,7 @@ import { createElement } from 'react';
 
 import { App } from '@/App';
 import { createNativeDependencies } from '@/device/native/createNativeDependencies';
+import { defineTrackingTask } from '@/features/tracking/tracker/trackingTask';
 import { createPollingPushGateway } from '@dev/fakes/pollingPushGateway';
 
 const DEFAULT_API_PORT = 5001;
@@ -27,4 +28,5 @@ const dependencies = {
   }),
 };
 
+defineTrackingTask(dependencies);
 registerRootComponent(() => createElement(App, { dependencies }));

@@ -4,6 +4,7 @@ import './preview.css';
 import { registerRootComponent } from 'expo';
 
 import { App } from '@/App';
+import { defineTrackingTask } from '@/features/tracking/tracker/trackingTask';
 import { features } from '@/navigation/features';
 
 import { crashFeature } from './crashFeature';
@@ -20,6 +21,7 @@ const controls = createPreviewControls(store, device);
 const previewFeatures = [...features, crashFeature];
 
 window.crewpinPreview = controls;
+defineTrackingTask(device);
 setInterval(controls.deliverBackgroundFix, BACKGROUND_FIX_INTERVAL_MS);
 store.observeValue('fix', controls.deliverBackgroundFix);
 

@@ -48,7 +48,10 @@ export class Tracker {
   async resume(): Promise<void> {
     const session = (await this.store.update()).sessions.at(-1);
     if (session) {
-      const isAvailable = (await this.hasPermission()) && (await this.startUpdates(session));
+      const hasPermission = await this.hasPermission();
+      // Set before the start, since the store stops the updates while tracking is unavailable.
+      await this.store.update((state) => setAvailability(state, hasPermission));
+      const isAvailable = hasPermission && (await this.startUpdates(session));
       await this.store.update((state) => setAvailability(state, isAvailable));
     }
     await this.syncWithServer();
