@@ -5,7 +5,7 @@ interface ChoiceProps<Value> {
   onChange: (value: Value) => void;
 }
 
-export function Choice<Value>({
+export function Choice<Value extends string | boolean | null>({
   label,
   value,
   options,

@@ -3,24 +3,53 @@ import { View } from 'react-native';
 
 import { NativeMapView } from './NativeMapView';
 
-jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Circle: 'Circle', Marker: 'Marker', Polyline: 'Polyline' }));
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: 'MapView',
+  Circle: 'Circle',
+  Marker: 'Marker',
+  Polyline: 'Polyline',
+}));
 
 const REGION = { lat: 51, lng: 1, latDelta: 0.1, lngDelta: 0.2 };
-const NATIVE_REGION = { latitude: 51, longitude: 1, latitudeDelta: 0.1, longitudeDelta: 0.2 };
-const MARKER = { id: 'venue', position: REGION, content: <View testID="content" />, accessibilityLabel: 'Venue' };
+const NATIVE_REGION = {
+  latitude: 51,
+  longitude: 1,
+  latitudeDelta: 0.1,
+  longitudeDelta: 0.2,
+};
+const MARKER = {
+  id: 'venue',
+  position: REGION,
+  content: <View testID="content" />,
+  accessibilityLabel: 'Venue',
+};
 const coordinate = { latitude: 2, longitude: 3 };
 
 function renderMap(props) {
-  render(<NativeMapView initialRegion={REGION} colorScheme="dark" accessibilityLabel="Map" {...props} />);
+  render(
+    <NativeMapView
+      initialRegion={REGION}
+      colorScheme="dark"
+      accessibilityLabel="Map"
+      {...props}
+    />,
+  );
   return screen.getByLabelText('Map');
 }
 
 test('passes the region and the colour scheme to the map', () => {
-  expect(renderMap().props).toMatchObject({ initialRegion: NATIVE_REGION, userInterfaceStyle: 'dark' });
+  expect(renderMap().props).toMatchObject({
+    initialRegion: NATIVE_REGION,
+    userInterfaceStyle: 'dark',
+  });
 });
 
 test('disables pan and zoom when it is not interactive', () => {
-  expect(renderMap({ isInteractive: false }).props).toMatchObject({ scrollEnabled: false, zoomEnabled: false });
+  expect(renderMap({ isInteractive: false }).props).toMatchObject({
+    scrollEnabled: false,
+    zoomEnabled: false,
+  });
 });
 
 test('reports the region at the end of a gesture', () => {
@@ -45,7 +74,9 @@ test('makes a marker with onDragEnd draggable, and reports its position', () => 
   const onDragEnd = jest.fn();
   renderMap({ markers: [{ ...MARKER, onDragEnd }] });
 
-  fireEvent(screen.getByLabelText('Venue'), 'dragEnd', { nativeEvent: { coordinate } });
+  fireEvent(screen.getByLabelText('Venue'), 'dragEnd', {
+    nativeEvent: { coordinate },
+  });
 
   expect(screen.getByLabelText('Venue')).toHaveProp('draggable', true);
   expect(onDragEnd).toHaveBeenCalledWith({ lat: 2, lng: 3 });

@@ -6,7 +6,14 @@ jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
 function renderWebView(url = 'https://example.com/course') {
   const onError = jest.fn();
-  render(<NativeWebView url={url} accessibilityLabel="Course" onLoad={jest.fn()} onError={onError} />);
+  render(
+    <NativeWebView
+      url={url}
+      accessibilityLabel="Course"
+      onLoad={jest.fn()}
+      onError={onError}
+    />,
+  );
   return { onError, props: screen.toJSON()?.props };
 }
 
@@ -24,7 +31,9 @@ test.each([
   ['file:///data/app', false],
   ['tel:+447700900123', false],
 ])('decides whether to follow a link to %s', (url, isExpectedToLoad) => {
-  expect(renderWebView().props.onShouldStartLoadWithRequest({ url })).toBe(isExpectedToLoad);
+  expect(renderWebView().props.onShouldStartLoadWithRequest({ url })).toBe(
+    isExpectedToLoad,
+  );
 });
 
 test('reports an error instead of loading a first URL that is not https', () => {

@@ -12,7 +12,11 @@ jest.mock('./NativeWebView', () => ({}));
 jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
 
 function createDependencies(hasGoogleMapsKey) {
-  return createNativeDependencies({ apiUrl: 'https://api.example.com', appVersion: '1.0.0', hasGoogleMapsKey });
+  return createNativeDependencies({
+    apiUrl: 'https://api.example.com',
+    appVersion: '1.0.0',
+    hasGoogleMapsKey,
+  });
 }
 
 test('has a map with a Google Maps key', () => {
@@ -20,5 +24,7 @@ test('has a map with a Google Maps key', () => {
 });
 
 test('has a map without a Google Maps key on iOS only', () => {
-  expect(createDependencies(false).map.isAvailable).toBe(Platform.select({ ios: true, android: false }));
+  expect(createDependencies(false).map.isAvailable).toBe(
+    Platform.select({ ios: true, android: false }),
+  );
 });

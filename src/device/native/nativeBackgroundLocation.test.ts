@@ -11,7 +11,10 @@ jest.mock('expo-location', () => ({
   stopLocationUpdatesAsync: jest.fn(),
   hasStartedLocationUpdatesAsync: jest.fn(),
 }));
-jest.mock('expo-notifications', () => ({ scheduleNotificationAsync: jest.fn(), dismissNotificationAsync: jest.fn() }));
+jest.mock('expo-notifications', () => ({
+  scheduleNotificationAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
+}));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 
 const NOTICE = { title: 'Location sharing is on', body: 'Winter Gala' };
@@ -29,21 +32,29 @@ beforeEach(() => jest.resetAllMocks());
 test('requests updates that continue while the phone is stationary', async () => {
   await nativeBackgroundLocation.start(NOTICE);
 
-  expect(Location.startLocationUpdatesAsync).toHaveBeenCalledWith('travel-tracking', {
-    accuracy: Location.Accuracy.High,
-    timeInterval: 10_000,
-    distanceInterval: 0,
-    deferredUpdatesInterval: 10_000,
-    pausesUpdatesAutomatically: false,
-    showsBackgroundLocationIndicator: true,
-    foregroundService: { notificationTitle: NOTICE.title, notificationBody: NOTICE.body },
-  });
+  expect(Location.startLocationUpdatesAsync).toHaveBeenCalledWith(
+    'travel-tracking',
+    {
+      accuracy: Location.Accuracy.High,
+      timeInterval: 10_000,
+      distanceInterval: 0,
+      deferredUpdatesInterval: 10_000,
+      pausesUpdatesAutomatically: false,
+      showsBackgroundLocationIndicator: true,
+      foregroundService: {
+        notificationTitle: NOTICE.title,
+        notificationBody: NOTICE.body,
+      },
+    },
+  );
 });
 
 test('posts its own notification only on iOS, which has no foreground service', async () => {
   await nativeBackgroundLocation.start(NOTICE);
 
-  expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(Platform.select({ ios: 1, android: 0 }));
+  expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(
+    Platform.select({ ios: 1, android: 0 }),
+  );
 });
 
 test('stops the updates and dismisses the notification', async () => {
@@ -51,8 +62,12 @@ test('stops the updates and dismisses the notification', async () => {
 
   await nativeBackgroundLocation.stop();
 
-  expect(Location.stopLocationUpdatesAsync).toHaveBeenCalledWith('travel-tracking');
-  expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith('travel-tracking');
+  expect(Location.stopLocationUpdatesAsync).toHaveBeenCalledWith(
+    'travel-tracking',
+  );
+  expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith(
+    'travel-tracking',
+  );
 });
 
 test('does not stop updates that were never started', async () => {
@@ -64,15 +79,22 @@ test('does not stop updates that were never started', async () => {
 });
 
 test('passes the locations of a task event to the handler', async () => {
-  const locations = [{ coords: { latitude: 1, longitude: 2, accuracy: 3 }, timestamp: 4.2 }];
+  const locations = [
+    { coords: { latitude: 1, longitude: 2, accuracy: 3 }, timestamp: 4.2 },
+  ];
 
   const handleFixes = await runTask({ data: { locations }, error: null });
 
-  expect(handleFixes).toHaveBeenCalledWith([{ lat: 1, lng: 2, accuracyM: 3, timestampMs: 4, isMocked: false }]);
+  expect(handleFixes).toHaveBeenCalledWith([
+    { lat: 1, lng: 2, accuracyM: 3, timestampMs: 4, isMocked: false },
+  ]);
 });
 
 test('runs the handler without fixes for an error event', async () => {
-  const handleFixes = await runTask({ data: null, error: { code: 1, message: 'denied' } });
+  const handleFixes = await runTask({
+    data: null,
+    error: { code: 1, message: 'denied' },
+  });
 
   expect(handleFixes).toHaveBeenCalledWith([]);
 });

@@ -8,7 +8,9 @@ import { nativeFileDownloader } from './nativeFileDownloader';
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
   File: class {
-    static downloadFileAsync = jest.fn(async (_url, destination) => destination);
+    static downloadFileAsync = jest.fn(
+      async (_url, destination) => destination,
+    );
     constructor(directory, name) {
       this.uri = `${directory}/${name}`;
       this.contentUri = `content://cache/${name}`;
@@ -18,31 +20,54 @@ jest.mock('expo-file-system', () => ({
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-const REQUEST = { url: 'https://api.example.com/files/1', sessionToken: 'secret', fileName: 'payslip.pdf', mimeType: 'application/pdf' };
+const REQUEST = {
+  url: 'https://api.example.com/files/1',
+  sessionToken: 'secret',
+  fileName: 'payslip.pdf',
+  mimeType: 'application/pdf',
+};
 
 beforeEach(() => jest.clearAllMocks());
 
 test('downloads with the session token, over an earlier copy', async () => {
   await nativeFileDownloader.shareFile(REQUEST);
 
-  expect(File.downloadFileAsync).toHaveBeenCalledWith(REQUEST.url, expect.any(File), {
-    headers: { Authorization: 'Bearer secret' },
-    idempotent: true,
-  });
+  expect(File.downloadFileAsync).toHaveBeenCalledWith(
+    REQUEST.url,
+    expect.any(File),
+    {
+      headers: { Authorization: 'Bearer secret' },
+      idempotent: true,
+    },
+  );
 });
 
 test('keeps a file name with path separators inside the cache directory', async () => {
   await nativeFileDownloader.shareFile({ ...REQUEST, fileName: '../a/b.pdf' });
 
-  expect(shareAsync).toHaveBeenCalledWith('file:///cache/.._a_b.pdf', { mimeType: 'application/pdf' });
+  expect(shareAsync).toHaveBeenCalledWith('file:///cache/.._a_b.pdf', {
+    mimeType: 'application/pdf',
+  });
 });
 
 test('opens a file with a view intent on Android, and with the share sheet on iOS', async () => {
   await nativeFileDownloader.openFile(REQUEST);
 
   const [expectedFunction, ...expectedArguments] = Platform.select({
-    ios: [shareAsync, 'file:///cache/payslip.pdf', { mimeType: 'application/pdf' }],
-    android: [startActivityAsync, 'android.intent.action.VIEW', { data: 'content://cache/payslip.pdf', type: 'application/pdf', flags: 1 }],
+    ios: [
+      shareAsync,
+      'file:///cache/payslip.pdf',
+      { mimeType: 'application/pdf' },
+    ],
+    android: [
+      startActivityAsync,
+      'android.intent.action.VIEW',
+      {
+        data: 'content://cache/payslip.pdf',
+        type: 'application/pdf',
+        flags: 1,
+      },
+    ],
   });
   expect(expectedFunction).toHaveBeenCalledWith(...expectedArguments);
 });

@@ -14,13 +14,19 @@ jest.mock('expo-location', () => ({
 const location = jest.mocked(Location);
 
 function buildLocation(overrides = {}) {
-  return { coords: { latitude: 51.5, longitude: 0.02, accuracy: 20 }, timestamp: Date.now(), ...overrides };
+  return {
+    coords: { latitude: 51.5, longitude: 0.02, accuracy: 20 },
+    timestamp: Date.now(),
+    ...overrides,
+  };
 }
 
 beforeEach(() => {
   jest.useFakeTimers();
   jest.resetAllMocks();
-  location.getForegroundPermissionsAsync.mockResolvedValue({ status: 'granted' });
+  location.getForegroundPermissionsAsync.mockResolvedValue({
+    status: 'granted',
+  });
 });
 
 test.each([
@@ -36,9 +42,13 @@ test.each([
 });
 
 test('requests no fix without the permission', async () => {
-  location.getForegroundPermissionsAsync.mockResolvedValue({ status: 'denied' });
+  location.getForegroundPermissionsAsync.mockResolvedValue({
+    status: 'denied',
+  });
 
-  expect(await nativeLocation.getCurrentFix()).toEqual({ status: 'permissionDenied' });
+  expect(await nativeLocation.getCurrentFix()).toEqual({
+    status: 'permissionDenied',
+  });
   expect(location.getCurrentPositionAsync).not.toHaveBeenCalled();
 });
 
@@ -47,15 +57,26 @@ test('requests a high-accuracy fix with a maximum age of zero', async () => {
 
   await nativeLocation.getCurrentFix();
 
-  expect(location.getCurrentPositionAsync).toHaveBeenCalledWith({ accuracy: Location.Accuracy.High, timeInterval: 0 });
+  expect(location.getCurrentPositionAsync).toHaveBeenCalledWith({
+    accuracy: Location.Accuracy.High,
+    timeInterval: 0,
+  });
 });
 
 test('returns the position, accuracy and mock flag of the fix', async () => {
-  location.getCurrentPositionAsync.mockResolvedValue(buildLocation({ mocked: true }));
+  location.getCurrentPositionAsync.mockResolvedValue(
+    buildLocation({ mocked: true }),
+  );
 
   expect(await nativeLocation.getCurrentFix()).toEqual({
     status: 'located',
-    fix: { lat: 51.5, lng: 0.02, accuracyM: 20, timestampMs: Date.now(), isMocked: true },
+    fix: {
+      lat: 51.5,
+      lng: 0.02,
+      accuracyM: 20,
+      timestampMs: Date.now(),
+      isMocked: true,
+    },
   });
 });
 
@@ -67,7 +88,9 @@ test('replaces a fix with an old timestamp on iOS only', async () => {
 
   const { fix } = await nativeLocation.getCurrentFix();
 
-  expect(fix.timestampMs).toBe(Platform.select({ ios: Date.now(), android: oldTimestampMs }));
+  expect(fix.timestampMs).toBe(
+    Platform.select({ ios: Date.now(), android: oldTimestampMs }),
+  );
 });
 
 test('is unavailable when no fix arrives before the timeout', async () => {
@@ -80,9 +103,13 @@ test('is unavailable when no fix arrives before the timeout', async () => {
 });
 
 test('is unavailable when location services are off', async () => {
-  location.getCurrentPositionAsync.mockRejectedValue(new Error('Location services are disabled'));
+  location.getCurrentPositionAsync.mockRejectedValue(
+    new Error('Location services are disabled'),
+  );
 
-  expect(await nativeLocation.getCurrentFix()).toEqual({ status: 'unavailable' });
+  expect(await nativeLocation.getCurrentFix()).toEqual({
+    status: 'unavailable',
+  });
 });
 
 test('removes a watch that is cancelled before it has started', async () => {

@@ -1,7 +1,10 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { createNativeLocalNotifications, createNativePushGateway } from './nativeNotifications';
+import {
+  createNativeLocalNotifications,
+  createNativePushGateway,
+} from './nativeNotifications';
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
@@ -18,19 +21,33 @@ jest.mock('expo-notifications', () => ({
 }));
 
 const notifications = jest.mocked(Notifications);
-const CONTENT = { title: 'Shift soon', body: 'Winter Gala', data: { shiftId: 'shift-1' } };
+const CONTENT = {
+  title: 'Shift soon',
+  body: 'Winter Gala',
+  data: { shiftId: 'shift-1' },
+};
 const PUSH = { request: { content: CONTENT, trigger: { type: 'push' } } };
 const LOCAL_NOTIFICATION = { request: { content: CONTENT, trigger: null } };
 
 function createGateway() {
   const httpAdapter = jest.fn(async (config) => ({ status: 204, config }));
-  return { httpAdapter, gateway: createNativePushGateway({ apiUrl: 'https://api.example.com', httpAdapter }) };
+  return {
+    httpAdapter,
+    gateway: createNativePushGateway({
+      apiUrl: 'https://api.example.com',
+      httpAdapter,
+    }),
+  };
 }
 
 beforeEach(() => jest.resetAllMocks());
 
 test('schedules a notification by its id, with a date trigger', async () => {
-  await createNativeLocalNotifications().schedule({ id: 'reminder', ...CONTENT, triggerAtMs: 1_000 });
+  await createNativeLocalNotifications().schedule({
+    id: 'reminder',
+    ...CONTENT,
+    triggerAtMs: 1_000,
+  });
 
   expect(notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
     identifier: 'reminder',
@@ -46,22 +63,35 @@ test.each([
 ])('maps the permission %j to %s', async (response, expectedStatus) => {
   notifications.getPermissionsAsync.mockResolvedValue(response);
 
-  expect(await createNativeLocalNotifications().getPermission()).toBe(expectedStatus);
+  expect(await createNativeLocalNotifications().getPermission()).toBe(
+    expectedStatus,
+  );
 });
 
 test.each([
   ['a local notification', LOCAL_NOTIFICATION, true],
   ['a push', PUSH, false],
-  ['a passive notification', { request: { content: { interruptionLevel: 'passive' }, trigger: null } }, false],
-])('sets the foreground banner of %s', async (_name, notification, shouldShowBanner) => {
-  createNativeLocalNotifications();
-  const [[handler]] = notifications.setNotificationHandler.mock.calls;
+  [
+    'a passive notification',
+    { request: { content: { interruptionLevel: 'passive' }, trigger: null } },
+    false,
+  ],
+])(
+  'sets the foreground banner of %s',
+  async (_name, notification, shouldShowBanner) => {
+    createNativeLocalNotifications();
+    const [[handler]] = notifications.setNotificationHandler.mock.calls;
 
-  expect(await handler.handleNotification(notification)).toMatchObject({ shouldShowBanner });
-});
+    expect(await handler.handleNotification(notification)).toMatchObject({
+      shouldShowBanner,
+    });
+  },
+);
 
 test('delivers the tap that launched the app, and clears it', () => {
-  notifications.getLastNotificationResponse.mockReturnValue({ notification: PUSH });
+  notifications.getLastNotificationResponse.mockReturnValue({
+    notification: PUSH,
+  });
   const listener = jest.fn();
 
   createGateway().gateway.onTap(listener);
@@ -71,7 +101,9 @@ test('delivers the tap that launched the app, and clears it', () => {
 });
 
 test('does not deliver the tap on a push to a listener for local notifications', () => {
-  notifications.getLastNotificationResponse.mockReturnValue({ notification: PUSH });
+  notifications.getLastNotificationResponse.mockReturnValue({
+    notification: PUSH,
+  });
   const listener = jest.fn();
 
   createNativeLocalNotifications().onTap(listener);
@@ -82,7 +114,8 @@ test('does not deliver the tap on a push to a listener for local notifications',
 test('passes only pushes to the message handler', () => {
   const handler = jest.fn();
   createGateway().gateway.onMessage(handler);
-  const [[receiveNotification]] = notifications.addNotificationReceivedListener.mock.calls;
+  const [[receiveNotification]] =
+    notifications.addNotificationReceivedListener.mock.calls;
 
   receiveNotification(LOCAL_NOTIFICATION);
   receiveNotification(PUSH);
@@ -91,7 +124,9 @@ test('passes only pushes to the message handler', () => {
 });
 
 test('stores the device token on the session', async () => {
-  notifications.getDevicePushTokenAsync.mockResolvedValue({ data: 'device-token' });
+  notifications.getDevicePushTokenAsync.mockResolvedValue({
+    data: 'device-token',
+  });
   const { gateway, httpAdapter } = createGateway();
 
   await gateway.register('session-token');
@@ -105,7 +140,9 @@ test('stores the device token on the session', async () => {
 });
 
 test('registers nothing in a build without push credentials', async () => {
-  notifications.getDevicePushTokenAsync.mockRejectedValue(new Error('Firebase is not initialized'));
+  notifications.getDevicePushTokenAsync.mockRejectedValue(
+    new Error('Firebase is not initialized'),
+  );
   const { gateway, httpAdapter } = createGateway();
 
   await gateway.register('session-token');

@@ -24,7 +24,8 @@ test('reports a fatal error without ending the process', () => {
 });
 
 test('reports an unhandled rejection as not fatal', () => {
-  const [[{ onUnhandled }]] = global.HermesInternal.enablePromiseRejectionTracker.mock.calls;
+  const [[{ onUnhandled }]] =
+    global.HermesInternal.enablePromiseRejectionTracker.mock.calls;
 
   onUnhandled(1, error);
 

@@ -1,6 +1,7 @@
+import { computeDistanceM } from '@/geo/distance';
 import cases from '@test/cases/geofence.json';
 
-import { computeDistanceM, evaluateGeofence } from './geofence';
+import { evaluateGeofence } from './geofence';
 
 test.each(cases.geofence)(
   '$name is $expected',

@@ -11,14 +11,18 @@ const POINT_INTERVAL_MS = 60_000;
 const POINT_DISTANCE_M = 50;
 
 /** Selects each fix that is 60 s or 50 m from the previously recorded one. */
-export function selectFixesToRecord(lastRecordedFix: GpsFix | null, fixes: GpsFix[]): GpsFix[] {
+export function selectFixesToRecord(
+  lastRecordedFix: GpsFix | null,
+  fixes: GpsFix[],
+): GpsFix[] {
   const selectedFixes: GpsFix[] = [];
   for (const fix of fixes) {
     const previousFix = selectedFixes.at(-1) ?? lastRecordedFix;
     if (
       previousFix === null ||
       // The difference is negative after the phone's clock is set back.
-      Math.abs(fix.timestampMs - previousFix.timestampMs) >= POINT_INTERVAL_MS ||
+      Math.abs(fix.timestampMs - previousFix.timestampMs) >=
+        POINT_INTERVAL_MS ||
       computeDistanceM(previousFix, fix) >= POINT_DISTANCE_M
     ) {
       selectedFixes.push(fix);

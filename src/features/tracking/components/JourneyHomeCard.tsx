@@ -12,7 +12,9 @@ export function JourneyHomeCard() {
   const tracker = useTracker();
   const { sessions, isAvailable } = useTrackingState();
 
-  const isClockedOut = sessions.every(({ clockOutAtMs }) => clockOutAtMs !== null);
+  const isClockedOut = sessions.every(
+    ({ clockOutAtMs }) => clockOutAtMs !== null,
+  );
   if (sessions.length === 0 || !isAvailable || !isClockedOut) {
     return null;
   }
@@ -30,7 +32,15 @@ export function JourneyHomeCard() {
         tone="success"
         title={t('sharing.journeyHome')}
         subtitle={t('sharing.stopsAt', { time: formatTime(deadlineMs) })}
-        action={<Button variant="tinted" size="small" label={t('sharing.stop')} accessibilityLabel={t('sharing.stopLabel')} onPress={stopSharing} />}
+        action={
+          <Button
+            variant="tinted"
+            size="small"
+            label={t('sharing.stop')}
+            accessibilityLabel={t('sharing.stopLabel')}
+            onPress={stopSharing}
+          />
+        }
       />
     </ListGroup>
   );

@@ -1,7 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, IconTile, Row, Sheet, Stack, Text } from '@/components';
+import {
+  Banner,
+  Button,
+  IconTile,
+  Row,
+  Sheet,
+  Stack,
+  Text,
+} from '@/components';
 import { useDevice } from '@/device';
 
 import { useTracker } from '../hooks/useTracker';
@@ -31,7 +39,8 @@ export function PermissionSheet({ isOpen, onClose }: PermissionSheetProps) {
 
   async function requestPermission() {
     const isGranted =
-      (await location.requestPermission()) === 'granted' && (await location.requestBackgroundPermission()) === 'granted';
+      (await location.requestPermission()) === 'granted' &&
+      (await location.requestBackgroundPermission()) === 'granted';
     if (!isGranted) {
       setIsDenied(true);
       return;
@@ -48,10 +57,20 @@ export function PermissionSheet({ isOpen, onClose }: PermissionSheetProps) {
   }
 
   return (
-    <Sheet isOpen={isOpen} onClose={closeSheet} title={t('permission.title')} message={t('permission.message')}>
+    <Sheet
+      isOpen={isOpen}
+      onClose={closeSheet}
+      title={t('permission.title')}
+      message={t('permission.message')}
+    >
       <Stack gap="lg">
         {isDenied ? (
-          <Banner tone="warning" icon="alert-triangle" title={t('permission.deniedTitle')} message={t('permission.deniedMessage')} />
+          <Banner
+            tone="warning"
+            icon="alert-triangle"
+            title={t('permission.deniedTitle')}
+            message={t('permission.deniedMessage')}
+          />
         ) : (
           FACTS.map(({ key, icon }) => (
             <Row key={key}>
@@ -64,11 +83,21 @@ export function PermissionSheet({ isOpen, onClose }: PermissionSheetProps) {
         )}
         <Stack gap="xs">
           {isDenied ? (
-            <Button label={t('common:actions.openSettings')} onPress={openSettings} />
+            <Button
+              label={t('common:actions.openSettings')}
+              onPress={openSettings}
+            />
           ) : (
-            <Button label={t('common:actions.continue')} onPress={requestPermission} />
+            <Button
+              label={t('common:actions.continue')}
+              onPress={requestPermission}
+            />
           )}
-          <Button variant="text" label={t('permission.notNow')} onPress={closeSheet} />
+          <Button
+            variant="text"
+            label={t('permission.notNow')}
+            onPress={closeSheet}
+          />
         </Stack>
       </Stack>
     </Sheet>

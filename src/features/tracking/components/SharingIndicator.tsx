@@ -15,7 +15,10 @@ interface SharingIndicatorProps {
   isOnSolid?: boolean;
 }
 
-export function SharingIndicator({ shift, isOnSolid = false }: SharingIndicatorProps) {
+export function SharingIndicator({
+  shift,
+  isOnSolid = false,
+}: SharingIndicatorProps) {
   const { t } = useTranslation('tracking');
   const status = useSharingStatus(shift.id);
   const tracker = useTracker();
@@ -37,9 +40,17 @@ export function SharingIndicator({ shift, isOnSolid = false }: SharingIndicatorP
       <Touchable
         aria-label={t('sharing.turnOnLabel')}
         style={styles.action}
-        onPress={() => (status === 'off' ? startTracking(shift) : tracker.permissionNeeded.emit())}
+        onPress={() =>
+          status === 'off'
+            ? startTracking(shift)
+            : tracker.permissionNeeded.emit()
+        }
       >
-        <Text weight="semibold" color={isOnSolid ? 'onSolid' : 'primary'} style={styles.actionLabel}>
+        <Text
+          weight="semibold"
+          color={isOnSolid ? 'onSolid' : 'primary'}
+          style={styles.actionLabel}
+        >
           {t('sharing.turnOn')}
         </Text>
       </Touchable>
@@ -49,6 +60,10 @@ export function SharingIndicator({ shift, isOnSolid = false }: SharingIndicatorP
 
 const styles = StyleSheet.create({
   // The negative margin keeps the row as high as its text.
-  action: { minHeight: sizes.touchTarget, justifyContent: 'center', marginVertical: -spacing.md },
+  action: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    marginVertical: -spacing.md,
+  },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -14,5 +14,10 @@ export function TrackingHost() {
   useTrackerLifecycle();
   useEmitter(tracker.permissionNeeded, () => setIsSheetOpen(true));
 
-  return <PermissionSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />;
+  return (
+    <PermissionSheet
+      isOpen={isSheetOpen}
+      onClose={() => setIsSheetOpen(false)}
+    />
+  );
 }

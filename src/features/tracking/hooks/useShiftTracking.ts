@@ -14,7 +14,9 @@ export function useShiftTracking() {
   return useMemo(
     () => ({
       startTracking(shift: TrackedShift): void {
-        const isClockInQueued = listQueuedClockInShiftIds(offlineQueue.getItems()).includes(shift.id);
+        const isClockInQueued = listQueuedClockInShiftIds(
+          offlineQueue.getItems(),
+        ).includes(shift.id);
         void tracker.start(shift, { isClockInQueued });
       },
       recordClockOut(shiftId: string, at: string): void {

@@ -1,8 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { useEmitter } from '@/hooks/useEmitter';
-import { useServices } from '@/hooks/useServices';
+import { useQueueItems } from '@/hooks/useOfflineQueue';
 import { useSessionEnd } from '@/hooks/useSession';
 import { useSocketFrame, useSocketResync } from '@/hooks/useSocket';
 
@@ -13,7 +12,7 @@ import { useTracker, useTrackingState } from './useTracker';
 /** Connects the tracker to the app's launch, resume, sign-out and server events. */
 export function useTrackerLifecycle(): void {
   const tracker = useTracker();
-  const { offlineQueue } = useServices();
+  const queueItems = useQueueItems();
   const { sessions } = useTrackingState();
 
   useEffect(() => {
@@ -30,20 +29,26 @@ export function useTrackerLifecycle(): void {
   const nextDeadlineMs = Math.min(...sessions.map(getDeadlineMs));
   useEffect(() => {
     if (Number.isFinite(nextDeadlineMs)) {
-      const timer = setTimeout(() => void tracker.store.update(), nextDeadlineMs - Date.now());
+      const timer = setTimeout(
+        () => void tracker.store.update(),
+        nextDeadlineMs - Date.now(),
+      );
       return () => clearTimeout(timer);
     }
   }, [tracker, nextDeadlineMs]);
 
+  useEffect(() => {
+    void tracker.releaseHeldShifts(listQueuedClockInShiftIds(queueItems));
+  }, [tracker, queueItems]);
+
   useSessionEnd(() => void tracker.clear());
   useSocketResync(() => void tracker.syncWithServer());
   useSocketFrame('data.changed', ({ tags, id }) => {
-    const isTrackedShift = sessions.some(({ shiftId }) => !id || shiftId === id);
+    const isTrackedShift = sessions.some(
+      ({ shiftId }) => !id || shiftId === id,
+    );
     if (tags.includes('Shifts') && isTrackedShift) {
       void tracker.syncWithServer();
     }
-  });
-  useEmitter(offlineQueue.changed, () => {
-    void tracker.releaseHeldShifts(listQueuedClockInShiftIds(offlineQueue.getItems()));
   });
 }

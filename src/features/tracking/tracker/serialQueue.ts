@@ -2,7 +2,9 @@
 export function createSerialQueue() {
   let lastTask: Promise<unknown> = Promise.resolve();
 
-  return function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
+  return function enqueueTask<Result>(
+    task: () => Promise<Result>,
+  ): Promise<Result> {
     const result = lastTask.then(task);
     lastTask = result.catch(() => undefined);
     return result;

@@ -32,11 +32,16 @@ export class Tracker {
   }
 
   /** Requires the app to be in the foreground. */
-  async start(shift: TrackedShift, { isClockInQueued = false } = {}): Promise<void> {
+  async start(
+    shift: TrackedShift,
+    { isClockInQueued = false } = {},
+  ): Promise<void> {
     const isNewSession = !findSession(this.store.getSnapshot(), shift.id);
     await this.store.update((state) => ({
       ...addSession(state, shift),
-      heldShiftIds: isClockInQueued ? [...state.heldShiftIds, shift.id] : state.heldShiftIds,
+      heldShiftIds: isClockInQueued
+        ? [...state.heldShiftIds, shift.id]
+        : state.heldShiftIds,
     }));
     if (isNewSession && !(await this.hasPermission())) {
       this.permissionNeeded.emit();
@@ -58,7 +63,9 @@ export class Tracker {
   }
 
   async recordClockOut(shiftId: string, at: string): Promise<void> {
-    await this.store.update((state) => updateSession(state, shiftId, { clockOutAtMs: Date.parse(at) }));
+    await this.store.update((state) =>
+      updateSession(state, shiftId, { clockOutAtMs: Date.parse(at) }),
+    );
   }
 
   async stop(shiftId: string): Promise<void> {
@@ -74,11 +81,15 @@ export class Tracker {
   /** Uploads the held points of every shift that is not in `queuedShiftIds`. */
   async releaseHeldShifts(queuedShiftIds: string[]): Promise<void> {
     const { heldShiftIds } = await this.store.update();
-    const releasedShiftIds = heldShiftIds.filter((shiftId) => !queuedShiftIds.includes(shiftId));
+    const releasedShiftIds = heldShiftIds.filter(
+      (shiftId) => !queuedShiftIds.includes(shiftId),
+    );
     if (releasedShiftIds.length > 0) {
       await this.store.update((state) => ({
         ...state,
-        heldShiftIds: state.heldShiftIds.filter((shiftId) => !releasedShiftIds.includes(shiftId)),
+        heldShiftIds: state.heldShiftIds.filter(
+          (shiftId) => !releasedShiftIds.includes(shiftId),
+        ),
       }));
       await this.syncWithServer();
     }
@@ -90,8 +101,11 @@ export class Tracker {
 
   /** The background task. */
   async handleFixes(fixes: GpsFix[]): Promise<void> {
-    const { sessions, unsentPoints } = await this.store.update((state) => recordFixes(state, fixes));
-    const isUploadDue = Math.abs(Date.now() - this.lastUploadAtMs) >= MIN_UPLOAD_INTERVAL_MS;
+    const { sessions, unsentPoints } = await this.store.update((state) =>
+      recordFixes(state, fixes),
+    );
+    const isUploadDue =
+      Math.abs(Date.now() - this.lastUploadAtMs) >= MIN_UPLOAD_INTERVAL_MS;
     // Without a session, this is the task's last run.
     if (unsentPoints.length > 0 && (isUploadDue || sessions.length === 0)) {
       this.lastUploadAtMs = Date.now();
@@ -101,7 +115,10 @@ export class Tracker {
 
   private async hasPermission(): Promise<boolean> {
     const { location } = this.dependencies;
-    const statuses = await Promise.all([location.getPermission(), location.getBackgroundPermission()]);
+    const statuses = await Promise.all([
+      location.getPermission(),
+      location.getBackgroundPermission(),
+    ]);
     return statuses.every((status) => status === 'granted');
   }
 

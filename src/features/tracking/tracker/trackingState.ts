@@ -1,6 +1,10 @@
 import type { GpsFix } from '@/device';
 
-import { selectFixesToRecord, TRACKING_AFTER_CLOCK_OUT_MS, TRACKING_AFTER_SHIFT_END_MS } from '../trackingRules';
+import {
+  selectFixesToRecord,
+  TRACKING_AFTER_CLOCK_OUT_MS,
+  TRACKING_AFTER_SHIFT_END_MS,
+} from '../trackingRules';
 
 export const MAX_UNSENT_POINT_COUNT = 500;
 
@@ -46,27 +50,54 @@ export const INITIAL_TRACKING_STATE: TrackingState = {
   heldShiftIds: [],
 };
 
-export function getDeadlineMs({ endsAtMs, clockOutAtMs }: TrackingSession): number {
-  return clockOutAtMs === null ? endsAtMs : Math.min(endsAtMs, clockOutAtMs + TRACKING_AFTER_CLOCK_OUT_MS);
+export function getDeadlineMs({
+  endsAtMs,
+  clockOutAtMs,
+}: TrackingSession): number {
+  return clockOutAtMs === null
+    ? endsAtMs
+    : Math.min(endsAtMs, clockOutAtMs + TRACKING_AFTER_CLOCK_OUT_MS);
 }
 
-export function findSession(state: TrackingState, shiftId: string): TrackingSession | undefined {
+export function findSession(
+  state: TrackingState,
+  shiftId: string,
+): TrackingSession | undefined {
   return state.sessions.find((session) => session.shiftId === shiftId);
 }
 
-function setUnsentStatus(state: TrackingState, shiftId: string, status: ReportedStatus): TrackingState {
-  return { ...state, unsentStatusByShiftId: { ...state.unsentStatusByShiftId, [shiftId]: status } };
+function setUnsentStatus(
+  state: TrackingState,
+  shiftId: string,
+  status: ReportedStatus,
+): TrackingState {
+  return {
+    ...state,
+    unsentStatusByShiftId: {
+      ...state.unsentStatusByShiftId,
+      [shiftId]: status,
+    },
+  };
 }
 
 function getSessionStatus(isAvailable: boolean): ReportedStatus {
   return isAvailable ? 'active' : 'unavailable';
 }
 
-export function removeSession(state: TrackingState, shiftId: string): TrackingState {
-  return { ...state, sessions: state.sessions.filter((session) => session.shiftId !== shiftId) };
+export function removeSession(
+  state: TrackingState,
+  shiftId: string,
+): TrackingState {
+  return {
+    ...state,
+    sessions: state.sessions.filter((session) => session.shiftId !== shiftId),
+  };
 }
 
-export function addSession(state: TrackingState, shift: TrackedShift): TrackingState {
+export function addSession(
+  state: TrackingState,
+  shift: TrackedShift,
+): TrackingState {
   const session: TrackingSession = {
     shiftId: shift.id,
     eventName: shift.event.name,
@@ -75,53 +106,103 @@ export function addSession(state: TrackingState, shift: TrackedShift): TrackingS
     lastRecordedFix: null,
   };
   const sessions = [...removeSession(state, shift.id).sessions, session];
-  return setUnsentStatus({ ...state, sessions }, shift.id, getSessionStatus(state.isAvailable));
+  return setUnsentStatus(
+    { ...state, sessions },
+    shift.id,
+    getSessionStatus(state.isAvailable),
+  );
 }
 
-export function updateSession(state: TrackingState, shiftId: string, changes: Partial<TrackingSession>): TrackingState {
-  const sessions = state.sessions.map((session) => (session.shiftId === shiftId ? { ...session, ...changes } : session));
+export function updateSession(
+  state: TrackingState,
+  shiftId: string,
+  changes: Partial<TrackingSession>,
+): TrackingState {
+  const sessions = state.sessions.map((session) =>
+    session.shiftId === shiftId ? { ...session, ...changes } : session,
+  );
   return { ...state, sessions };
 }
 
-export function stopSession(state: TrackingState, shiftId: string): TrackingState {
+export function stopSession(
+  state: TrackingState,
+  shiftId: string,
+): TrackingState {
   return setUnsentStatus(removeSession(state, shiftId), shiftId, 'stopped');
 }
 
-export function removeExpiredSessions(state: TrackingState, nowMs: number): TrackingState {
-  return { ...state, sessions: state.sessions.filter((session) => getDeadlineMs(session) > nowMs) };
+export function removeExpiredSessions(
+  state: TrackingState,
+  nowMs: number,
+): TrackingState {
+  return {
+    ...state,
+    sessions: state.sessions.filter(
+      (session) => getDeadlineMs(session) > nowMs,
+    ),
+  };
 }
 
-export function setAvailability(state: TrackingState, isAvailable: boolean): TrackingState {
+export function setAvailability(
+  state: TrackingState,
+  isAvailable: boolean,
+): TrackingState {
   if (isAvailable === state.isAvailable) {
     return state;
   }
   return state.sessions.reduce(
-    (nextState, { shiftId }) => setUnsentStatus(nextState, shiftId, getSessionStatus(isAvailable)),
+    (nextState, { shiftId }) =>
+      setUnsentStatus(nextState, shiftId, getSessionStatus(isAvailable)),
     { ...state, isAvailable },
   );
 }
 
 /** Past MAX_UNSENT_POINT_COUNT, the oldest unsent points are dropped. */
-export function recordFixes(state: TrackingState, fixes: GpsFix[]): TrackingState {
+export function recordFixes(
+  state: TrackingState,
+  fixes: GpsFix[],
+): TrackingState {
   const unsentPoints = [...state.unsentPoints];
   const sessions = state.sessions.map((session) => {
     const recordedFixes = selectFixesToRecord(
       session.lastRecordedFix,
       fixes.filter((fix) => fix.timestampMs <= getDeadlineMs(session)),
     );
-    unsentPoints.push(...recordedFixes.map((fix) => ({ shiftId: session.shiftId, fix })));
-    return { ...session, lastRecordedFix: recordedFixes.at(-1) ?? session.lastRecordedFix };
+    unsentPoints.push(
+      ...recordedFixes.map((fix) => ({ shiftId: session.shiftId, fix })),
+    );
+    return {
+      ...session,
+      lastRecordedFix: recordedFixes.at(-1) ?? session.lastRecordedFix,
+    };
   });
-  return { ...state, sessions, unsentPoints: unsentPoints.slice(-MAX_UNSENT_POINT_COUNT) };
+  return {
+    ...state,
+    sessions,
+    unsentPoints: unsentPoints.slice(-MAX_UNSENT_POINT_COUNT),
+  };
 }
 
-export function removeSentPoints(state: TrackingState, sentPoints: UnsentPoint[]): TrackingState {
-  return { ...state, unsentPoints: state.unsentPoints.filter((point) => !sentPoints.includes(point)) };
+export function removeSentPoints(
+  state: TrackingState,
+  sentPoints: UnsentPoint[],
+): TrackingState {
+  return {
+    ...state,
+    unsentPoints: state.unsentPoints.filter(
+      (point) => !sentPoints.includes(point),
+    ),
+  };
 }
 
 /** Keeps a different status that was set while `sentStatus` was in flight. */
-export function removeSentStatus(state: TrackingState, shiftId: string, sentStatus: ReportedStatus): TrackingState {
-  const { [shiftId]: status, ...unsentStatusByShiftId } = state.unsentStatusByShiftId;
+export function removeSentStatus(
+  state: TrackingState,
+  shiftId: string,
+  sentStatus: ReportedStatus,
+): TrackingState {
+  const { [shiftId]: status, ...unsentStatusByShiftId } =
+    state.unsentStatusByShiftId;
   return status === sentStatus ? { ...state, unsentStatusByShiftId } : state;
 }
 
@@ -131,5 +212,7 @@ export function listShiftIdsToSync(state: TrackingState): string[] {
     ...Object.keys(state.unsentStatusByShiftId),
     ...state.sessions.map(({ shiftId }) => shiftId),
   ]);
-  return [...shiftIds].filter((shiftId) => !state.heldShiftIds.includes(shiftId));
+  return [...shiftIds].filter(
+    (shiftId) => !state.heldShiftIds.includes(shiftId),
+  );
 }

@@ -4,7 +4,11 @@ import type { BackgroundLocation } from '@/device';
 import { Emitter } from '@/services/emitter';
 
 import { createSerialQueue } from './serialQueue';
-import { INITIAL_TRACKING_STATE, removeExpiredSessions, type TrackingState } from './trackingState';
+import {
+  INITIAL_TRACKING_STATE,
+  removeExpiredSessions,
+  type TrackingState,
+} from './trackingState';
 
 const STORAGE_KEY = 'tracking:v1';
 
@@ -17,10 +21,13 @@ export class TrackingStore {
   constructor(private readonly backgroundLocation: BackgroundLocation) {}
 
   /** The initial state until the first update has read the stored one. */
-  readonly getSnapshot = (): TrackingState => this.state ?? INITIAL_TRACKING_STATE;
+  readonly getSnapshot = (): TrackingState =>
+    this.state ?? INITIAL_TRACKING_STATE;
 
   /** Every update also enforces the deadlines, and stops the location updates when nothing needs them. */
-  update(change: (state: TrackingState) => TrackingState = (state) => state): Promise<TrackingState> {
+  update(
+    change: (state: TrackingState) => TrackingState = (state) => state,
+  ): Promise<TrackingState> {
     return this.enqueueUpdate(async () => {
       const previousState = this.state ?? (await this.readStoredState());
       const state = removeExpiredSessions(change(previousState), Date.now());

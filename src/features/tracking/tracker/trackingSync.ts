@@ -15,7 +15,10 @@ import {
 import type { TrackingStore } from './trackingStore';
 
 /** `refused` is a 4xx other than 401, which is never retried. */
-type PostResult<Body> = { status: 'accepted'; body: Body } | { status: 'refused' } | { status: 'notSent' };
+type PostResult<Body> =
+  | { status: 'accepted'; body: Body }
+  | { status: 'refused' }
+  | { status: 'notSent' };
 
 function toTravelPoint({ timestampMs, lat, lng, accuracyM }: GpsFix) {
   return { at: new Date(timestampMs).toISOString(), lat, lng, accuracyM };
@@ -26,7 +29,10 @@ export class TrackingSync {
   private readonly enqueueRun = createSerialQueue();
 
   constructor(
-    private readonly dependencies: Pick<Dependencies, 'apiUrl' | 'network' | 'secureStorage'>,
+    private readonly dependencies: Pick<
+      Dependencies,
+      'apiUrl' | 'network' | 'secureStorage'
+    >,
     private readonly store: TrackingStore,
   ) {}
 
@@ -45,19 +51,28 @@ export class TrackingSync {
     if (status === undefined) {
       return;
     }
-    const result = await this.post(`/shifts/${shiftId}/tracking-status`, { status });
+    const result = await this.post(`/shifts/${shiftId}/tracking-status`, {
+      status,
+    });
     if (result.status !== 'notSent') {
-      await this.store.update((state) => removeSentStatus(state, shiftId, status));
+      await this.store.update((state) =>
+        removeSentStatus(state, shiftId, status),
+      );
     }
   }
 
   /** Sends an empty batch too, since the response tells of a cancelled or changed shift. */
   private async sendPoints(shiftId: string): Promise<void> {
-    const batch = this.store.getSnapshot().unsentPoints.filter((point) => point.shiftId === shiftId);
-    const result = await this.post<{ trackingEndsAt: string }>('/travel-points', {
-      shiftId,
-      points: batch.map(({ fix }) => toTravelPoint(fix)),
-    });
+    const batch = this.store
+      .getSnapshot()
+      .unsentPoints.filter((point) => point.shiftId === shiftId);
+    const result = await this.post<{ trackingEndsAt: string }>(
+      '/travel-points',
+      {
+        shiftId,
+        points: batch.map(({ fix }) => toTravelPoint(fix)),
+      },
+    );
     if (result.status === 'notSent') {
       return;
     }
@@ -65,18 +80,28 @@ export class TrackingSync {
       const nextState = removeSentPoints(state, batch);
       return result.status === 'refused'
         ? removeSession(nextState, shiftId)
-        : updateSession(nextState, shiftId, { endsAtMs: Date.parse(result.body.trackingEndsAt) });
+        : updateSession(nextState, shiftId, {
+            endsAtMs: Date.parse(result.body.trackingEndsAt),
+          });
     });
   }
 
-  private async post<Body>(url: string, body: object): Promise<PostResult<Body>> {
+  private async post<Body>(
+    url: string,
+    body: object,
+  ): Promise<PostResult<Body>> {
     try {
       // The read rejects while the keychain is locked, which is not a sign-out.
-      const token = await this.dependencies.secureStorage.getItem(SESSION_TOKEN_KEY);
+      const token =
+        await this.dependencies.secureStorage.getItem(SESSION_TOKEN_KEY);
       if (token !== null) {
-        const response = await createHttpClient(this.dependencies).post<Body>(url, body, {
-          headers: { Authorization: `Bearer ${token}` },
-        });
+        const response = await createHttpClient(this.dependencies).post<Body>(
+          url,
+          body,
+          {
+            headers: { Authorization: `Bearer ${token}` },
+          },
+        );
         return { status: 'accepted', body: response.data };
       }
     } catch (cause) {
