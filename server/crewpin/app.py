@@ -10,6 +10,16 @@ from flask_migrate import Migrate
 from flask_smorest import Api
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from crewpin.administration import (
+    audit_routes,
+    deletion_routes,
+    organization_routes,
+    role_routes,
+    settings_routes,
+    user_routes,
+)
+from crewpin.administration import commands as administration_commands
+from crewpin.administration.imports import routes as user_import_routes
 from crewpin.attendance import routes as attendance_routes
 from crewpin.auth import pages as password_pages
 from crewpin.auth import routes as auth_routes
@@ -41,6 +51,13 @@ BLUEPRINTS: list[ApiBlueprint] = [
     diagnostics_routes.error_reports_blueprint,
     auth_routes.blueprint,
     profile_routes.blueprint,
+    audit_routes.blueprint,
+    deletion_routes.blueprint,
+    organization_routes.blueprint,
+    role_routes.blueprint,
+    settings_routes.blueprint,
+    user_routes.blueprint,
+    user_import_routes.blueprint,
     ticket_blueprint,
     notification_routes.blueprint,
     messaging_routes.blueprint,
@@ -76,6 +93,7 @@ def create_app(config: Config, dependencies: Dependencies) -> Flask:
     app.register_blueprint(password_pages.blueprint)
     init_sockets(app)
     register_error_handlers(app)
+    app.register_blueprint(administration_commands.blueprint)
     app.cli.add_command(run_jobs)
     return app
 

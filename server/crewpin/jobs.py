@@ -5,6 +5,7 @@ from datetime import timedelta
 import click
 from flask.cli import ScriptInfo, pass_script_info
 
+from crewpin.administration.deletions import send_deletion_reminders
 from crewpin.auth.retention import delete_expired_credentials
 from crewpin.core.jobs import Job, run_jobs_until_stopped
 from crewpin.core.rate_limits import delete_expired_rate_limit_hits
@@ -15,6 +16,7 @@ from crewpin.sockets.tickets import purge_socket_tickets
 from crewpin.timesheets.jobs import send_timesheet_reminders
 
 JOBS = [
+    Job(send_deletion_reminders, interval=timedelta(hours=1)),
     Job(delete_expired_credentials, interval=timedelta(hours=1)),
     Job(delete_expired_error_reports, interval=timedelta(hours=1)),
     Job(delete_expired_rate_limit_hits, interval=timedelta(hours=1)),

@@ -71,11 +71,11 @@ class TimeZoneName(fields.String):
 
     def _deserialize(self, value: Any, attr: str | None, data: Mapping[str, Any] | None, **options: Any) -> str:
         name = super()._deserialize(value, attr, data, **options)
-        if name not in _get_time_zone_names():
+        if name not in get_time_zone_names():
             raise self.make_error("unknown")
         return name
 
 
 @cache
-def _get_time_zone_names() -> set[str]:
+def get_time_zone_names() -> set[str]:
     return available_timezones() - {"localtime", "Factory"}

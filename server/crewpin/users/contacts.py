@@ -50,6 +50,9 @@ class Email(fields.Email):
 
 def normalize_phone(text: str, *, region: str) -> str:
     """Return text in E.164. A number without a country code belongs to region."""
+    # The library would read letters as keypad digits, and make a number of a spreadsheet's 4.47701E+11.
+    if any(character.isalpha() for character in text):
+        raise InvalidPhoneError("text contains a letter")
     try:
         number = phonenumbers.parse(text, region)
     except phonenumbers.NumberParseException as error:

@@ -4,6 +4,12 @@ export const addTagTypes = [
   "ErrorReports",
   "Auth",
   "Me",
+  "AuditEntries",
+  "DeletionRequests",
+  "Organizations",
+  "Roles",
+  "Settings",
+  "Users",
   "SocketTickets",
   "Notifications",
   "NotificationSettings",
@@ -146,6 +152,265 @@ const injectedRtkApi = api
           body: queryArg.meUpdate,
         }),
         invalidatesTags: ["Me"],
+      }),
+      listAuditEntries: build.query<
+        ListAuditEntriesApiResponse,
+        ListAuditEntriesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/audit-entries`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            action: queryArg.action,
+            subjectId: queryArg.subjectId,
+          },
+        }),
+        providesTags: ["AuditEntries"],
+      }),
+      createDeletionRequest: build.mutation<
+        CreateDeletionRequestApiResponse,
+        CreateDeletionRequestApiArg
+      >({
+        query: () => ({ url: `/deletion-requests`, method: "POST" }),
+        invalidatesTags: ["DeletionRequests"],
+      }),
+      listDeletionRequests: build.query<
+        ListDeletionRequestsApiResponse,
+        ListDeletionRequestsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/deletion-requests`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ["DeletionRequests"],
+      }),
+      getMyDeletionRequest: build.query<
+        GetMyDeletionRequestApiResponse,
+        GetMyDeletionRequestApiArg
+      >({
+        query: () => ({ url: `/deletion-requests/mine` }),
+        providesTags: ["DeletionRequests"],
+      }),
+      withdrawDeletionRequest: build.mutation<
+        WithdrawDeletionRequestApiResponse,
+        WithdrawDeletionRequestApiArg
+      >({
+        query: () => ({ url: `/deletion-requests/mine`, method: "DELETE" }),
+        invalidatesTags: ["DeletionRequests"],
+      }),
+      completeDeletionRequest: build.mutation<
+        CompleteDeletionRequestApiResponse,
+        CompleteDeletionRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/deletion-requests/${queryArg.requestId}/complete`,
+          method: "POST",
+        }),
+        invalidatesTags: ["DeletionRequests"],
+      }),
+      listOrganizations: build.query<
+        ListOrganizationsApiResponse,
+        ListOrganizationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/organizations`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            q: queryArg.q,
+            type: queryArg["type"],
+          },
+        }),
+        providesTags: ["Organizations"],
+      }),
+      createOrganization: build.mutation<
+        CreateOrganizationApiResponse,
+        CreateOrganizationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/organizations`,
+          method: "POST",
+          body: queryArg.organizationRequest,
+        }),
+        invalidatesTags: ["Organizations"],
+      }),
+      getOrganization: build.query<
+        GetOrganizationApiResponse,
+        GetOrganizationApiArg
+      >({
+        query: (queryArg) => ({ url: `/organizations/${queryArg.orgId}` }),
+        providesTags: ["Organizations"],
+      }),
+      updateOrganization: build.mutation<
+        UpdateOrganizationApiResponse,
+        UpdateOrganizationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/organizations/${queryArg.orgId}`,
+          method: "PATCH",
+          body: queryArg.organizationRequest,
+        }),
+        invalidatesTags: ["Organizations"],
+      }),
+      listRoles: build.query<ListRolesApiResponse, ListRolesApiArg>({
+        query: (queryArg) => ({
+          url: `/roles`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Roles"],
+      }),
+      createRole: build.mutation<CreateRoleApiResponse, CreateRoleApiArg>({
+        query: (queryArg) => ({
+          url: `/roles`,
+          method: "POST",
+          body: queryArg.roleCreate,
+        }),
+        invalidatesTags: ["Roles"],
+      }),
+      getRole: build.query<GetRoleApiResponse, GetRoleApiArg>({
+        query: (queryArg) => ({ url: `/roles/${queryArg.roleId}` }),
+        providesTags: ["Roles"],
+      }),
+      updateRole: build.mutation<UpdateRoleApiResponse, UpdateRoleApiArg>({
+        query: (queryArg) => ({
+          url: `/roles/${queryArg.roleId}`,
+          method: "PATCH",
+          body: queryArg.roleUpdate,
+        }),
+        invalidatesTags: ["Roles"],
+      }),
+      deleteRole: build.mutation<DeleteRoleApiResponse, DeleteRoleApiArg>({
+        query: (queryArg) => ({
+          url: `/roles/${queryArg.roleId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Roles"],
+      }),
+      getSettings: build.query<GetSettingsApiResponse, GetSettingsApiArg>({
+        query: () => ({ url: `/settings` }),
+        providesTags: ["Settings"],
+      }),
+      updateSettings: build.mutation<
+        UpdateSettingsApiResponse,
+        UpdateSettingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/settings`,
+          method: "PATCH",
+          body: queryArg.settingsUpdate,
+        }),
+        invalidatesTags: ["Settings"],
+      }),
+      getSettingsOptions: build.query<
+        GetSettingsOptionsApiResponse,
+        GetSettingsOptionsApiArg
+      >({
+        query: () => ({ url: `/settings/options` }),
+        providesTags: ["Settings"],
+      }),
+      listUsers: build.query<ListUsersApiResponse, ListUsersApiArg>({
+        query: (queryArg) => ({
+          url: `/users`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            q: queryArg.q,
+            status: queryArg.status,
+            roleId: queryArg.roleId,
+            orgId: queryArg.orgId,
+            hasSignedIn: queryArg.hasSignedIn,
+          },
+        }),
+        providesTags: ["Users"],
+      }),
+      createUser: build.mutation<CreateUserApiResponse, CreateUserApiArg>({
+        query: (queryArg) => ({
+          url: `/users`,
+          method: "POST",
+          body: queryArg.userCreate,
+        }),
+        invalidatesTags: ["Users"],
+      }),
+      getUserCounts: build.query<GetUserCountsApiResponse, GetUserCountsApiArg>(
+        {
+          query: () => ({ url: `/users/counts` }),
+          providesTags: ["Users"],
+        },
+      ),
+      getUser: build.query<GetUserApiResponse, GetUserApiArg>({
+        query: (queryArg) => ({ url: `/users/${queryArg.userId}` }),
+        providesTags: ["Users"],
+      }),
+      updateUser: build.mutation<UpdateUserApiResponse, UpdateUserApiArg>({
+        query: (queryArg) => ({
+          url: `/users/${queryArg.userId}`,
+          method: "PATCH",
+          body: queryArg.userUpdate,
+        }),
+        invalidatesTags: ["Users"],
+      }),
+      inviteUser: build.mutation<InviteUserApiResponse, InviteUserApiArg>({
+        query: (queryArg) => ({
+          url: `/users/${queryArg.userId}/invite`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Users"],
+      }),
+      resetUserPassword: build.mutation<
+        ResetUserPasswordApiResponse,
+        ResetUserPasswordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/users/${queryArg.userId}/reset-password`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Users"],
+      }),
+      resetUserFace: build.mutation<
+        ResetUserFaceApiResponse,
+        ResetUserFaceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/users/${queryArg.userId}/reset-face`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Users"],
+      }),
+      inviteWaitingUsers: build.mutation<
+        InviteWaitingUsersApiResponse,
+        InviteWaitingUsersApiArg
+      >({
+        query: () => ({ url: `/user-invitations`, method: "POST" }),
+        invalidatesTags: ["Users"],
+      }),
+      createUserImport: build.mutation<
+        CreateUserImportApiResponse,
+        CreateUserImportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/user-imports`,
+          method: "POST",
+          body: queryArg.importFile,
+          params: {
+            dryRun: queryArg.dryRun,
+          },
+        }),
+        invalidatesTags: ["Users"],
+      }),
+      downloadUserImportTemplate: build.query<
+        DownloadUserImportTemplateApiResponse,
+        DownloadUserImportTemplateApiArg
+      >({
+        query: () => ({ url: `/user-imports/template` }),
+        providesTags: ["Users"],
       }),
       createSocketTicket: build.mutation<
         CreateSocketTicketApiResponse,
@@ -567,6 +832,148 @@ export type UpdateMeApiResponse = /** status 200 OK */ Me;
 export type UpdateMeApiArg = {
   meUpdate: MeUpdate;
 };
+export type ListAuditEntriesApiResponse = /** status 200 OK */ AuditEntryPage;
+export type ListAuditEntriesApiArg = {
+  limit?: number;
+  cursor?: string;
+  action?:
+    | "settings_changed"
+    | "user_created"
+    | "user_changed"
+    | "user_deleted"
+    | "users_imported"
+    | "password_reset"
+    | "role_created"
+    | "role_changed"
+    | "role_deleted"
+    | "face_enrolled"
+    | "face_reset"
+    | "rate_changed"
+    | "worked_time_changed"
+    | "own_time_reviewed";
+  subjectId?: string;
+};
+export type CreateDeletionRequestApiResponse =
+  /** status 201 Created */ DeletionRequest;
+export type CreateDeletionRequestApiArg = void;
+export type ListDeletionRequestsApiResponse =
+  /** status 200 OK */ DeletionRequestPage;
+export type ListDeletionRequestsApiArg = {
+  limit?: number;
+  cursor?: string;
+  status?: "pending" | "done";
+};
+export type GetMyDeletionRequestApiResponse =
+  /** status 200 OK */ DeletionRequest;
+export type GetMyDeletionRequestApiArg = void;
+export type WithdrawDeletionRequestApiResponse = unknown;
+export type WithdrawDeletionRequestApiArg = void;
+export type CompleteDeletionRequestApiResponse =
+  /** status 200 OK */ DeletionRequest;
+export type CompleteDeletionRequestApiArg = {
+  requestId: string;
+};
+export type ListOrganizationsApiResponse =
+  /** status 200 OK */ OrganizationPage;
+export type ListOrganizationsApiArg = {
+  limit?: number;
+  cursor?: string;
+  q?: string;
+  type?: "agency" | "client";
+};
+export type CreateOrganizationApiResponse =
+  /** status 201 Created */ Organization;
+export type CreateOrganizationApiArg = {
+  organizationRequest: OrganizationRequest;
+};
+export type GetOrganizationApiResponse = /** status 200 OK */ Organization;
+export type GetOrganizationApiArg = {
+  orgId: string;
+};
+export type UpdateOrganizationApiResponse = /** status 200 OK */ Organization;
+export type UpdateOrganizationApiArg = {
+  orgId: string;
+  organizationRequest: OrganizationRequest;
+};
+export type ListRolesApiResponse = /** status 200 OK */ RolePage;
+export type ListRolesApiArg = {
+  limit?: number;
+  cursor?: string;
+};
+export type CreateRoleApiResponse = /** status 201 Created */ Role;
+export type CreateRoleApiArg = {
+  roleCreate: RoleCreate;
+};
+export type GetRoleApiResponse = /** status 200 OK */ Role;
+export type GetRoleApiArg = {
+  roleId: string;
+};
+export type UpdateRoleApiResponse = /** status 200 OK */ Role;
+export type UpdateRoleApiArg = {
+  roleId: string;
+  roleUpdate: RoleUpdate;
+};
+export type DeleteRoleApiResponse = unknown;
+export type DeleteRoleApiArg = {
+  roleId: string;
+};
+export type GetSettingsApiResponse = /** status 200 OK */ Settings;
+export type GetSettingsApiArg = void;
+export type UpdateSettingsApiResponse = /** status 200 OK */ Settings;
+export type UpdateSettingsApiArg = {
+  settingsUpdate: SettingsUpdate;
+};
+export type GetSettingsOptionsApiResponse =
+  /** status 200 OK */ SettingsOptions;
+export type GetSettingsOptionsApiArg = void;
+export type ListUsersApiResponse = /** status 200 OK */ UserPage;
+export type ListUsersApiArg = {
+  limit?: number;
+  cursor?: string;
+  q?: string;
+  status?: "active" | "deactivated" | "deletion_requested";
+  roleId?: string;
+  orgId?: string;
+  /** False lists the active users who have never signed in. */
+  hasSignedIn?: boolean;
+};
+export type CreateUserApiResponse = /** status 201 Created */ User;
+export type CreateUserApiArg = {
+  userCreate: UserCreate;
+};
+export type GetUserCountsApiResponse = /** status 200 OK */ UserCounts;
+export type GetUserCountsApiArg = void;
+export type GetUserApiResponse = /** status 200 OK */ User;
+export type GetUserApiArg = {
+  userId: string;
+};
+export type UpdateUserApiResponse = /** status 200 OK */ User;
+export type UpdateUserApiArg = {
+  userId: string;
+  userUpdate: UserUpdate;
+};
+export type InviteUserApiResponse = /** status 200 OK */ User;
+export type InviteUserApiArg = {
+  userId: string;
+};
+export type ResetUserPasswordApiResponse = /** status 200 OK */ User;
+export type ResetUserPasswordApiArg = {
+  userId: string;
+};
+export type ResetUserFaceApiResponse = /** status 200 OK */ User;
+export type ResetUserFaceApiArg = {
+  userId: string;
+};
+export type InviteWaitingUsersApiResponse =
+  /** status 200 OK */ InvitationBatch;
+export type InviteWaitingUsersApiArg = void;
+export type CreateUserImportApiResponse = /** status 200 OK */ UserImport;
+export type CreateUserImportApiArg = {
+  dryRun?: boolean;
+  importFile: ImportFile;
+};
+export type DownloadUserImportTemplateApiResponse = /** status 200 OK */ Blob;
+export type DownloadUserImportTemplateApiArg = void;
 export type CreateSocketTicketApiResponse =
   /** status 201 Created */ SocketTicket;
 export type CreateSocketTicketApiArg = void;
@@ -869,6 +1276,257 @@ export type ChangePasswordRequest = {
 export type MeUpdate = {
   name?: string;
   phone?: string | null;
+};
+export type AuditChange = {
+  field: string;
+  old: string | null;
+  new: string | null;
+};
+export type AuditEntry = {
+  id: string;
+  at: string;
+  action:
+    | "settings_changed"
+    | "user_created"
+    | "user_changed"
+    | "user_deleted"
+    | "users_imported"
+    | "password_reset"
+    | "role_created"
+    | "role_changed"
+    | "role_deleted"
+    | "face_enrolled"
+    | "face_reset"
+    | "rate_changed"
+    | "worked_time_changed"
+    | "own_time_reviewed";
+  actorId: string | null;
+  /** Null for the server itself. */
+  actorName: string | null;
+  subjectId: string | null;
+  subjectName: string;
+  changes: AuditChange[];
+  reason: string | null;
+};
+export type AuditEntryPage = {
+  items: AuditEntry[];
+  nextCursor: string | null;
+};
+export type DeletionRequest = {
+  id: string;
+  userId: string;
+  userName: string;
+  status: "pending" | "done";
+  requestedAt: string;
+  dueAt: string;
+  completedAt: string | null;
+};
+export type DeletionRequestPage = {
+  items: DeletionRequest[];
+  nextCursor: string | null;
+};
+export type Organization = {
+  id: string;
+  name: string;
+  type: "agency" | "client";
+  userCount: number;
+};
+export type OrganizationPage = {
+  items: Organization[];
+  nextCursor: string | null;
+};
+export type OrganizationRequest = {
+  name: string;
+  type?: "client";
+};
+export type Role = {
+  id: string;
+  name: string;
+  permissions: (
+    | "shifts.view"
+    | "timesheets.submit"
+    | "pay.view"
+    | "messages.send"
+    | "training.view"
+    | "documents.upload"
+    | "events.view"
+    | "shifts.manage"
+    | "attendance.confirm"
+    | "timesheets.approve"
+    | "incidents.report"
+    | "map.view"
+    | "events.manage"
+    | "events.all"
+    | "dashboard.view"
+    | "users.manage"
+    | "roles.manage"
+    | "training.manage"
+    | "documents.review"
+    | "payroll.run"
+    | "settings.manage"
+  )[];
+  userCount: number;
+  /** Whether the caller may edit or assign it. */
+  isEditable: boolean;
+};
+export type RolePage = {
+  items: Role[];
+  nextCursor: string | null;
+};
+export type RoleCreate = {
+  name: string;
+  permissions: (
+    | "shifts.view"
+    | "timesheets.submit"
+    | "pay.view"
+    | "messages.send"
+    | "training.view"
+    | "documents.upload"
+    | "events.view"
+    | "shifts.manage"
+    | "attendance.confirm"
+    | "timesheets.approve"
+    | "incidents.report"
+    | "map.view"
+    | "events.manage"
+    | "events.all"
+    | "dashboard.view"
+    | "users.manage"
+    | "roles.manage"
+    | "training.manage"
+    | "documents.review"
+    | "payroll.run"
+    | "settings.manage"
+  )[];
+};
+export type RoleUpdate = {
+  name?: string;
+  permissions?: (
+    | "shifts.view"
+    | "timesheets.submit"
+    | "pay.view"
+    | "messages.send"
+    | "training.view"
+    | "documents.upload"
+    | "events.view"
+    | "shifts.manage"
+    | "attendance.confirm"
+    | "timesheets.approve"
+    | "incidents.report"
+    | "map.view"
+    | "events.manage"
+    | "events.all"
+    | "dashboard.view"
+    | "users.manage"
+    | "roles.manage"
+    | "training.manage"
+    | "documents.review"
+    | "payroll.run"
+    | "settings.manage"
+  )[];
+};
+export type Settings = {
+  name: string;
+  timeZone: string;
+  currency: string;
+  phoneRegion: string;
+};
+export type SettingsUpdate = {
+  name?: string;
+  timeZone?: string;
+  currency?: string;
+  phoneRegion?: string;
+};
+export type NamedCode = {
+  code: string;
+  name: string;
+};
+export type SettingsOptions = {
+  timeZones: string[];
+  currencies: NamedCode[];
+  phoneRegions: NamedCode[];
+};
+export type User = {
+  id: string;
+  name: string;
+  phone: string | null;
+  status: "active" | "deactivated" | "deletion_requested";
+  payrollId: string | null;
+  roleId: string;
+  roleName: string;
+  orgId: string;
+  orgName: string;
+  orgType: "agency" | "client";
+  faceState: "not_enrolled" | "enrolled" | "exempt";
+  faceEnrolledAt: string | null;
+  createdAt: string;
+  /** Null once the user is deleted. */
+  email: string | null;
+  onboardingState: "not_invited" | "invited" | "signed_in";
+  hasPassword: boolean;
+  /** Whether the caller may change the account. */
+  isEditable: boolean;
+  invitedAt: string | null;
+  lastSignInAt: string | null;
+  deletedAt: string | null;
+};
+export type UserPage = {
+  items: User[];
+  nextCursor: string | null;
+};
+export type UserCreate = {
+  phone?: string | null;
+  payrollId?: string | null;
+  orgId?: string;
+  name: string;
+  email: string;
+  roleId: string;
+};
+export type UserCounts = {
+  totalCount: number;
+  notSignedInCount: number;
+  notInvitedCount: number;
+  deactivatedCount: number;
+  pendingDeletionCount: number;
+};
+export type UserUpdate = {
+  phone?: string | null;
+  payrollId?: string | null;
+  orgId?: string;
+  name?: string;
+  email?: string;
+  roleId?: string;
+  status?: "active" | "deactivated";
+  isFaceExempt?: boolean;
+};
+export type InvitationBatch = {
+  invitedCount: number;
+  remainingCount: number;
+};
+export type ImportRow = {
+  rowNumber: number;
+  action: "create" | "update" | "unchanged";
+  name: string;
+  email: string;
+  phone: string | null;
+  payrollId: string | null;
+  roleName: string;
+  orgName: string;
+};
+export type ImportRowError = {
+  rowNumber: number;
+  field: string;
+  message: string;
+};
+export type UserImport = {
+  createdCount: number;
+  updatedCount: number;
+  /** The valid rows. */
+  rows: ImportRow[];
+  errors: ImportRowError[];
+};
+export type ImportFile = {
+  file: Blob;
 };
 export type SocketTicket = {
   token: string;
@@ -1287,6 +1945,48 @@ export const {
   useGetMeQuery,
   useLazyGetMeQuery,
   useUpdateMeMutation,
+  useListAuditEntriesQuery,
+  useLazyListAuditEntriesQuery,
+  useCreateDeletionRequestMutation,
+  useListDeletionRequestsQuery,
+  useLazyListDeletionRequestsQuery,
+  useGetMyDeletionRequestQuery,
+  useLazyGetMyDeletionRequestQuery,
+  useWithdrawDeletionRequestMutation,
+  useCompleteDeletionRequestMutation,
+  useListOrganizationsQuery,
+  useLazyListOrganizationsQuery,
+  useCreateOrganizationMutation,
+  useGetOrganizationQuery,
+  useLazyGetOrganizationQuery,
+  useUpdateOrganizationMutation,
+  useListRolesQuery,
+  useLazyListRolesQuery,
+  useCreateRoleMutation,
+  useGetRoleQuery,
+  useLazyGetRoleQuery,
+  useUpdateRoleMutation,
+  useDeleteRoleMutation,
+  useGetSettingsQuery,
+  useLazyGetSettingsQuery,
+  useUpdateSettingsMutation,
+  useGetSettingsOptionsQuery,
+  useLazyGetSettingsOptionsQuery,
+  useListUsersQuery,
+  useLazyListUsersQuery,
+  useCreateUserMutation,
+  useGetUserCountsQuery,
+  useLazyGetUserCountsQuery,
+  useGetUserQuery,
+  useLazyGetUserQuery,
+  useUpdateUserMutation,
+  useInviteUserMutation,
+  useResetUserPasswordMutation,
+  useResetUserFaceMutation,
+  useInviteWaitingUsersMutation,
+  useCreateUserImportMutation,
+  useDownloadUserImportTemplateQuery,
+  useLazyDownloadUserImportTemplateQuery,
   useCreateSocketTicketMutation,
   useListNotificationsQuery,
   useLazyListNotificationsQuery,

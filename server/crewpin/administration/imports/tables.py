@@ -1,0 +1,110 @@
+"""Turns a CSV file or a workbook into tables of text."""
+
+import csv
+import io
+import re
+import unicodedata
+import zipfile
+from collections.abc import Iterable, Iterator
+from itertools import islice
+from typing import TYPE_CHECKING, cast
+
+import openpyxl
+from openpyxl.cell import Cell, MergedCell
+
+from crewpin.administration.imports.errors import ImportTooLargeError, UnreadableImportError, UnsupportedImportError
+from crewpin.core.limits import MAX_FILE_BYTES, MEBIBYTE
+
+if TYPE_CHECKING:
+    from openpyxl.worksheet._read_only import ReadOnlyWorksheet
+
+CSV_DELIMITERS = ",;\t|"
+MAX_COLUMN_COUNT = 100
+MAX_SHEET_COUNT = 50
+MAX_UNPACKED_BYTES = 50 * MEBIBYTE
+
+_ZIP_SIGNATURE = b"PK\x03\x04"
+# Legacy or encrypted Excel, PDF, PNG and JPEG.
+_UNSUPPORTED_SIGNATURES = (b"\xd0\xcf\x11\xe0", b"%PDF", b"\x89PNG", b"\xff\xd8\xff")
+# Zero-width spaces, direction marks and soft hyphens, which come along when text is pasted.
+_INVISIBLE_CHARACTERS = re.compile("[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]")
+# The two ways of making a spreadsheet keep a value as text: ="00417" and '00417.
+_TEXT_GUARD = re.compile(r"""="(.*)"|'([+\d].*)""")
+
+Table = Iterator[list[str]]
+
+
+def read_tables(content: bytes) -> list[Table]:
+    """Return lazily read tables: a workbook's visible sheets, or a CSV file split by each possible delimiter."""
+    if len(content) > MAX_FILE_BYTES:
+        raise ImportTooLargeError(
+            f"byte_count={len(content)}", message=f"A file can be at most {MAX_FILE_BYTES // MEBIBYTE} MB."
+        )
+    if content.startswith(_UNSUPPORTED_SIGNATURES):
+        raise UnsupportedImportError(f"signature={content[:4].hex()}")
+    if content.startswith(_ZIP_SIGNATURE):
+        return [_read_sheet(sheet) for sheet in _open_sheets(content)]
+    try:
+        text = content.decode("utf-8-sig")
+    except UnicodeDecodeError as error:
+        raise UnreadableImportError(
+            f"byte_offset={error.start}",
+            message="This file's encoding isn't UTF-8, so names could come out wrong. Save it as CSV UTF-8 or .xlsx.",
+        ) from error
+    return [_read_csv(text, delimiter) for delimiter in CSV_DELIMITERS]
+
+
+def _read_csv(text: str, delimiter: str) -> Table:
+    try:
+        for values in csv.reader(io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True):
+            yield _clean_cells(values)
+    except csv.Error as error:
+        raise UnreadableImportError(str(error)) from error
+
+
+def _open_sheets(content: bytes) -> list["ReadOnlyWorksheet"]:
+    try:
+        unpacked_bytes = sum(member.file_size for member in zipfile.ZipFile(io.BytesIO(content)).infolist())
+    except (zipfile.BadZipFile, NotImplementedError, ValueError) as error:
+        raise UnreadableImportError("not a ZIP archive") from error
+    if unpacked_bytes > MAX_UNPACKED_BYTES:
+        raise ImportTooLargeError(
+            f"unpacked_bytes={unpacked_bytes}",
+            message=f"A workbook can hold at most {MAX_UNPACKED_BYTES // MEBIBYTE} MB of data. Save the list as CSV.",
+        )
+    try:
+        workbook = openpyxl.load_workbook(io.BytesIO(content), read_only=True, data_only=True, keep_links=False)
+    except Exception as error:
+        # openpyxl has no exception class of its own for a damaged workbook.
+        raise UnreadableImportError(type(error).__name__) from error
+    visible_sheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
+    return cast("list[ReadOnlyWorksheet]", visible_sheets[:MAX_SHEET_COUNT])
+
+
+def _read_sheet(sheet: "ReadOnlyWorksheet") -> Table:
+    # Some programs declare a smaller range than the sheet has.
+    sheet.reset_dimensions()
+    try:
+        for cells in sheet.iter_rows():
+            yield _clean_cells(map(_format_cell, cells))
+    except Exception as error:
+        raise UnreadableImportError(type(error).__name__) from error
+
+
+def _format_cell(cell: Cell | MergedCell) -> str:
+    value = cell.value
+    if isinstance(value, int | float) and value == int(value):
+        # A format such as 00000 displays leading zeros, which are part of a payroll id.
+        digit_count = len(cell.number_format) if set(cell.number_format) == {"0"} else 0
+        return str(int(value)).zfill(digit_count)
+    return "" if value is None else str(value)
+
+
+def _clean_cells(values: Iterable[str]) -> list[str]:
+    return [_clean_cell(value) if value else "" for value in islice(values, MAX_COLUMN_COUNT)]
+
+
+def _clean_cell(value: str) -> str:
+    text = unicodedata.normalize("NFC", _INVISIBLE_CHARACTERS.sub("", value)).strip()
+    guarded = _TEXT_GUARD.fullmatch(text)
+    return (guarded[1] or guarded[2] or "") if guarded else text
