@@ -5,7 +5,7 @@ import { createFaceModelRuntime } from '@/device/faceModelRuntime';
 
 import { loadLitertModel } from './litertModel';
 
-/** dev/preview/public/litert links to the package's WebAssembly directory. */
+/** dev/preview/metro.config.js copies the package's WebAssembly files here. */
 const WASM_DIRECTORY_URL = '/litert/';
 
 /** Runs the app's model files in Chromium. */

@@ -30,7 +30,7 @@ export interface PreviewState {
 
 export interface PreviewControls {
   getState(): PreviewState;
-  /** The changes outlast a reload of the page. */
+  /** The state outlasts a reload of the page. */
   setState(changes: Partial<PreviewState>): void;
   /** Sets the fix due north of the demo data's Dockside Hall. */
   setDistanceFromVenue(distanceM: number, accuracyM: number): void;
@@ -55,7 +55,7 @@ export interface PreviewControls {
 declare global {
   interface Window {
     crewpinPreview: PreviewControls;
-    /** Set before the page loads. */
+    /** Set before the tab's first page load. */
     crewpinPreviewState?: Partial<PreviewState>;
     /** Set before the page loads. */
     crewpinApiUrl?: string;

@@ -17,7 +17,7 @@ const DEFAULT_STATE: PreviewState = {
   isMapAvailable: true,
 };
 
-function readStoredChanges(): Partial<PreviewState> {
+function readStoredState(): Partial<PreviewState> {
   return JSON.parse(sessionStorage.getItem(STORAGE_KEY) ?? '{}');
 }
 
@@ -26,18 +26,18 @@ export function createPreviewStore() {
   let state: PreviewState = {
     ...DEFAULT_STATE,
     ...window.crewpinPreviewState,
-    ...readStoredChanges(),
+    ...readStoredState(),
   };
+  const saveState = () =>
+    sessionStorage.setItem(STORAGE_KEY, JSON.stringify(state));
+  saveState();
 
   return {
     subscribe: changeEmitter.subscribe,
     getState: () => state,
     setState(changes: Partial<PreviewState>) {
       state = { ...state, ...changes };
-      sessionStorage.setItem(
-        STORAGE_KEY,
-        JSON.stringify({ ...readStoredChanges(), ...changes }),
-      );
+      saveState();
       changeEmitter.emit(changes);
     },
     /** Calls `listener` with the current value, and with each value that is set later. */
