@@ -1,0 +1,109 @@
+import type { Page, Request } from '@playwright/test';
+
+import { expect, test as base } from '../support/fixtures';
+import { Phone } from '../support/phone';
+import { TestServer } from '../support/testServer';
+import { interceptReads } from './dataStates';
+import type { DataState, Scene } from './scene';
+
+/** Longer than a screen transition and a sheet's animation. */
+const SETTLE_DURATION_MS = 600;
+
+export const THEMES = ['light', 'dark'] as const;
+
+type OpenScene = (scene: Scene, dataState?: DataState) => Promise<void>;
+
+export const test = base.extend<
+  { openScene: OpenScene },
+  { sharedServer: TestServer }
+>({
+  sharedServer: [
+    async ({ browserName: _browserName }, provide) => {
+      const server = await TestServer.start('demo');
+      await provide(server);
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  openScene: async ({ sharedServer, page }, provide) => {
+    let ownServer: TestServer | undefined;
+    await provide(async (scene, dataState) => {
+      if (scene.changesData) {
+        ownServer = await TestServer.start('demo');
+      }
+      await showScene(page, ownServer ?? sharedServer, scene, dataState);
+    });
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+    await ownServer?.stop();
+  },
+});
+
+async function showScene(
+  page: Page,
+  server: TestServer,
+  scene: Scene,
+  dataState: DataState | undefined,
+): Promise<void> {
+  const phone = new Phone(page, server);
+  const waitUntilSettled = trackRequests(page, dataState !== 'loading');
+  if (dataState) {
+    await interceptReads(page, server.url, dataState);
+  }
+
+  let api = server.anonymousApi;
+  if (scene.login) {
+    api = await phone.launchSignedIn(scene.login, scene.deviceState);
+  } else {
+    await phone.launch(scene.deviceState);
+    await page.getByRole('button').first().waitFor();
+  }
+  const context = { page, phone, server, api };
+  if (scene.route) {
+    await phone.navigate(scene.route, await scene.getParams?.(context));
+  }
+  await waitUntilSettled();
+
+  if (dataState === 'offline') {
+    await phone.setState({ connectivity: 'offline' });
+    await waitUntilSettled();
+  } else if (!dataState && scene.prepare) {
+    await scene.prepare(context);
+    await waitUntilSettled();
+  }
+  expect(
+    phone.consoleErrors.filter(
+      (text) => !scene.expectedConsoleError?.test(text),
+    ),
+  ).toEqual([]);
+}
+
+/** Returns a function that waits until animations have ended and, if `waitsForResponses`, no request is in flight. */
+function trackRequests(
+  page: Page,
+  waitsForResponses: boolean,
+): () => Promise<void> {
+  const openRequests = new Set<Request>();
+  page.on('request', (request) => openRequests.add(request));
+  page.on('requestfinished', (request) => openRequests.delete(request));
+  page.on('requestfailed', (request) => openRequests.delete(request));
+  return async () => {
+    await page.waitForTimeout(SETTLE_DURATION_MS / 2);
+    if (waitsForResponses) {
+      await expect
+        .poll(() => [...openRequests].map((request) => request.url()), {
+          intervals: [50],
+        })
+        .toEqual([]);
+    }
+    await page.waitForTimeout(SETTLE_DURATION_MS / 2);
+  };
+}
+
+export async function setTheme(
+  page: Page,
+  theme: (typeof THEMES)[number],
+): Promise<void> {
+  await page.emulateMedia({ colorScheme: theme });
+  await page.waitForTimeout(SETTLE_DURATION_MS / 3);
+}
