@@ -1,0 +1,125 @@
+"""What a reviewer has to deal with: submitted timesheets, and ended shifts that have none."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import Subquery, Text, case, cast, exists, func, null, select, union_all
+
+from crewpin.core.access import ActingUser
+from crewpin.core.database import JsonObject, db
+from crewpin.core.pagination import AnySelect
+from crewpin.core.serialization import serialize_rows
+from crewpin.scheduling.enums import ShiftStatus
+from crewpin.scheduling.models import Event, Shift, Venue
+from crewpin.scheduling.scope import build_event_scope
+from crewpin.timesheets.enums import MissingTimesheetState
+from crewpin.timesheets.listing import select_timesheet_columns
+from crewpin.timesheets.models import Timesheet
+from crewpin.timesheets.queries import IS_AWAITING_SUBMISSION, build_needs_check, build_queue_scope
+from crewpin.users.models import User
+
+MAX_BULK_APPROVAL_COUNT = 5000
+
+
+def select_queue(reviewer: ActingUser, *, event_id: UUID | None) -> AnySelect:
+    """Timesheets that need a check come first. Each of the two groups is ordered by event, oldest first."""
+    needs_check = build_needs_check(reviewer).label("needs_check")
+    query = select_timesheet_columns(reviewer).add_columns(needs_check).where(build_queue_scope(reviewer))
+    if event_id:
+        query = query.where(Timesheet.event_id == event_id)
+    return query.order_by(needs_check.desc(), Event.start, Event.id, User.sort_name, Timesheet.id)
+
+
+def select_missing_timesheets(reviewer: ActingUser, *, event_id: UUID | None, now: datetime) -> AnySelect:
+    missing = _build_missing_subquery(now)
+    query = (
+        select(missing, User.name.label("user_name"), Event.name.label("event_name"), Venue.time_zone)
+        .select_from(missing)
+        .join(User, User.id == missing.c.user_id)
+        .join(Event, Event.id == missing.c.event_id)
+        .join(Venue, Venue.id == Event.venue_id)
+        .where(build_event_scope(reviewer))
+    )
+    if event_id:
+        query = query.where(Event.id == event_id)
+    return query.order_by(Event.start, Event.id, User.sort_name, User.id, missing.c.shift_id)
+
+
+def summarize_queue(reviewer: ActingUser, *, event_id: UUID | None, now: datetime) -> JsonObject:
+    """The counts are for event_id if it is given. "events" always has every event with something to review."""
+    queue_scope = build_queue_scope(reviewer)
+    needs_check = build_needs_check(reviewer)
+    missing = _build_missing_subquery(now)
+    items = union_all(
+        select(Timesheet.event_id, needs_check.label("needs_check")).where(queue_scope),
+        select(missing.c.event_id, null()),
+    ).subquery()
+    event_rows = db.session.execute(
+        select(
+            Event.id,
+            Event.name,
+            Event.start,
+            Venue.time_zone,
+            func.count().filter(items.c.needs_check).label("needs_check_count"),
+            func.count().filter(~items.c.needs_check).label("as_scheduled_count"),
+            func.count().filter(items.c.needs_check.is_(None)).label("missing_count"),
+        )
+        .join(items, items.c.event_id == Event.id)
+        .join(Venue, Venue.id == Event.venue_id)
+        .where(build_event_scope(reviewer))
+        .group_by(Event.id, Venue.id)
+        .order_by(Event.start, Event.id)
+    ).all()
+    selected_rows = [row for row in event_rows if event_id in (None, row.id)]
+
+    as_scheduled = select(Timesheet.id, Timesheet.version).where(queue_scope, ~needs_check)
+    if event_id:
+        as_scheduled = as_scheduled.where(Timesheet.event_id == event_id)
+    return {
+        "needsCheckCount": sum(row.needs_check_count for row in selected_rows),
+        "asScheduledCount": sum(row.as_scheduled_count for row in selected_rows),
+        "missingCount": sum(row.missing_count for row in selected_rows),
+        "asScheduled": serialize_rows(db.session.execute(as_scheduled.limit(MAX_BULK_APPROVAL_COUNT)).all()),
+        "events": serialize_rows(event_rows),
+    }
+
+
+def _build_missing_subquery(now: datetime) -> Subquery:
+    unsubmitted_timesheets = select(
+        Timesheet.shift_id,
+        Timesheet.user_id,
+        Timesheet.event_id,
+        Timesheet.role,
+        Timesheet.work_date,
+        Timesheet.scheduled_start,
+        Timesheet.scheduled_end,
+        Timesheet.scheduled_break_min,
+        cast(Timesheet.status, Text).label("state"),
+        Timesheet.id.label("timesheet_id"),
+        Timesheet.version,
+        Timesheet.hours,
+    ).where(IS_AWAITING_SUBMISSION)
+    # A completed shift always has a timesheet, so the shifts of the past need not be read.
+    shifts_without_timesheet = select(
+        Shift.id,
+        Shift.user_id,
+        Shift.event_id,
+        Shift.role,
+        Shift.work_date,
+        Shift.start,
+        Shift.end,
+        Shift.break_min,
+        case(
+            (Shift.status == ShiftStatus.IN_PROGRESS, MissingTimesheetState.CLOCKED_IN.value),
+            else_=MissingTimesheetState.NO_RECORD.value,
+        ),
+        null(),
+        null(),
+        null(),
+    ).where(
+        Shift.status.in_([ShiftStatus.ASSIGNED, ShiftStatus.IN_PROGRESS]),
+        Shift.end <= now,
+        Shift.no_show_at.is_(None),
+        ~exists().where(Timesheet.shift_id == Shift.id, Timesheet.user_id == Shift.user_id),
+    )
+    return union_all(unsubmitted_timesheets, shifts_without_timesheet).subquery()
