@@ -1,16 +1,19 @@
 """Responses that are files."""
 
 import io
+from collections.abc import Callable
+from typing import cast
 
 from flask import Response, send_file
 
-from crewpin.core.database import JsonObject
+from crewpin.core.blueprint import ApiBlueprint, View
 
 
-def describe_download(*content_types: str) -> JsonObject:
-    """Return the OpenAPI `responses` object of a route that answers with a file, for `@blueprint.doc`."""
+def document_download(*content_types: str) -> Callable[[View], View]:
+    """Declare in the OpenAPI document that a route answers with a file of one of content_types."""
     content = {content_type: {"schema": {"type": "string", "format": "binary"}} for content_type in content_types}
-    return {"200": {"description": "The file", "content": content}}
+    responses = {"200": {"description": "The file", "content": content}}
+    return cast(Callable[[View], View], ApiBlueprint.doc(responses=responses))
 
 
 def send_download(content: bytes, *, content_type: str, file_name: str) -> Response:

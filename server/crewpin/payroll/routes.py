@@ -6,7 +6,7 @@ from crewpin.core.access import get_acting_user, require_permission
 from crewpin.core.blueprint import ApiBlueprint
 from crewpin.core.database import JsonObject, db
 from crewpin.core.dependencies import get_now
-from crewpin.core.downloads import describe_download, send_download
+from crewpin.core.downloads import document_download, send_download
 from crewpin.core.pagination import PageQuerySchema, build_page_schema, paginate
 from crewpin.core.permissions import Permission
 from crewpin.core.thread_pool import run_in_thread_pool
@@ -92,7 +92,7 @@ def list_pay_run_periods(arguments: JsonObject, pay_run_id: UUID) -> Response:
 @run_blueprint.get("/pay-runs/<uuid:pay_run_id>/export")
 @require_permission(Permission.PAYROLL_RUN)
 @run_blueprint.arguments(schemas.ExportQuerySchema, location="query")
-@run_blueprint.doc(responses=describe_download(*export.CONTENT_TYPES.values()))
+@document_download(*export.CONTENT_TYPES.values())
 def export_pay_run(arguments: JsonObject, pay_run_id: UUID) -> Response:
     export_format = arguments["export_format"]
     pay_run = runs.get_pay_run(pay_run_id)
@@ -130,7 +130,7 @@ def get_pay_period(pay_period_id: UUID) -> Response:
 
 @period_blueprint.get("/pay-periods/<uuid:pay_period_id>/payslip")
 @require_permission(Permission.PAY_VIEW, Permission.PAYROLL_RUN)
-@period_blueprint.doc(responses=describe_download("application/pdf"))
+@document_download("application/pdf")
 def download_payslip(pay_period_id: UUID) -> Response:
     payslip = periods.load_payslip(pay_period_id, viewer=get_acting_user())
     return send_download(
