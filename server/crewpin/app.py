@@ -38,10 +38,11 @@ from crewpin.diagnostics import routes as diagnostics_routes
 from crewpin.jobs import run_jobs
 from crewpin.messaging import routes as messaging_routes
 from crewpin.notifications import routes as notification_routes
-from crewpin.payroll import models as payroll_models  # noqa: F401
+from crewpin.payroll import routes as payroll_routes
 from crewpin.scheduling import availability_routes, venue_routes
 from crewpin.sockets.routes import init_sockets, ticket_blueprint
 from crewpin.staffing import worker_routes
+from crewpin.timesheets import routes as timesheet_routes
 from crewpin.users import routes as profile_routes
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
@@ -65,6 +66,9 @@ BLUEPRINTS: list[ApiBlueprint] = [
     worker_routes.blueprint,
     availability_routes.blueprint,
     attendance_routes.blueprint,
+    timesheet_routes.blueprint,
+    payroll_routes.run_blueprint,
+    payroll_routes.period_blueprint,
 ]
 
 

@@ -1,7 +1,6 @@
 """A pay period as a PDF. Inter is embedded because the standard PDF fonts cover only Latin-1."""
 
 import io
-from datetime import date
 from pathlib import Path
 from xml.sax.saxutils import escape
 from zoneinfo import ZoneInfo

@@ -30,8 +30,8 @@ class BookedShiftState(StrEnum):
 
 def preview_pay_run(*, from_date: date, to_date: date) -> JsonObject:
     booked = _build_booked_subquery(from_date, to_date)
-    count_rows = db.session.execute(select(booked.c.state, func.count()).group_by(booked.c.state))
-    counts_by_state = Counter({state: count for state, count in count_rows})
+    count_rows = db.session.execute(select(booked.c.state, func.count().label("shift_count")).group_by(booked.c.state))
+    counts_by_state = Counter({row.state: row.shift_count for row in count_rows})
     unpaid_lines = load_unpaid_lines(to_date)
     lines = filter_payable_lines(unpaid_lines)
     return {

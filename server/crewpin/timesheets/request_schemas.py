@@ -1,6 +1,6 @@
-from decimal import ROUND_HALF_UP
+from decimal import ROUND_HALF_UP, Decimal
 
-from marshmallow import fields, validate
+from marshmallow import ValidationError, fields, validate
 
 from crewpin.core.pagination import PageQuerySchema
 from crewpin.core.schemas import Instant, Line, Schema, Text
@@ -11,6 +11,11 @@ from crewpin.timesheets.schemas import TimesheetReferenceSchema
 MAX_REASON_LENGTH = 500
 MAX_NOTES_LENGTH = 2000
 MAX_ADJUSTMENT_HOURS = 48
+
+
+def _validate_adjustment_hours(hours: Decimal) -> None:
+    if not 0 < abs(hours) <= MAX_ADJUSTMENT_HOURS:
+        raise ValidationError(f"Add or take off from 0.01 to {MAX_ADJUSTMENT_HOURS} hours.")
 
 
 class TimesheetListQuerySchema(PageQuerySchema):
@@ -63,15 +68,7 @@ class TimesheetCreateSchema(Schema):
 
 class PayAdjustmentCreateSchema(Schema):
     adjustment_id = fields.UUID(data_key="id", metadata={"description": "Set by the client to make a retry safe."})
-    hours = fields.Decimal(
-        places=2,
-        rounding=ROUND_HALF_UP,
-        required=True,
-        validate=[
-            validate.Range(-MAX_ADJUSTMENT_HOURS, MAX_ADJUSTMENT_HOURS, error="Enter from {min} to {max} hours."),
-            validate.NoneOf([0], error="Enter the hours to add or take off."),
-        ],
-    )
+    hours = fields.Decimal(places=2, rounding=ROUND_HALF_UP, required=True, validate=_validate_adjustment_hours)
     reason = Line(max_length=MAX_REASON_LENGTH, required=True)
 
 

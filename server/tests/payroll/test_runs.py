@@ -144,7 +144,9 @@ def test_negative_adjustment_waits_for_a_run_with_enough_pay(
     assert (small_run["hours"], large_run["hours"]) == (1, 6)
 
 
-def test_renaming_does_not_change_the_export(create_approved, create_pay_run, create_user, managed_event, payroll_client):
+def test_renaming_does_not_change_the_export(
+    create_approved, create_pay_run, create_user, managed_event, payroll_client
+):
     owner = create_user()
     create_approved(user=owner)
     path = f"/pay-runs/{create_pay_run()['id']}/export"

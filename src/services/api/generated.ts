@@ -22,6 +22,9 @@ export const addTagTypes = [
   "Shifts",
   "Availability",
   "ClockEvents",
+  "Timesheets",
+  "PayRuns",
+  "PayPeriods",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -774,6 +777,289 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["ClockEvents"],
       }),
+      listTimesheets: build.query<
+        ListTimesheetsApiResponse,
+        ListTimesheetsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/timesheets`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            status: queryArg.status,
+            shiftId: queryArg.shiftId,
+            eventId: queryArg.eventId,
+            userId: queryArg.userId,
+            toSubmit: queryArg.toSubmit,
+          },
+        }),
+        providesTags: ["Timesheets"],
+      }),
+      createTimesheet: build.mutation<
+        CreateTimesheetApiResponse,
+        CreateTimesheetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/timesheets`,
+          method: "POST",
+          body: queryArg.timesheetCreate,
+        }),
+        invalidatesTags: ["Timesheets"],
+      }),
+      getTimesheetSummary: build.query<
+        GetTimesheetSummaryApiResponse,
+        GetTimesheetSummaryApiArg
+      >({
+        query: () => ({ url: `/timesheets/summary` }),
+        providesTags: ["Timesheets"],
+      }),
+      getTimesheet: build.query<GetTimesheetApiResponse, GetTimesheetApiArg>({
+        query: (queryArg) => ({ url: `/timesheets/${queryArg.timesheetId}` }),
+        providesTags: ["Timesheets"],
+      }),
+      updateTimesheet: build.mutation<
+        UpdateTimesheetApiResponse,
+        UpdateTimesheetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/timesheets/${queryArg.timesheetId}`,
+          method: "PATCH",
+          body: queryArg.timesheetUpdate,
+        }),
+        invalidatesTags: ["Timesheets"],
+      }),
+      submitTimesheet: build.mutation<
+        SubmitTimesheetApiResponse,
+        SubmitTimesheetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/timesheets/${queryArg.timesheetId}/submit`,
+          method: "POST",
+          body: queryArg.timesheetVersion,
+        }),
+        invalidatesTags: ["Timesheets"],
+      }),
+      approveTimesheet: build.mutation<
+        ApproveTimesheetApiResponse,
+        ApproveTimesheetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/timesheets/${queryArg.timesheetId}/approve`,
+          method: "POST",
+          body: queryArg.timesheetVersion,
+        }),
+        invalidatesTags: ["Timesheets"],
+      }),
+      rejectTimesheet: build.mutation<
+        RejectTimesheetApiResponse,
+        RejectTimesheetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/timesheets/${queryArg.timesheetId}/reject`,
+          method: "POST",
+          body: queryArg.timesheetRejection,
+        }),
+        invalidatesTags: ["Timesheets"],
+      }),
+      adjustTimesheet: build.mutation<
+        AdjustTimesheetApiResponse,
+        AdjustTimesheetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/timesheets/${queryArg.timesheetId}/adjust`,
+          method: "POST",
+          body: queryArg.timesheetAdjust,
+        }),
+        invalidatesTags: ["Timesheets"],
+      }),
+      createPayAdjustment: build.mutation<
+        CreatePayAdjustmentApiResponse,
+        CreatePayAdjustmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/timesheets/${queryArg.timesheetId}/pay-adjustments`,
+          method: "POST",
+          body: queryArg.payAdjustmentCreate,
+        }),
+        invalidatesTags: ["Timesheets"],
+      }),
+      listTimesheetQueue: build.query<
+        ListTimesheetQueueApiResponse,
+        ListTimesheetQueueApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/timesheet-queue`,
+          params: {
+            eventId: queryArg.eventId,
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Timesheets"],
+      }),
+      listMissingTimesheets: build.query<
+        ListMissingTimesheetsApiResponse,
+        ListMissingTimesheetsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/timesheet-queue/missing`,
+          params: {
+            eventId: queryArg.eventId,
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Timesheets"],
+      }),
+      getTimesheetQueueSummary: build.query<
+        GetTimesheetQueueSummaryApiResponse,
+        GetTimesheetQueueSummaryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/timesheet-queue/summary`,
+          params: {
+            eventId: queryArg.eventId,
+          },
+        }),
+        providesTags: ["Timesheets"],
+      }),
+      approveTimesheetsAsScheduled: build.mutation<
+        ApproveTimesheetsAsScheduledApiResponse,
+        ApproveTimesheetsAsScheduledApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/timesheet-queue/approve`,
+          method: "POST",
+          body: queryArg.bulkApproval,
+        }),
+        invalidatesTags: ["Timesheets"],
+      }),
+      listPayRuns: build.query<ListPayRunsApiResponse, ListPayRunsApiArg>({
+        query: (queryArg) => ({
+          url: `/pay-runs`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["PayRuns"],
+      }),
+      createPayRun: build.mutation<CreatePayRunApiResponse, CreatePayRunApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/pay-runs`,
+            method: "POST",
+            body: queryArg.payRunDates,
+          }),
+          invalidatesTags: ["PayRuns"],
+        },
+      ),
+      previewPayRun: build.query<PreviewPayRunApiResponse, PreviewPayRunApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/pay-runs/preview`,
+            params: {
+              from: queryArg["from"],
+              to: queryArg.to,
+            },
+          }),
+          providesTags: ["PayRuns"],
+        },
+      ),
+      listPayRunPreviewShifts: build.query<
+        ListPayRunPreviewShiftsApiResponse,
+        ListPayRunPreviewShiftsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/pay-runs/preview/shifts`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            state: queryArg.state,
+          },
+        }),
+        providesTags: ["PayRuns"],
+      }),
+      getPayRun: build.query<GetPayRunApiResponse, GetPayRunApiArg>({
+        query: (queryArg) => ({ url: `/pay-runs/${queryArg.payRunId}` }),
+        providesTags: ["PayRuns"],
+      }),
+      deletePayRun: build.mutation<DeletePayRunApiResponse, DeletePayRunApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/pay-runs/${queryArg.payRunId}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["PayRuns"],
+        },
+      ),
+      markPayRunPaid: build.mutation<
+        MarkPayRunPaidApiResponse,
+        MarkPayRunPaidApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/pay-runs/${queryArg.payRunId}/mark-paid`,
+          method: "POST",
+          body: queryArg.payRunPayment,
+        }),
+        invalidatesTags: ["PayRuns"],
+      }),
+      listPayRunPeriods: build.query<
+        ListPayRunPeriodsApiResponse,
+        ListPayRunPeriodsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/pay-runs/${queryArg.payRunId}/pay-periods`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["PayRuns"],
+      }),
+      exportPayRun: build.query<ExportPayRunApiResponse, ExportPayRunApiArg>({
+        query: (queryArg) => ({
+          url: `/pay-runs/${queryArg.payRunId}/export`,
+          params: {
+            format: queryArg.format,
+          },
+        }),
+        providesTags: ["PayRuns"],
+      }),
+      listPayPeriods: build.query<
+        ListPayPeriodsApiResponse,
+        ListPayPeriodsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/pay-periods`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["PayPeriods"],
+      }),
+      getPaySummary: build.query<GetPaySummaryApiResponse, GetPaySummaryApiArg>(
+        {
+          query: () => ({ url: `/pay-periods/summary` }),
+          providesTags: ["PayPeriods"],
+        },
+      ),
+      getPayPeriod: build.query<GetPayPeriodApiResponse, GetPayPeriodApiArg>({
+        query: (queryArg) => ({ url: `/pay-periods/${queryArg.payPeriodId}` }),
+        providesTags: ["PayPeriods"],
+      }),
+      downloadPayslip: build.query<
+        DownloadPayslipApiResponse,
+        DownloadPayslipApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/pay-periods/${queryArg.payPeriodId}/payslip`,
+        }),
+        providesTags: ["PayPeriods"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -1159,6 +1445,154 @@ export type MarkNoShowApiArg = {
 export type ClearNoShowApiResponse = unknown;
 export type ClearNoShowApiArg = {
   shiftId: string;
+};
+export type ListTimesheetsApiResponse = /** status 200 OK */ TimesheetPage;
+export type ListTimesheetsApiArg = {
+  limit?: number;
+  cursor?: string;
+  status?: "draft" | "submitted" | "approved" | "rejected";
+  shiftId?: string;
+  eventId?: string;
+  userId?: string;
+  /** Only drafts and rejected timesheets. */
+  toSubmit?: boolean;
+};
+export type CreateTimesheetApiResponse =
+  /** status 201 Created */ TimesheetDetail;
+export type CreateTimesheetApiArg = {
+  timesheetCreate: TimesheetCreate;
+};
+export type GetTimesheetSummaryApiResponse =
+  /** status 200 OK */ TimesheetSummary;
+export type GetTimesheetSummaryApiArg = void;
+export type GetTimesheetApiResponse = /** status 200 OK */ TimesheetDetail;
+export type GetTimesheetApiArg = {
+  timesheetId: string;
+};
+export type UpdateTimesheetApiResponse = /** status 200 OK */ TimesheetDetail;
+export type UpdateTimesheetApiArg = {
+  timesheetId: string;
+  timesheetUpdate: TimesheetUpdate;
+};
+export type SubmitTimesheetApiResponse = /** status 200 OK */ TimesheetDetail;
+export type SubmitTimesheetApiArg = {
+  timesheetId: string;
+  timesheetVersion: TimesheetVersion;
+};
+export type ApproveTimesheetApiResponse = /** status 200 OK */ TimesheetDetail;
+export type ApproveTimesheetApiArg = {
+  timesheetId: string;
+  timesheetVersion: TimesheetVersion;
+};
+export type RejectTimesheetApiResponse = /** status 200 OK */ TimesheetDetail;
+export type RejectTimesheetApiArg = {
+  timesheetId: string;
+  timesheetRejection: TimesheetRejection;
+};
+export type AdjustTimesheetApiResponse = /** status 200 OK */ TimesheetDetail;
+export type AdjustTimesheetApiArg = {
+  timesheetId: string;
+  timesheetAdjust: TimesheetAdjust;
+};
+export type CreatePayAdjustmentApiResponse =
+  /** status 201 Created */ TimesheetDetail;
+export type CreatePayAdjustmentApiArg = {
+  timesheetId: string;
+  payAdjustmentCreate: PayAdjustmentCreate;
+};
+export type ListTimesheetQueueApiResponse =
+  /** status 200 OK */ QueuedTimesheetPage;
+export type ListTimesheetQueueApiArg = {
+  eventId?: string;
+  limit?: number;
+  cursor?: string;
+};
+export type ListMissingTimesheetsApiResponse =
+  /** status 200 OK */ MissingTimesheetPage;
+export type ListMissingTimesheetsApiArg = {
+  eventId?: string;
+  limit?: number;
+  cursor?: string;
+};
+export type GetTimesheetQueueSummaryApiResponse =
+  /** status 200 OK */ TimesheetQueueSummary;
+export type GetTimesheetQueueSummaryApiArg = {
+  eventId?: string;
+};
+export type ApproveTimesheetsAsScheduledApiResponse =
+  /** status 200 OK */ BulkApprovalResult;
+export type ApproveTimesheetsAsScheduledApiArg = {
+  bulkApproval: BulkApproval;
+};
+export type ListPayRunsApiResponse = /** status 200 OK */ PayRunPage;
+export type ListPayRunsApiArg = {
+  limit?: number;
+  cursor?: string;
+};
+export type CreatePayRunApiResponse = /** status 201 Created */ PayRun;
+export type CreatePayRunApiArg = {
+  payRunDates: PayRunDates;
+};
+export type PreviewPayRunApiResponse = /** status 200 OK */ PayRunPreview;
+export type PreviewPayRunApiArg = {
+  from: string;
+  to: string;
+};
+export type ListPayRunPreviewShiftsApiResponse =
+  /** status 200 OK */ BookedShiftPage;
+export type ListPayRunPreviewShiftsApiArg = {
+  from: string;
+  to: string;
+  limit?: number;
+  cursor?: string;
+  state:
+    | "to_be_paid"
+    | "awaiting_approval"
+    | "not_submitted"
+    | "no_record"
+    | "no_show"
+    | "cancelled"
+    | "in_pay_run";
+};
+export type GetPayRunApiResponse = /** status 200 OK */ PayRun;
+export type GetPayRunApiArg = {
+  payRunId: string;
+};
+export type DeletePayRunApiResponse = unknown;
+export type DeletePayRunApiArg = {
+  payRunId: string;
+};
+export type MarkPayRunPaidApiResponse = /** status 200 OK */ PayRun;
+export type MarkPayRunPaidApiArg = {
+  payRunId: string;
+  payRunPayment: PayRunPayment;
+};
+export type ListPayRunPeriodsApiResponse =
+  /** status 200 OK */ PayPeriodTotalsPage;
+export type ListPayRunPeriodsApiArg = {
+  payRunId: string;
+  limit?: number;
+  cursor?: string;
+};
+export type ExportPayRunApiResponse = /** status 200 The file */ Blob;
+export type ExportPayRunApiArg = {
+  payRunId: string;
+  format?: "csv" | "xlsx";
+};
+export type ListPayPeriodsApiResponse = /** status 200 OK */ PayPeriodPage;
+export type ListPayPeriodsApiArg = {
+  limit?: number;
+  cursor?: string;
+};
+export type GetPaySummaryApiResponse = /** status 200 OK */ PaySummary;
+export type GetPaySummaryApiArg = void;
+export type GetPayPeriodApiResponse = /** status 200 OK */ PayPeriod;
+export type GetPayPeriodApiArg = {
+  payPeriodId: string;
+};
+export type DownloadPayslipApiResponse = /** status 200 The file */ Blob;
+export type DownloadPayslipApiArg = {
+  payPeriodId: string;
 };
 export type Health = {
   status: string;
@@ -1923,6 +2357,427 @@ export type ClockEventBatchRejection = {
   reason: string;
   ids: string[];
 };
+export type Timesheet = {
+  shiftId: string;
+  userId: string;
+  userName: string;
+  eventId: string;
+  eventName: string;
+  timeZone: string;
+  role: string;
+  workDate: string;
+  scheduledStart: string;
+  scheduledEnd: string;
+  scheduledBreakMin: number;
+  id: string;
+  clockIn: string;
+  clockOut: string;
+  breakMin: number;
+  hours: number;
+  notes: string;
+  status: "draft" | "submitted" | "approved" | "rejected";
+  version: number;
+  flags: (
+    | "offline"
+    | "clock_skew"
+    | "auto_closed"
+    | "off_site"
+    | "recorded_by_manager"
+    | "interrupted"
+    | "self_reviewed"
+    | "corrected"
+    | "off_schedule"
+    | "own_rate"
+    | "overlap"
+  )[];
+  /** The device's clock minus the server's. */
+  clockSkewS: number | null;
+  correctionReason: string | null;
+  clockInBlock: "pending" | "rejected" | null;
+  isNoShow: boolean;
+  reviewerId: string | null;
+  rejectReason: string | null;
+  /** Null for a client's user. */
+  rateCents: number | null;
+  /** Null for a client's user. */
+  amountCents: number | null;
+  payPeriodId: string | null;
+  paidAt: string | null;
+};
+export type TimesheetPage = {
+  items: Timesheet[];
+  nextCursor: string | null;
+};
+export type TimesheetHistoryEntry = {
+  sequence: number;
+  at: string;
+  action:
+    | "clocked_in"
+    | "clocked_out"
+    | "auto_closed"
+    | "clock_out_synced"
+    | "clock_in_confirmed"
+    | "clock_in_rejected"
+    | "added_by_manager"
+    | "edited"
+    | "corrected"
+    | "submitted"
+    | "rejected"
+    | "adjusted"
+    | "approved"
+    | "marked_no_show"
+    | "no_show_cleared"
+    | "pay_adjusted"
+    | "paid";
+  actorId: string | null;
+  actorName: string | null;
+  reason: string | null;
+  clockIn: string;
+  clockOut: string;
+  breakMin: number;
+  hours: number;
+  adjustmentHours: number | null;
+};
+export type TimesheetDetail = {
+  shiftId: string;
+  userId: string;
+  userName: string;
+  eventId: string;
+  eventName: string;
+  timeZone: string;
+  role: string;
+  workDate: string;
+  scheduledStart: string;
+  scheduledEnd: string;
+  scheduledBreakMin: number;
+  id: string;
+  clockIn: string;
+  clockOut: string;
+  breakMin: number;
+  hours: number;
+  notes: string;
+  status: "draft" | "submitted" | "approved" | "rejected";
+  version: number;
+  flags: (
+    | "offline"
+    | "clock_skew"
+    | "auto_closed"
+    | "off_site"
+    | "recorded_by_manager"
+    | "interrupted"
+    | "self_reviewed"
+    | "corrected"
+    | "off_schedule"
+    | "own_rate"
+    | "overlap"
+  )[];
+  /** The device's clock minus the server's. */
+  clockSkewS: number | null;
+  correctionReason: string | null;
+  clockInBlock: "pending" | "rejected" | null;
+  isNoShow: boolean;
+  reviewerId: string | null;
+  rejectReason: string | null;
+  /** Null for a client's user. */
+  rateCents: number | null;
+  /** Null for a client's user. */
+  amountCents: number | null;
+  payPeriodId: string | null;
+  paidAt: string | null;
+  maxBreakMin: number;
+  canReview: boolean;
+  history: TimesheetHistoryEntry[];
+};
+export type TimesheetCreate = {
+  shiftId: string;
+  /** A former assignee. The default is the current one. */
+  userId?: string;
+  clockIn: string;
+  clockOut: string;
+  breakMin: number;
+  reason: string;
+};
+export type TimesheetSummary = {
+  toSubmitCount: number;
+  toSubmitHours: number;
+  submittedCount: number;
+  submittedHours: number;
+  unpaidCount: number;
+  unpaidHours: number;
+};
+export type TimesheetUpdate = {
+  /** The version that the user saw. Another one gives 409. */
+  version?: number;
+  clockIn?: string;
+  clockOut?: string;
+  breakMin?: number;
+  notes?: string;
+  /** Required to change clockIn or clockOut. */
+  reason?: string;
+};
+export type TimesheetVersion = {
+  /** The version that the user saw. Another one gives 409. */
+  version?: number;
+};
+export type TimesheetRejection = {
+  /** The version that the user saw. Another one gives 409. */
+  version?: number;
+  reason: string;
+};
+export type TimesheetAdjust = {
+  /** The version that the user saw. Another one gives 409. */
+  version?: number;
+  clockIn?: string;
+  clockOut?: string;
+  breakMin?: number;
+  reason: string;
+};
+export type PayAdjustmentCreate = {
+  /** Set by the client to make a retry safe. */
+  id?: string;
+  hours: number;
+  reason: string;
+};
+export type QueuedTimesheet = {
+  shiftId: string;
+  userId: string;
+  userName: string;
+  eventId: string;
+  eventName: string;
+  timeZone: string;
+  role: string;
+  workDate: string;
+  scheduledStart: string;
+  scheduledEnd: string;
+  scheduledBreakMin: number;
+  id: string;
+  clockIn: string;
+  clockOut: string;
+  breakMin: number;
+  hours: number;
+  notes: string;
+  status: "draft" | "submitted" | "approved" | "rejected";
+  version: number;
+  flags: (
+    | "offline"
+    | "clock_skew"
+    | "auto_closed"
+    | "off_site"
+    | "recorded_by_manager"
+    | "interrupted"
+    | "self_reviewed"
+    | "corrected"
+    | "off_schedule"
+    | "own_rate"
+    | "overlap"
+  )[];
+  /** The device's clock minus the server's. */
+  clockSkewS: number | null;
+  correctionReason: string | null;
+  clockInBlock: "pending" | "rejected" | null;
+  isNoShow: boolean;
+  reviewerId: string | null;
+  rejectReason: string | null;
+  /** Null for a client's user. */
+  rateCents: number | null;
+  /** Null for a client's user. */
+  amountCents: number | null;
+  payPeriodId: string | null;
+  paidAt: string | null;
+  needsCheck: boolean;
+};
+export type QueuedTimesheetPage = {
+  items: QueuedTimesheet[];
+  nextCursor: string | null;
+};
+export type MissingTimesheet = {
+  shiftId: string;
+  userId: string;
+  userName: string;
+  eventId: string;
+  eventName: string;
+  timeZone: string;
+  role: string;
+  workDate: string;
+  scheduledStart: string;
+  scheduledEnd: string;
+  scheduledBreakMin: number;
+  state: "no_record" | "clocked_in" | "draft" | "rejected";
+  timesheetId: string | null;
+  version: number | null;
+  hours: number | null;
+};
+export type MissingTimesheetPage = {
+  items: MissingTimesheet[];
+  nextCursor: string | null;
+};
+export type TimesheetReference = {
+  id: string;
+  version: number;
+};
+export type TimesheetQueueEvent = {
+  needsCheckCount: number;
+  asScheduledCount: number;
+  missingCount: number;
+  id: string;
+  name: string;
+  start: string;
+  timeZone: string;
+};
+export type TimesheetQueueSummary = {
+  needsCheckCount: number;
+  asScheduledCount: number;
+  missingCount: number;
+  asScheduled: TimesheetReference[];
+  events: TimesheetQueueEvent[];
+};
+export type BulkApprovalResult = {
+  approvedCount: number;
+  skippedCount: number;
+};
+export type BulkApproval = {
+  timesheets: TimesheetReference[];
+};
+export type PayRun = {
+  from: string;
+  to: string;
+  currency: string;
+  hours: number;
+  grossCents: number;
+  id: string;
+  staffCount: number;
+  lineCount: number;
+  createdAt: string;
+  paidAt: string | null;
+};
+export type PayRunPage = {
+  items: PayRun[];
+  nextCursor: string | null;
+};
+export type PayRunDates = {
+  from: string;
+  to: string;
+};
+export type BookedShiftCount = {
+  state:
+    | "to_be_paid"
+    | "awaiting_approval"
+    | "not_submitted"
+    | "no_record"
+    | "no_show"
+    | "cancelled"
+    | "in_pay_run";
+  count: number;
+};
+export type PayRunPreview = {
+  from: string;
+  to: string;
+  currency: string;
+  hours: number;
+  grossCents: number;
+  staffCount: number;
+  lineCount: number;
+  /** Included timesheets from before `from`. */
+  earlierCount: number;
+  adjustmentCount: number;
+  /** Negative adjustments that wait for a run with enough pay. */
+  deferredAdjustmentCount: number;
+  bookedCount: number;
+  states: BookedShiftCount[];
+};
+export type BookedShift = {
+  shiftId: string;
+  userId: string;
+  userName: string;
+  eventId: string;
+  eventName: string;
+  timeZone: string;
+  role: string;
+  workDate: string;
+  scheduledStart: string;
+  scheduledEnd: string;
+  scheduledBreakMin: number;
+  state:
+    | "to_be_paid"
+    | "awaiting_approval"
+    | "not_submitted"
+    | "no_record"
+    | "no_show"
+    | "cancelled"
+    | "in_pay_run";
+  timesheetId: string | null;
+  hours: number | null;
+  amountCents: number | null;
+};
+export type BookedShiftPage = {
+  items: BookedShift[];
+  nextCursor: string | null;
+};
+export type PayRunPayment = {
+  paidAt: string;
+};
+export type PayPeriodTotals = {
+  from: string;
+  to: string;
+  currency: string;
+  hours: number;
+  grossCents: number;
+  id: string;
+  payRunId: string;
+  userId: string;
+  userName: string;
+  payrollId: string | null;
+  paidAt: string | null;
+};
+export type PayPeriodTotalsPage = {
+  items: PayPeriodTotals[];
+  nextCursor: string | null;
+};
+export type PayLine = {
+  id: string;
+  timesheetId: string;
+  payPeriodId: string | null;
+  kind: "timesheet" | "adjustment";
+  workDate: string;
+  clientName: string;
+  eventName: string;
+  role: string;
+  clockIn: string;
+  clockOut: string;
+  timeZone: string;
+  breakMin: number;
+  hours: number;
+  rateCents: number;
+  amountCents: number;
+  reason: string | null;
+};
+export type PayPeriod = {
+  from: string;
+  to: string;
+  currency: string;
+  hours: number;
+  grossCents: number;
+  id: string;
+  payRunId: string;
+  userId: string;
+  userName: string;
+  payrollId: string | null;
+  paidAt: string | null;
+  lines: PayLine[];
+};
+export type PayPeriodPage = {
+  items: PayPeriod[];
+  nextCursor: string | null;
+};
+export type PaySummary = {
+  currency: string;
+  unpaidCents: number;
+  unpaidHours: number;
+  unpaidLines: PayLine[];
+  awaitingApprovalCount: number;
+  /** Paid periods, newest first. */
+  recentPeriods: PayPeriodTotals[];
+};
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
@@ -2042,4 +2897,47 @@ export const {
   useRejectClockEventsMutation,
   useMarkNoShowMutation,
   useClearNoShowMutation,
+  useListTimesheetsQuery,
+  useLazyListTimesheetsQuery,
+  useCreateTimesheetMutation,
+  useGetTimesheetSummaryQuery,
+  useLazyGetTimesheetSummaryQuery,
+  useGetTimesheetQuery,
+  useLazyGetTimesheetQuery,
+  useUpdateTimesheetMutation,
+  useSubmitTimesheetMutation,
+  useApproveTimesheetMutation,
+  useRejectTimesheetMutation,
+  useAdjustTimesheetMutation,
+  useCreatePayAdjustmentMutation,
+  useListTimesheetQueueQuery,
+  useLazyListTimesheetQueueQuery,
+  useListMissingTimesheetsQuery,
+  useLazyListMissingTimesheetsQuery,
+  useGetTimesheetQueueSummaryQuery,
+  useLazyGetTimesheetQueueSummaryQuery,
+  useApproveTimesheetsAsScheduledMutation,
+  useListPayRunsQuery,
+  useLazyListPayRunsQuery,
+  useCreatePayRunMutation,
+  usePreviewPayRunQuery,
+  useLazyPreviewPayRunQuery,
+  useListPayRunPreviewShiftsQuery,
+  useLazyListPayRunPreviewShiftsQuery,
+  useGetPayRunQuery,
+  useLazyGetPayRunQuery,
+  useDeletePayRunMutation,
+  useMarkPayRunPaidMutation,
+  useListPayRunPeriodsQuery,
+  useLazyListPayRunPeriodsQuery,
+  useExportPayRunQuery,
+  useLazyExportPayRunQuery,
+  useListPayPeriodsQuery,
+  useLazyListPayPeriodsQuery,
+  useGetPaySummaryQuery,
+  useLazyGetPaySummaryQuery,
+  useGetPayPeriodQuery,
+  useLazyGetPayPeriodQuery,
+  useDownloadPayslipQuery,
+  useLazyDownloadPayslipQuery,
 } = injectedRtkApi;
