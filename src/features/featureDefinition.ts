@@ -4,6 +4,7 @@ import type { ComponentType } from 'react';
 import type { IconName } from '@/components';
 import type { i18n } from '@/locales/i18n';
 import type { RouteName, ScreenProps, TabName } from '@/navigation/routes';
+import type { Shift } from '@/services/api/generated';
 import type { PermissionRequirement } from '@/services/session/permissions';
 import type { Tone } from '@/theme';
 
@@ -77,14 +78,27 @@ export interface BackgroundEntry extends Entry {
   component: ComponentType;
 }
 
+/** A card on Shift detail. The component renders null when it has nothing for the shift. */
+export interface ShiftSectionEntry extends OrderedEntry {
+  component: ComponentType<{ shift: Shift }>;
+}
+
+/** An IconButton beside a person, such as Message. */
+export interface ContactActionEntry extends OrderedEntry {
+  component: ComponentType<{ userId: string; name: string }>;
+}
+
 export interface FeatureEntries {
   screens: ScreenEntry;
   tabs: TabEntry;
   moreRows: MoreRowEntry;
+  homeHeaderActions: ComponentEntry;
   homeSections: ComponentEntry;
   todoSources: TodoSourceEntry;
   quickActions: QuickActionEntry;
   profileRows: ComponentEntry;
+  shiftSections: ShiftSectionEntry;
+  contactActions: ContactActionEntry;
   notificationTargets: NotificationTargetEntry;
   backgroundComponents: BackgroundEntry;
 }

@@ -70,15 +70,25 @@ function SkeletonCard() {
   );
 }
 
+function SkeletonHero() {
+  return <Skeleton height={240} radius={radii.lg} />;
+}
+
+const PLACEHOLDERS = {
+  rows: SkeletonRow,
+  cards: SkeletonCard,
+  hero: SkeletonHero,
+};
+
 export function SkeletonList({
   variant = 'rows',
   count = 5,
 }: {
-  variant?: 'rows' | 'cards';
+  variant?: keyof typeof PLACEHOLDERS;
   count?: number;
 }) {
   const { t } = useTranslation();
-  const Placeholder = variant === 'rows' ? SkeletonRow : SkeletonCard;
+  const Placeholder = PLACEHOLDERS[variant];
   const placeholders = Array.from({ length: count }, (_, index) => (
     <Placeholder key={index} />
   ));

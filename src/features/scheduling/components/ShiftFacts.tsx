@@ -1,0 +1,122 @@
+import * as Clipboard from 'expo-clipboard';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Avatar,
+  IconButton,
+  ListGroup,
+  ListRow,
+  Row,
+  showToast,
+} from '@/components';
+import { useDevice } from '@/device';
+import {
+  countMinutesBetween,
+  formatClockChange,
+  formatDateTimeRange,
+  formatDuration,
+  joinDetails,
+} from '@/formatting';
+import { useFeatureEntries } from '@/hooks/useFeatureEntries';
+import type { Shift } from '@/services/api/generated';
+
+/** When, where, what to wear and whom to ask. */
+export function ShiftFacts({ shift }: { shift: Shift }) {
+  const { t } = useTranslation('scheduling');
+  const { start, end, venue, event, breakMin } = shift;
+
+  const copyAddress = async () => {
+    await Clipboard.setStringAsync(`${venue.name}, ${venue.address}`);
+    showToast({ title: t('detail.addressCopied') });
+  };
+
+  return (
+    <ListGroup>
+      <ListRow
+        icon="clock"
+        title={formatDateTimeRange(start, end, venue.timeZone)}
+        subtitle={joinDetails(
+          formatDuration(countMinutesBetween(start, end)),
+          breakMin > 0
+            ? t('detail.break', { duration: formatDuration(breakMin) })
+            : t('detail.noBreak'),
+          formatClockChange(start, end, venue.timeZone),
+        )}
+      />
+      <ListRow
+        icon="map-pin"
+        title={venue.name}
+        subtitle={joinDetails(venue.address, venue.entryInstructions)}
+        action={
+          venue.address ? (
+            <IconButton
+              icon="copy"
+              variant="tinted"
+              label={t('detail.copyAddress')}
+              onPress={copyAddress}
+            />
+          ) : null
+        }
+      />
+      {event.dress ? (
+        <ListRow
+          icon="briefcase"
+          tone="violet"
+          title={t('detail.dress')}
+          subtitle={event.dress}
+        />
+      ) : null}
+      {event.notes ? (
+        <ListRow
+          icon="info"
+          tone="warning"
+          title={t('detail.notes')}
+          subtitle={event.notes}
+        />
+      ) : null}
+      {shift.status !== 'open' &&
+        shift.managers.map((manager) => (
+          <ManagerRow key={manager.id} manager={manager} />
+        ))}
+    </ListGroup>
+  );
+}
+
+function ManagerRow({
+  manager: { id, name, phone },
+}: {
+  manager: Shift['managers'][number];
+}) {
+  const { t } = useTranslation('scheduling');
+  const { system } = useDevice();
+  const contactActions = useFeatureEntries('contactActions');
+  const callManager = () =>
+    system
+      .openUrl(`tel:${phone}`)
+      .catch(() =>
+        showToast({ tone: 'danger', title: t('detail.callFailed', { phone }) }),
+      );
+
+  return (
+    <ListRow
+      leading={<Avatar name={name} />}
+      title={name}
+      subtitle={t('detail.manager')}
+      action={
+        <Row gap="sm">
+          {phone !== null && (
+            <IconButton
+              icon="phone"
+              variant="tinted"
+              label={t('detail.call', { name })}
+              onPress={callManager}
+            />
+          )}
+          {contactActions.map(({ id: actionId, component: ContactAction }) => (
+            <ContactAction key={actionId} userId={id} name={name} />
+          ))}
+        </Row>
+      }
+    />
+  );
+}

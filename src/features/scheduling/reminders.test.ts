@@ -1,0 +1,109 @@
+import { waitFor } from '@testing-library/react-native';
+
+import { createFakeLocalNotifications } from '@dev/fakes/fakeNotifications';
+import { refuse } from '@test/fakeServer';
+import { fixDateForTests } from '@test/fixedDate';
+import { renderApp } from '@test/renderApp';
+import { buildShift, serveShifts } from '@test/shifts';
+
+import { buildReminders, replaceReminders } from './reminders';
+
+fixDateForTests('2027-01-14T12:00:00Z');
+
+const SHIFTS_CHANGED = { tags: ['Shifts'] };
+
+async function renderWithReminder() {
+  const app = await renderApp({
+    server: serveShifts([buildShift({ startsInMin: 120 })]),
+  });
+  await waitFor(() =>
+    expect(app.device.localNotifications.getNotifications()).toHaveLength(1),
+  );
+  return app;
+}
+
+test('reminds a day and an hour before the start', () => {
+  const reminders = buildReminders(
+    [buildShift({ start: '2027-01-16T18:00:00Z' })],
+    Date.now(),
+  );
+
+  expect(reminders).toMatchObject([
+    {
+      title: 'Tomorrow: Winter Gala',
+      triggerAtMs: Date.parse('2027-01-15T18:00:00Z'),
+    },
+    {
+      title: 'Winter Gala starts in an hour',
+      triggerAtMs: Date.parse('2027-01-16T17:00:00Z'),
+    },
+  ]);
+});
+
+test.each([
+  [61, 1],
+  [60, 0],
+])('a shift in %d minutes has %d reminders', (startsInMin, reminderCount) => {
+  expect(
+    buildReminders([buildShift({ startsInMin })], Date.now()),
+  ).toHaveLength(reminderCount);
+});
+
+test('stays under the 64 pending notifications that iOS keeps', () => {
+  const shifts = Array.from({ length: 50 }, (_, index) =>
+    buildShift({ id: `shift-${index}`, startsInMin: (index + 2) * 1440 }),
+  );
+
+  expect(buildReminders(shifts, Date.now())).toHaveLength(40);
+});
+
+test('leaves other notifications scheduled', async () => {
+  const notifications = createFakeLocalNotifications();
+  await notifications.schedule({ id: 'other', triggerAtMs: Date.now() + 1000 });
+
+  await replaceReminders(notifications, []);
+
+  expect(await notifications.getScheduledIds()).toEqual(['other']);
+});
+
+test('schedules the reminders once the user allows notifications in the settings', async () => {
+  const localNotifications = createFakeLocalNotifications();
+  localNotifications.setPermission('denied');
+  const app = await renderApp({
+    server: serveShifts([buildShift({ startsInMin: 120 })]),
+    device: { localNotifications },
+  });
+  expect(localNotifications.getNotifications()).toEqual([]);
+
+  localNotifications.setPermission('granted');
+  await app.setAppState('active');
+
+  await waitFor(() =>
+    expect(localNotifications.getNotifications()).toHaveLength(1),
+  );
+});
+
+test('cancels the reminder of a shift that is cancelled', async () => {
+  const app = await renderWithReminder();
+
+  serveShifts(
+    [buildShift({ startsInMin: 120, status: 'cancelled' })],
+    app.server,
+  );
+  await app.receiveFrame('data.changed', SHIFTS_CHANGED);
+
+  await waitFor(() =>
+    expect(app.device.localNotifications.getNotifications()).toEqual([]),
+  );
+});
+
+test('cancels the reminders when the session ends', async () => {
+  const app = await renderWithReminder();
+
+  app.server.on('GET /shifts', refuse(401, 'unauthorized', 'Sign in again.'));
+  await app.receiveFrame('data.changed', SHIFTS_CHANGED);
+
+  await waitFor(() =>
+    expect(app.device.localNotifications.getNotifications()).toEqual([]),
+  );
+});

@@ -1,0 +1,28 @@
+const localization =
+  jest.requireMock<typeof import('expo-localization')>('expo-localization');
+
+/** Switches the phone to US settings in New York, until mocks are restored. */
+export function mockUnitedStatesLocale(): void {
+  const [locale] = localization.getLocales();
+  const [calendar] = localization.getCalendars();
+  jest
+    .spyOn(localization, 'getLocales')
+    .mockReturnValue([
+      {
+        ...locale,
+        languageTag: 'en-US',
+        regionCode: 'US',
+        measurementSystem: 'us',
+      },
+    ]);
+  jest
+    .spyOn(localization, 'getCalendars')
+    .mockReturnValue([
+      {
+        ...calendar,
+        timeZone: 'America/New_York',
+        uses24hourClock: false,
+        firstWeekday: 1,
+      },
+    ]);
+}
