@@ -21,4 +21,6 @@ access_log_format = '%(t)s %(h)s "%(m)s %(U)s" %(s)s %(B)s %(M)sms %({x-request-
 
 
 def post_worker_init(worker: Any) -> None:
-    worker.wsgi.extensions["crewpin.socket_hub"].close_connections_on_shutdown(lambda: worker.alive)
+    # The benchmarks also run a bare Flask application with these settings.
+    if socket_hub := worker.wsgi.extensions.get("crewpin.socket_hub"):
+        socket_hub.close_connections_on_shutdown(lambda: worker.alive)
