@@ -5,24 +5,20 @@ const localization =
 export function mockUnitedStatesLocale(): void {
   const [locale] = localization.getLocales();
   const [calendar] = localization.getCalendars();
-  jest
-    .spyOn(localization, 'getLocales')
-    .mockReturnValue([
-      {
-        ...locale,
-        languageTag: 'en-US',
-        regionCode: 'US',
-        measurementSystem: 'us',
-      },
-    ]);
-  jest
-    .spyOn(localization, 'getCalendars')
-    .mockReturnValue([
-      {
-        ...calendar,
-        timeZone: 'America/New_York',
-        uses24hourClock: false,
-        firstWeekday: 1,
-      },
-    ]);
+  jest.spyOn(localization, 'getLocales').mockReturnValue([
+    {
+      ...locale,
+      languageTag: 'en-US',
+      regionCode: 'US',
+      measurementSystem: 'us',
+    },
+  ]);
+  jest.spyOn(localization, 'getCalendars').mockReturnValue([
+    {
+      ...calendar,
+      timeZone: 'America/New_York',
+      uses24hourClock: false,
+      firstWeekday: 1,
+    },
+  ]);
 }
