@@ -5,6 +5,7 @@ import { createNativeDependencies } from './createNativeDependencies';
 // These modules create native objects when they are imported.
 jest.mock('./nativeBackgroundLocation', () => ({}));
 jest.mock('./nativeCamera', () => ({}));
+jest.mock('./NativeDateTimePicker', () => ({}));
 jest.mock('./nativeFaceModelRuntime', () => ({}));
 jest.mock('./nativeFilePicker', () => ({}));
 jest.mock('./NativeMapView', () => ({}));

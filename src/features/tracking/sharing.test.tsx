@@ -11,7 +11,7 @@ import { getTracker } from './tracker/trackingTask';
 
 const SHIFT = {
   id: 'shift-1',
-  end: '2999-01-01T00:00:00Z',
+  end: new Date(Date.now() + 3_600_000).toISOString(),
   event: { name: 'Winter Gala' },
 };
 

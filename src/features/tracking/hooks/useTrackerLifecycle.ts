@@ -9,6 +9,9 @@ import { listQueuedClockInShiftIds } from '../queuedClockIns';
 import { getDeadlineMs } from '../tracker/trackingState';
 import { useTracker, useTrackingState } from './useTracker';
 
+// A timer can fire slightly before its time.
+const TIMER_MARGIN_MS = 100;
+
 /** Connects the tracker to the app's launch, resume, sign-out and server events. */
 export function useTrackerLifecycle(): void {
   const tracker = useTracker();
@@ -31,7 +34,7 @@ export function useTrackerLifecycle(): void {
     if (Number.isFinite(nextDeadlineMs)) {
       const timer = setTimeout(
         () => void tracker.store.update(),
-        nextDeadlineMs - Date.now(),
+        nextDeadlineMs - Date.now() + TIMER_MARGIN_MS,
       );
       return () => clearTimeout(timer);
     }
