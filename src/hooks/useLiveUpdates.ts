@@ -13,6 +13,14 @@ function subscribeToAppState(listener: () => void) {
   return () => subscription.remove();
 }
 
+/** Returns a function that patches a cached row, or invalidates tags at a limited rate. */
+export function useDataChangeHandler() {
+  const store = useAppStore();
+  const changeHandler = useMemo(() => createDataChangeHandler(store), [store]);
+  useEffect(() => changeHandler.stop, [changeHandler]);
+  return changeHandler.handleChange;
+}
+
 /** Keeps the socket open while the app is in the foreground, and the cache current with it. */
 export function useLiveUpdates(): void {
   const { socket } = useServices();
@@ -22,13 +30,12 @@ export function useLiveUpdates(): void {
     subscribeToAppState,
     () => AppState.currentState !== 'background',
   );
-  const changeHandler = useMemo(() => createDataChangeHandler(store), [store]);
+  const handleChange = useDataChangeHandler();
 
-  useEffect(() => changeHandler.stop, [changeHandler]);
   useEffect(
     () => (isOnline && isInForeground ? socket.connect() : undefined),
     [isOnline, isInForeground, socket],
   );
-  useSocketFrame('data.changed', changeHandler.handleChange);
+  useSocketFrame('data.changed', handleChange);
   useSocketResync(() => store.dispatch(invalidateTags()));
 }

@@ -1,6 +1,8 @@
 import type { FeatureDefinition } from '@/features/featureDefinition';
 import { homeFeature } from '@/features/home/feature';
+import { messagingFeature } from '@/features/messaging/feature';
 import { moreFeature } from '@/features/more/feature';
+import { notificationsFeature } from '@/features/notifications/feature';
 import { offlineFeature } from '@/features/offline/feature';
 import { schedulingFeature } from '@/features/scheduling/feature';
 import { trackingFeature } from '@/features/tracking/feature';
@@ -8,7 +10,9 @@ import { trackingFeature } from '@/features/tracking/feature';
 // prettier-ignore
 export const features: readonly FeatureDefinition[] = [
   homeFeature,
+  messagingFeature,
   moreFeature,
+  notificationsFeature,
   offlineFeature,
   schedulingFeature,
   trackingFeature,

@@ -49,6 +49,16 @@ export function EmptyState({
   );
 }
 
+/** The empty state of a search without results. */
+export function useNoMatchesState(): EmptyStateProps {
+  const { t } = useTranslation();
+  return {
+    icon: 'search',
+    title: t('states.noMatches'),
+    message: t('states.noMatchesMessage'),
+  };
+}
+
 export function ErrorState({
   message,
   onRetry,
