@@ -98,6 +98,9 @@ export function Screen({
           </View>
         ) : null}
       </KeyboardAvoidingView>
+      {isEdgeToEdge && layout === 'scroll' && (
+        <View style={[styles.statusBarScrim, { height: insets.top }]} />
+      )}
     </View>
   );
 }
@@ -105,6 +108,15 @@ export function Screen({
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
+  // Keeps the clock legible over content that scrolls under it.
+  statusBarScrim: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    opacity: 0.85,
+    backgroundColor: colors.page,
+  },
   toolbar: {
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,

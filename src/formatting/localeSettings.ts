@@ -13,8 +13,7 @@ export interface LocaleSettings {
 const MONTH_FIRST_REGIONS = ['US', 'CA', 'PH'];
 const MONDAY = 1;
 
-/** Not cached, because the user can change these settings or time zones while the app runs. */
-export function getLocaleSettings(): LocaleSettings {
+function readLocaleSettings(): LocaleSettings {
   const [locale] = getLocales();
   const [calendar] = getCalendars();
   return {
@@ -26,4 +25,20 @@ export function getLocaleSettings(): LocaleSettings {
     firstWeekday: calendar.firstWeekday ? calendar.firstWeekday - 1 : MONDAY,
     usesImperialUnits: locale.measurementSystem === 'us',
   };
+}
+
+let cachedSettings: LocaleSettings | null = null;
+
+/**
+ * Reading is two native calls, and a list formats hundreds of values. The result is
+ * kept only until the current task ends, since the settings can change while the app runs.
+ */
+export function getLocaleSettings(): LocaleSettings {
+  if (cachedSettings === null) {
+    cachedSettings = readLocaleSettings();
+    void Promise.resolve().then(() => {
+      cachedSettings = null;
+    });
+  }
+  return cachedSettings;
 }

@@ -1,12 +1,13 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { object, string } from 'yup';
+
+import { spacing } from '@/theme';
 
 import { Chip } from '../Chip';
 import { TextField } from '../forms/TextField';
-import { Row } from '../Stack';
 import {
   ConfirmationSheet,
   type ConfirmationSheetProps,
@@ -58,7 +59,7 @@ function OpenReasonSheet({
     >
       {children}
       {suggestions.length > 0 && (
-        <Row canWrap gap="sm" style={styles.suggestions}>
+        <View style={styles.suggestions}>
           {suggestions.map((suggestion) => (
             <Chip
               key={suggestion}
@@ -71,7 +72,7 @@ function OpenReasonSheet({
               }
             />
           ))}
-        </Row>
+        </View>
       )}
       <TextField
         control={control}
@@ -85,4 +86,11 @@ function OpenReasonSheet({
   );
 }
 
-const styles = StyleSheet.create({ suggestions: { rowGap: 0 } });
+const styles = StyleSheet.create({
+  suggestions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginVertical: -spacing.xs,
+  },
+});

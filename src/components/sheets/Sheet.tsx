@@ -20,6 +20,7 @@ import {
   DismissingBackdrop,
   LockedBackdrop,
   SheetBackground,
+  SheetContainer,
   SheetHandle,
 } from './sheetParts';
 
@@ -99,6 +100,7 @@ function PresentedSheet({
       enablePanDownToClose={!isLocked}
       keyboardBlurBehavior="restore"
       onDismiss={closeIfMounted}
+      containerComponent={SheetContainer}
       handleComponent={SheetHandle}
       backgroundComponent={SheetBackground}
       backdropComponent={isLocked ? LockedBackdrop : DismissingBackdrop}

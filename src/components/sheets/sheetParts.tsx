@@ -3,6 +3,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import type { PropsWithChildren } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, {
   Extrapolation,
@@ -11,6 +12,15 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { createStyles, radius, spacing } from '@/theme';
+
+/** A sibling of the navigator, so that VoiceOver skips the screen behind the sheet. */
+export function SheetContainer({ children }: PropsWithChildren) {
+  return (
+    <View accessibilityViewIsModal style={useStyles().container}>
+      {children}
+    </View>
+  );
+}
 
 export function SheetHandle() {
   return <View style={useStyles().handle} />;
@@ -56,6 +66,7 @@ export function LockedBackdrop(props: BottomSheetBackdropProps) {
 }
 
 const useStyles = createStyles((colors) => ({
+  container: { position: 'absolute', inset: 0 },
   handle: {
     alignSelf: 'center',
     width: 40,

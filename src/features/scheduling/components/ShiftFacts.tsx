@@ -46,7 +46,9 @@ export function ShiftFacts({ shift }: { shift: Shift }) {
       <ListRow
         icon="map-pin"
         title={venue.name}
-        subtitle={joinDetails(venue.address, venue.entryInstructions)}
+        subtitle={[venue.address, venue.entryInstructions]
+          .filter(Boolean)
+          .join('\n')}
         action={
           venue.address ? (
             <IconButton

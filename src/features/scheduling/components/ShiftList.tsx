@@ -7,6 +7,7 @@ import {
   formatWeek,
   getWeekStart,
   joinDetails,
+  MINUTE_MS,
   toIsoDate,
 } from '@/formatting';
 import { useNow } from '@/hooks/useNow';
@@ -31,7 +32,7 @@ export function ShiftList({
   ...listProps
 }: ShiftListProps) {
   const { t } = useTranslation('scheduling');
-  const nowMs = useNow();
+  const nowMs = useNow(MINUTE_MS);
   const today = toIsoDate(nowMs);
   const totalsByWeek = sumShiftsByWeek(totalledShifts, nowMs);
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { WeekStrip } from '@/components';
-import { formatDate, toIsoDate } from '@/formatting';
+import { formatDate, MINUTE_MS, toIsoDate } from '@/formatting';
 import { useNow } from '@/hooks/useNow';
 
 import { useUpcomingShifts } from '../hooks/useShifts';
@@ -17,7 +17,7 @@ export function UpcomingShiftList({
 }) {
   const { t } = useTranslation('scheduling');
   const query = useUpcomingShifts();
-  const nowMs = useNow();
+  const nowMs = useNow(MINUTE_MS);
   const today = toIsoDate(nowMs);
   const [pickedDate, setPickedDate] = useState(today);
 
