@@ -92,7 +92,12 @@ module.exports = defineConfig([
     rules: {
       'i18next/no-literal-string': [
         'error',
-        { mode: 'jsx-only', 'jsx-attributes': { include: USER_TEXT_PROPS } },
+        {
+          mode: 'jsx-only',
+          'jsx-attributes': { include: USER_TEXT_PROPS },
+          // The string arguments of these functions are keys, styles or values.
+          callees: { exclude: ['t', 'format\\w+', 'includes', 'startsWith'] },
+        },
       ],
     },
   },

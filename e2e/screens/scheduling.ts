@@ -40,6 +40,7 @@ export const scenes: Scene[] = [
   { ...schedule, state: 'past', getParams: async () => ({ period: 'past' }) },
 
   { ...shiftDetail, dataStates: DETAIL_STATES },
+  { ...shiftDetail, state: 'no-map', deviceState: { isMapAvailable: false } },
   {
     ...shiftDetail,
     state: 'too-far',

@@ -42,6 +42,11 @@ export function WeekStrip({
   const weekStart = getWeekStart(selectedDate);
   const weekEnd = addDays(weekStart, DAYS_PER_WEEK - 1);
 
+  const getDayColor = (date: IsoDate) => {
+    if (date === selectedDate) return 'onSolid';
+    return date === today ? 'primary' : 'default';
+  };
+
   const moveWeeks = (weekCount: number) => {
     const nextWeekStart = addDays(weekStart, weekCount * DAYS_PER_WEEK);
     onSelectDate(nextWeekStart === getWeekStart(today) ? today : nextWeekStart);
@@ -70,7 +75,6 @@ export function WeekStrip({
       <View role="radiogroup" style={styles.days}>
         {getWeekDates(selectedDate).map((date) => {
           const isSelected = date === selectedDate;
-          const unselectedColor = date === today ? 'primary' : 'default';
           return (
             <Touchable
               key={date}
@@ -90,7 +94,7 @@ export function WeekStrip({
               </Text>
               <Text
                 variant="cardTitle"
-                color={isSelected ? 'onSolid' : unselectedColor}
+                color={getDayColor(date)}
                 maxFontSizeMultiplier={1.4}
               >
                 {formatDate(date, 'dayOnly')}

@@ -4,6 +4,7 @@ import { openScreen } from '@/navigation/navigationRef';
 import { AvailabilityScreen } from './AvailabilityScreen';
 import { AvailabilityRow } from './components/AvailabilityRow';
 import { CurrentShiftSection } from './components/CurrentShiftSection';
+import { ShiftCacheUpdates } from './components/ShiftCacheUpdates';
 import { ShiftReminders } from './components/ShiftReminders';
 import { useSchedulingTodoItems } from './hooks/useSchedulingTodoItems';
 import { SHIFT_REMINDER_KIND } from './reminders';
@@ -87,6 +88,7 @@ export const schedulingFeature: FeatureDefinition = {
     { kinds: ['shift_opened'], open: openClaimableShifts, permission },
   ],
   backgroundComponents: [
+    { id: 'shiftCacheUpdates', component: ShiftCacheUpdates, permission },
     { id: 'shiftReminders', component: ShiftReminders, permission },
   ],
 };

@@ -6,15 +6,13 @@ import { useGetShiftQuery, useListShiftsQuery } from '@/services/api/generated';
 
 import { applyQueuedClockEvents, type LocalShift } from '../queuedClockEvents';
 
-/** The largest page that the server returns, which holds more than half a year of daily shifts. */
-const UPCOMING_SHIFT_LIMIT = 200;
+/** limit is the server's largest page, which holds over six months of daily shifts. */
+export const UPCOMING_SHIFTS_ARGS = { period: 'upcoming', limit: 200 } as const;
 
 /** The user's upcoming shifts, sorted by start. */
 export function useUpcomingShifts(): QueryState<LocalShift[]> {
-  const { currentData, error, isFetching, refetch } = useListShiftsQuery({
-    period: 'upcoming',
-    limit: UPCOMING_SHIFT_LIMIT,
-  });
+  const { currentData, error, isFetching, refetch } =
+    useListShiftsQuery(UPCOMING_SHIFTS_ARGS);
   const queueItems = useQueueItems('clockEvent');
   const shifts = useMemo(
     () =>
