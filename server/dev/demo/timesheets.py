@@ -45,8 +45,11 @@ def add_worked_shift(
     shift = add_shift(event, role, user, confirmed_at=event.start - timedelta(days=2))
     is_pending = values.get("clock_in_block") is ClockInBlock.PENDING
     weak_fix = {"accuracy_m": 180, "status": ClockEventStatus.PENDING_CONFIRMATION} if is_pending else {}
-    add_clock_event(shift, ClockEventType.IN, at=shift.start - timedelta(minutes=early_min), distance_m=45, **weak_fix)
-    add_clock_event(shift, ClockEventType.OUT, at=shift.end + timedelta(minutes=late_min), distance_m=60)
+    clock_in_at, clock_out_at = shift.start - timedelta(minutes=early_min), shift.end + timedelta(minutes=late_min)
+    # user may be clocked in at the live event, and a second shift must never be stored as in progress.
+    with db.session.no_autoflush:
+        add_clock_event(shift, ClockEventType.IN, at=clock_in_at, distance_m=45, **weak_fix)
+        add_clock_event(shift, ClockEventType.OUT, at=clock_out_at, distance_m=60)
     return _create_draft(shift, **values)
 
 
