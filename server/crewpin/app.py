@@ -34,14 +34,16 @@ from crewpin.core.http import add_response_headers
 from crewpin.core.limits import MAX_REQUEST_BYTES
 from crewpin.core.schemas import ErrorSchema
 from crewpin.core.serialization import OrjsonProvider, encode_json
+from crewpin.dashboard import routes as dashboard_routes
 from crewpin.diagnostics import routes as diagnostics_routes
 from crewpin.jobs import run_jobs
 from crewpin.messaging import routes as messaging_routes
 from crewpin.notifications import routes as notification_routes
 from crewpin.payroll import routes as payroll_routes
-from crewpin.scheduling import availability_routes, venue_routes
+from crewpin.roster import routes as roster_routes
+from crewpin.scheduling import availability_routes, position_routes, venue_routes
 from crewpin.sockets.routes import init_sockets, ticket_blueprint
-from crewpin.staffing import worker_routes
+from crewpin.staffing import event_routes, planning_routes, worker_routes
 from crewpin.timesheets import routes as timesheet_routes
 from crewpin.users import routes as profile_routes
 
@@ -69,6 +71,11 @@ BLUEPRINTS: list[ApiBlueprint] = [
     timesheet_routes.blueprint,
     payroll_routes.run_blueprint,
     payroll_routes.period_blueprint,
+    position_routes.blueprint,
+    event_routes.blueprint,
+    planning_routes.blueprint,
+    roster_routes.blueprint,
+    dashboard_routes.blueprint,
 ]
 
 

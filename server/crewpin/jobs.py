@@ -6,6 +6,7 @@ import click
 from flask.cli import ScriptInfo, pass_script_info
 
 from crewpin.administration.deletions import send_deletion_reminders
+from crewpin.attendance import jobs as attendance_jobs
 from crewpin.auth.retention import delete_expired_credentials
 from crewpin.core.jobs import Job, run_jobs_until_stopped
 from crewpin.core.rate_limits import delete_expired_rate_limit_hits
@@ -16,6 +17,10 @@ from crewpin.sockets.tickets import purge_socket_tickets
 from crewpin.timesheets.jobs import send_timesheet_reminders
 
 JOBS = [
+    Job(attendance_jobs.close_overdue_shifts, interval=attendance_jobs.JOB_INTERVAL),
+    Job(attendance_jobs.publish_shift_starts, interval=attendance_jobs.JOB_INTERVAL),
+    Job(attendance_jobs.send_clock_out_reminders, interval=attendance_jobs.JOB_INTERVAL),
+    Job(attendance_jobs.send_late_arrival_notices, interval=attendance_jobs.JOB_INTERVAL),
     Job(send_deletion_reminders, interval=timedelta(hours=1)),
     Job(delete_expired_credentials, interval=timedelta(hours=1)),
     Job(delete_expired_error_reports, interval=timedelta(hours=1)),

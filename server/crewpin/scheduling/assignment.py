@@ -1,16 +1,27 @@
 """Putting people on shifts and taking them off."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from contextlib import AbstractContextManager
-from uuid import UUID
+from datetime import datetime
+from uuid import UUID, uuid4
 
+from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from crewpin.core.database import db, translate_constraint_errors
 from crewpin.core.permissions import Permission
+from crewpin.notifications.kinds import NotificationKind
+from crewpin.scheduling.changes import publish_event_change
 from crewpin.scheduling.enums import ShiftStatus
-from crewpin.scheduling.errors import InvalidAssigneeError, ShiftCancelledError, ShiftOverlapError, ShiftStartedError
-from crewpin.scheduling.models import SHIFT_OVERLAP_CONSTRAINT, FormerAssignee, Shift
+from crewpin.scheduling.errors import (
+    InvalidAssigneeError,
+    ShiftCancelledError,
+    ShiftOverlapError,
+    ShiftStartedError,
+    TooManyShiftsError,
+)
+from crewpin.scheduling.models import MAX_SHIFTS_PER_EVENT, SHIFT_OVERLAP_CONSTRAINT, FormerAssignee, Shift
+from crewpin.scheduling.notices import notify_assignees, notify_workers
 from crewpin.users.models import User
 from crewpin.users.queries import select_user_ids_with_permission
 
@@ -62,6 +73,28 @@ def reopen_shifts(shifts: Sequence[Shift]) -> None:
         shift.tracking_stopped_at = None
 
 
+def assign_shifts(user_id_by_shift: Mapping[Shift, UUID | None], *, now: datetime) -> None:
+    """Give each locked shift of one event to a user who has passed lock_assignees, or with None reopen it."""
+    changes = {shift: user_id for shift, user_id in user_id_by_shift.items() if shift.user_id != user_id}
+    if not changes:
+        return
+    for shift in changes:
+        check_not_started(shift)
+    former_assignees = [(shift.user_id, shift) for shift in changes if shift.user_id is not None]
+    reopen_shifts([shift for _, shift in former_assignees])
+    # Flushed first, so that two people can swap shifts without a moment in which they overlap.
+    db.session.flush()
+    with refuse_overlaps():
+        for shift, user_id in changes.items():
+            if user_id is not None:
+                set_assignee(shift, user_id)
+
+    notify_workers(former_assignees, kind=NotificationKind.SHIFT_UNASSIGNED, now=now)
+    notify_assignees(changes, kind=NotificationKind.SHIFT_ASSIGNED, now=now)
+    event_id = next(iter(changes)).event_id
+    publish_event_change(event_id, [*changes.values(), *(user_id for user_id, _ in former_assignees)])
+
+
 def copy_shift(shift: Shift, **overrides: object) -> Shift:
     """Return a new open shift with the terms of shift. It is not yet in the session."""
     names = (
@@ -76,4 +109,11 @@ def copy_shift(shift: Shift, **overrides: object) -> Shift:
         "break_min",
     )
     terms = {name: getattr(shift, name) for name in names}
-    return Shift(**{**terms, "status": ShiftStatus.OPEN, **overrides})
+    return Shift(**{**terms, "id": uuid4(), "status": ShiftStatus.OPEN, **overrides})
+
+
+def check_shift_capacity(event_id: UUID, *, added_count: int) -> None:
+    query = select(func.count()).where(Shift.event_id == event_id, Shift.status != ShiftStatus.CANCELLED)
+    shift_count = db.session.scalars(query).one() + added_count
+    if shift_count > MAX_SHIFTS_PER_EVENT:
+        raise TooManyShiftsError(f"event_id={event_id} shift_count={shift_count}")

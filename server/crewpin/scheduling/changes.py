@@ -23,3 +23,8 @@ def publish_event_change(event_id: UUID, worker_ids: Iterable[UUID | None] = ())
 
 def _publish_to_event_viewers(event_id: UUID) -> None:
     publish_data_changed(list_event_viewer_ids(event_id, Permission.EVENTS_VIEW), tags=EVENT_TAGS)
+
+
+def publish_scope_change(event_id: UUID) -> None:
+    """Call it before the event's client or managers change, so that those who lose the event are told too."""
+    publish_data_changed(list_event_viewer_ids(event_id, Permission.EVENTS_VIEW), tags=[*EVENT_TAGS, "Threads"])

@@ -19,3 +19,16 @@ class ShiftPeriod(StrEnum):
     UPCOMING = "upcoming"
     PAST = "past"
     OPEN = "open"
+
+
+class AttendanceState(StrEnum):
+    """In the roster's order: problems first."""
+
+    TO_CONFIRM = "to_confirm"
+    NOT_ARRIVED = "not_arrived"
+    UNFILLED = "unfilled"
+    TRAVELLING = "travelling"
+    CLOCKED_IN = "clocked_in"
+    EXPECTED = "expected"
+    FINISHED = "finished"
+    NO_SHOW = "no_show"

@@ -1,4 +1,5 @@
 from crewpin.core.errors import ConflictError, InvalidInputError, NotFoundError
+from crewpin.scheduling.models import MAX_SHIFTS_PER_EVENT
 
 
 class VenueNotFoundError(NotFoundError):
@@ -81,3 +82,9 @@ class InvalidAssigneeError(InvalidInputError):
 class MarkedNoShowError(ConflictError):
     code = "marked_no_show"
     message = "This shift is marked as a no-show. Talk to your manager."
+
+
+class TooManyShiftsError(InvalidInputError):
+    code = "too_many_shifts"
+    message = f"An event can have at most {MAX_SHIFTS_PER_EVENT:,} shifts."
+    field = "shiftCount"

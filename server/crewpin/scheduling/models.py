@@ -10,6 +10,7 @@ from crewpin.core.database import Base, Model
 from crewpin.scheduling.enums import ClockEventStatus, ShiftStatus
 
 DEFAULT_RADIUS_M = 150
+MAX_SHIFTS_PER_EVENT = 5000
 
 SHIFT_OVERLAP_CONSTRAINT = "ex_shifts_user_id_period"
 SINGLE_CLOCK_IN_CONSTRAINT = "uq_shifts_user_id_in_progress"

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import select
@@ -43,14 +43,28 @@ def load_event_labels(event_ids: Iterable[UUID]) -> dict[UUID, EventLabel]:
     return {row.id: EventLabel(row.name, row.time_zone) for row in db.session.execute(query)}
 
 
-def notify_assignees(shifts: Iterable[Shift], *, kind: NotificationKind, now: datetime, detail: str = "") -> None:
-    """Tell the assignee of each shift that has one. detail is a second line of the body."""
-    notify_workers([(shift.user_id, shift) for shift in shifts if shift.user_id], kind=kind, now=now, detail=detail)
+def notify_assignees(
+    shifts: Iterable[Shift],
+    *,
+    kind: NotificationKind,
+    now: datetime,
+    detail: str = "",
+    realert_after: timedelta | None = None,
+) -> None:
+    """Tell the assignee of each shift that has one."""
+    recipients = [(shift.user_id, shift) for shift in shifts if shift.user_id]
+    notify_workers(recipients, kind=kind, now=now, detail=detail, realert_after=realert_after)
 
 
 def notify_workers(
-    recipients: list[tuple[UUID, Shift]], *, kind: NotificationKind, now: datetime, detail: str = ""
+    recipients: list[tuple[UUID, Shift]],
+    *,
+    kind: NotificationKind,
+    now: datetime,
+    detail: str = "",
+    realert_after: timedelta | None = None,
 ) -> None:
+    """detail is a second line of the body. With realert_after, this replaces the shift's last notice of that kind."""
     if not recipients:
         return
     labels = load_event_labels(shift.event_id for _, shift in recipients)
@@ -62,10 +76,11 @@ def notify_workers(
             body=f"{labels[shift.event_id].describe_shift(shift)}\n{detail}".strip(),
             # Someone who was taken off the shift can no longer open it.
             data={"shiftId": shift.id} if shift.user_id == user_id else {},
+            key=f"{kind}:{shift.id}" if realert_after else None,
         )
         for user_id, shift in recipients
     ]
-    send_notices(notices, now=now)
+    send_notices(notices, now=now, realert_after=realert_after)
 
 
 def notify_event_contacts(shift: Shift, *, kind: NotificationKind, title: str, now: datetime, detail: str = "") -> None:

@@ -1,13 +1,15 @@
 """Who may see an event."""
 
+from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, or_, select, true
 
 from crewpin.core.access import ActingUser
+from crewpin.core.bulk import match_any_id
 from crewpin.core.database import db
 from crewpin.core.permissions import Permission
-from crewpin.scheduling.errors import EventNotFoundError, ShiftNotFoundError
+from crewpin.scheduling.errors import EventCancelledError, EventNotFoundError, ShiftNotFoundError
 from crewpin.scheduling.models import Event, EventManager, Shift
 from crewpin.users.models import Organization, OrganizationType, User
 from crewpin.users.queries import IS_ACTIVE_USER, select_user_ids_with_permission
@@ -62,3 +64,19 @@ def list_event_viewer_ids(event_id: UUID, permission: Permission = Permission.EV
 def list_event_contact_ids(event_id: UUID) -> list[UUID]:
     """List who is told about a problem at the event: its managers, or without any, everyone who can manage it."""
     return list_event_manager_ids(event_id) or list_event_viewer_ids(event_id, Permission.SHIFTS_MANAGE)
+
+
+def lock_active_event(event_id: UUID, *, user: ActingUser) -> Event:
+    """Lock an event that is not cancelled. The lock orders changes to its set of shifts."""
+    event = get_event_in_scope(event_id, user=user, lock=True)
+    if event.cancelled_at is not None:
+        raise EventCancelledError(f"event_id={event_id}")
+    return event
+
+
+def lock_event_shifts(event_id: UUID, shift_ids: Collection[UUID]) -> list[Shift]:
+    query = select(Shift).where(Shift.event_id == event_id, match_any_id(Shift.id, shift_ids)).order_by(Shift.id)
+    shifts = list(db.session.scalars(query.with_for_update(key_share=True)))
+    if len(shifts) != len(set(shift_ids)):
+        raise ShiftNotFoundError(f"event_id={event_id} found_count={len(shifts)} requested_count={len(shift_ids)}")
+    return shifts

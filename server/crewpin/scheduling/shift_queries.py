@@ -8,6 +8,7 @@ from sqlalchemy import JSON, ColumnElement, and_, bindparam, func, literal_colum
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import QueryableAttribute, aliased
 
+from crewpin.core.bulk import match_any_id
 from crewpin.core.database import JsonObject, db
 from crewpin.core.pagination import PrebuiltList
 from crewpin.core.serialization import AnyRow, serialize_rows, to_camel_case
@@ -104,7 +105,7 @@ def serialize_shifts(rows: Sequence[AnyRow]) -> list[JsonObject]:
 
 
 def load_shifts(shift_ids: Collection[UUID]) -> list[JsonObject]:
-    query = SELECT_SHIFTS.where(Shift.id.in_(shift_ids)).order_by(Shift.start, Shift.role, Shift.id)
+    query = SELECT_SHIFTS.where(match_any_id(Shift.id, shift_ids)).order_by(Shift.start, Shift.role, Shift.id)
     return serialize_shifts(db.session.execute(query).all())
 
 

@@ -44,3 +44,20 @@ class ShiftSchema(Schema):
     venue = fields.Nested(VenueSchema, required=True)
     managers = fields.List(fields.Nested(EventManagerSchema), required=True)
     open_slot_count = fields.Integer(metadata={"description": "Only in the open list with grouped=true."})
+
+
+class ShiftListSchema(Schema):
+    items = fields.List(fields.Nested(ShiftSchema), required=True)
+
+
+class AttendanceCountsSchema(Schema):
+    """The number of shifts in each AttendanceState."""
+
+    to_confirm = fields.Integer(required=True)
+    not_arrived = fields.Integer(required=True)
+    unfilled = fields.Integer(required=True)
+    travelling = fields.Integer(required=True)
+    clocked_in = fields.Integer(required=True)
+    expected = fields.Integer(required=True)
+    finished = fields.Integer(required=True)
+    no_show = fields.Integer(required=True)

@@ -1,5 +1,6 @@
 """Open shifts that staff can claim. The first claim wins."""
 
+from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -104,7 +105,7 @@ def _check_eligibility(shift: Shift, *, user: ActingUser) -> None:
         raise NotEligibleError(f"shift_id={shift.id} user_id={user.id} reason={reason}", message=message)
 
 
-def announce_claimable_shifts(shifts: list[Shift], *, actor_id: UUID, now: datetime) -> None:
+def announce_claimable_shifts(shifts: Sequence[Shift], *, actor_id: UUID, now: datetime) -> None:
     """Tell each eligible person, once per event, that some of shifts can be claimed. All belong to one event."""
     claimable = [shift for shift in shifts if shift.claimable and shift.status is ShiftStatus.OPEN and shift.end >= now]
     if not claimable:

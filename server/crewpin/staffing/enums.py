@@ -12,3 +12,8 @@ class ReadinessGap(StrEnum):
     INELIGIBLE = "ineligible"
     NEVER_SIGNED_IN = "never_signed_in"
     UNCONFIRMED = "unconfirmed"
+
+
+class EventPeriod(StrEnum):
+    UPCOMING = "upcoming"
+    PAST = "past"

@@ -20,11 +20,16 @@ export const addTagTypes = [
   "Contacts",
   "Venues",
   "Shifts",
+  "Staffing",
+  "Events",
+  "Roster",
+  "Dashboard",
   "Availability",
   "ClockEvents",
   "Timesheets",
   "PayRuns",
   "PayPeriods",
+  "Positions",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -624,9 +629,39 @@ const injectedRtkApi = api
         }),
         providesTags: ["Shifts"],
       }),
+      createShifts: build.mutation<CreateShiftsApiResponse, CreateShiftsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/shifts`,
+            method: "POST",
+            body: queryArg.shiftCreate,
+          }),
+          invalidatesTags: [
+            "Shifts",
+            "Staffing",
+            "Events",
+            "Roster",
+            "Dashboard",
+          ],
+        },
+      ),
       getShift: build.query<GetShiftApiResponse, GetShiftApiArg>({
         query: (queryArg) => ({ url: `/shifts/${queryArg.shiftId}` }),
         providesTags: ["Shifts"],
+      }),
+      updateShift: build.mutation<UpdateShiftApiResponse, UpdateShiftApiArg>({
+        query: (queryArg) => ({
+          url: `/shifts/${queryArg.shiftId}`,
+          method: "PATCH",
+          body: queryArg.shiftUpdate,
+        }),
+        invalidatesTags: [
+          "Shifts",
+          "Staffing",
+          "Events",
+          "Roster",
+          "Dashboard",
+        ],
       }),
       claimShift: build.mutation<ClaimShiftApiResponse, ClaimShiftApiArg>({
         query: (queryArg) => ({
@@ -1060,6 +1095,329 @@ const injectedRtkApi = api
         }),
         providesTags: ["PayPeriods"],
       }),
+      listPositions: build.query<ListPositionsApiResponse, ListPositionsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/positions`,
+            params: {
+              limit: queryArg.limit,
+              cursor: queryArg.cursor,
+            },
+          }),
+          providesTags: ["Positions"],
+        },
+      ),
+      createPosition: build.mutation<
+        CreatePositionApiResponse,
+        CreatePositionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/positions`,
+          method: "POST",
+          body: queryArg.positionCreate,
+        }),
+        invalidatesTags: ["Positions"],
+      }),
+      getPosition: build.query<GetPositionApiResponse, GetPositionApiArg>({
+        query: (queryArg) => ({ url: `/positions/${queryArg.positionId}` }),
+        providesTags: ["Positions"],
+      }),
+      updatePosition: build.mutation<
+        UpdatePositionApiResponse,
+        UpdatePositionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/positions/${queryArg.positionId}`,
+          method: "PATCH",
+          body: queryArg.positionUpdate,
+        }),
+        invalidatesTags: ["Positions"],
+      }),
+      deletePosition: build.mutation<
+        DeletePositionApiResponse,
+        DeletePositionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/positions/${queryArg.positionId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Positions"],
+      }),
+      listPositionWorkers: build.query<
+        ListPositionWorkersApiResponse,
+        ListPositionWorkersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/positions/${queryArg.positionId}/workers`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            q: queryArg.q,
+            membersOnly: queryArg.membersOnly,
+          },
+        }),
+        providesTags: ["Positions"],
+      }),
+      addPositionMember: build.mutation<
+        AddPositionMemberApiResponse,
+        AddPositionMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/positions/${queryArg.positionId}/members/${queryArg.userId}`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["Positions"],
+      }),
+      removePositionMember: build.mutation<
+        RemovePositionMemberApiResponse,
+        RemovePositionMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/positions/${queryArg.positionId}/members/${queryArg.userId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Positions"],
+      }),
+      listEvents: build.query<ListEventsApiResponse, ListEventsApiArg>({
+        query: (queryArg) => ({
+          url: `/events`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            period: queryArg.period,
+            from: queryArg["from"],
+            to: queryArg.to,
+            q: queryArg.q,
+          },
+        }),
+        providesTags: ["Events"],
+      }),
+      createEvent: build.mutation<CreateEventApiResponse, CreateEventApiArg>({
+        query: (queryArg) => ({
+          url: `/events`,
+          method: "POST",
+          body: queryArg.eventCreate,
+        }),
+        invalidatesTags: [
+          "Shifts",
+          "Staffing",
+          "Events",
+          "Roster",
+          "Dashboard",
+        ],
+      }),
+      getEvent: build.query<GetEventApiResponse, GetEventApiArg>({
+        query: (queryArg) => ({ url: `/events/${queryArg.eventId}` }),
+        providesTags: ["Events"],
+      }),
+      updateEvent: build.mutation<UpdateEventApiResponse, UpdateEventApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${queryArg.eventId}`,
+          method: "PATCH",
+          body: queryArg.eventUpdate,
+        }),
+        invalidatesTags: [
+          "Shifts",
+          "Staffing",
+          "Events",
+          "Roster",
+          "Dashboard",
+        ],
+      }),
+      getEventOptions: build.query<
+        GetEventOptionsApiResponse,
+        GetEventOptionsApiArg
+      >({
+        query: () => ({ url: `/event-options` }),
+        providesTags: ["Events", "Organizations", "Users"],
+      }),
+      cancelEvent: build.mutation<CancelEventApiResponse, CancelEventApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${queryArg.eventId}/cancel`,
+          method: "POST",
+        }),
+        invalidatesTags: [
+          "Shifts",
+          "Staffing",
+          "Events",
+          "Roster",
+          "Dashboard",
+        ],
+      }),
+      duplicateEvent: build.mutation<
+        DuplicateEventApiResponse,
+        DuplicateEventApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${queryArg.eventId}/duplicate`,
+          method: "POST",
+          body: queryArg.eventDuplicate,
+        }),
+        invalidatesTags: [
+          "Shifts",
+          "Staffing",
+          "Events",
+          "Roster",
+          "Dashboard",
+        ],
+      }),
+      cancelShift: build.mutation<CancelShiftApiResponse, CancelShiftApiArg>({
+        query: (queryArg) => ({
+          url: `/shifts/${queryArg.shiftId}/cancel`,
+          method: "POST",
+        }),
+        invalidatesTags: [
+          "Shifts",
+          "Staffing",
+          "Events",
+          "Roster",
+          "Dashboard",
+        ],
+      }),
+      replaceAssignee: build.mutation<
+        ReplaceAssigneeApiResponse,
+        ReplaceAssigneeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/shifts/${queryArg.shiftId}/replace`,
+          method: "POST",
+          body: queryArg.assignee,
+        }),
+        invalidatesTags: [
+          "Shifts",
+          "Staffing",
+          "Events",
+          "Roster",
+          "Dashboard",
+        ],
+      }),
+      updateShifts: build.mutation<UpdateShiftsApiResponse, UpdateShiftsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/events/${queryArg.eventId}/shifts`,
+            method: "PATCH",
+            body: queryArg.shiftBatchUpdate,
+          }),
+          invalidatesTags: [
+            "Shifts",
+            "Staffing",
+            "Events",
+            "Roster",
+            "Dashboard",
+          ],
+        },
+      ),
+      cancelShifts: build.mutation<CancelShiftsApiResponse, CancelShiftsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/events/${queryArg.eventId}/shifts/cancel`,
+            method: "POST",
+            body: queryArg.shiftBatch,
+          }),
+          invalidatesTags: [
+            "Shifts",
+            "Staffing",
+            "Events",
+            "Roster",
+            "Dashboard",
+          ],
+        },
+      ),
+      fillShifts: build.mutation<FillShiftsApiResponse, FillShiftsApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${queryArg.eventId}/assignments`,
+          method: "POST",
+          body: queryArg.assignmentBatch,
+        }),
+        invalidatesTags: [
+          "Shifts",
+          "Staffing",
+          "Events",
+          "Roster",
+          "Dashboard",
+        ],
+      }),
+      listCandidates: build.query<
+        ListCandidatesApiResponse,
+        ListCandidatesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/shifts/${queryArg.shiftId}/candidates`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            q: queryArg.q,
+          },
+        }),
+        providesTags: ["Staffing"],
+      }),
+      listProposals: build.query<ListProposalsApiResponse, ListProposalsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/events/${queryArg.eventId}/proposals`,
+          }),
+          providesTags: ["Staffing"],
+        },
+      ),
+      listReadinessGaps: build.query<
+        ListReadinessGapsApiResponse,
+        ListReadinessGapsApiArg
+      >({
+        query: (queryArg) => ({ url: `/events/${queryArg.eventId}/readiness` }),
+        providesTags: ["Staffing"],
+      }),
+      remindUnconfirmedWorkers: build.mutation<
+        RemindUnconfirmedWorkersApiResponse,
+        RemindUnconfirmedWorkersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${queryArg.eventId}/confirmation-reminders`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Staffing"],
+      }),
+      getRoster: build.query<GetRosterApiResponse, GetRosterApiArg>({
+        query: (queryArg) => ({ url: `/events/${queryArg.eventId}/roster` }),
+        providesTags: ["Roster"],
+      }),
+      addWalkIn: build.mutation<AddWalkInApiResponse, AddWalkInApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${queryArg.eventId}/walk-ins`,
+          method: "POST",
+          body: queryArg.walkIn,
+        }),
+        invalidatesTags: ["Roster"],
+      }),
+      getDashboard: build.query<GetDashboardApiResponse, GetDashboardApiArg>({
+        query: () => ({ url: `/dashboard` }),
+        providesTags: ["Dashboard"],
+      }),
+      listClockedInShifts: build.query<
+        ListClockedInShiftsApiResponse,
+        ListClockedInShiftsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/dashboard/clocked-in`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Dashboard"],
+      }),
+      listUnfilledShifts: build.query<
+        ListUnfilledShiftsApiResponse,
+        ListUnfilledShiftsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/dashboard/unfilled`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Dashboard"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -1369,9 +1727,18 @@ export type ListShiftsApiArg = {
   /** In the open list, one item with openSlotCount for all shifts with the same terms. */
   grouped?: boolean;
 };
+export type CreateShiftsApiResponse = /** status 201 Created */ ShiftList;
+export type CreateShiftsApiArg = {
+  shiftCreate: ShiftCreate;
+};
 export type GetShiftApiResponse = /** status 200 OK */ Shift;
 export type GetShiftApiArg = {
   shiftId: string;
+};
+export type UpdateShiftApiResponse = /** status 200 OK */ Shift;
+export type UpdateShiftApiArg = {
+  shiftId: string;
+  shiftUpdate: ShiftUpdate;
 };
 export type ClaimShiftApiResponse = /** status 200 OK */ Shift;
 export type ClaimShiftApiArg = {
@@ -1593,6 +1960,150 @@ export type GetPayPeriodApiArg = {
 export type DownloadPayslipApiResponse = /** status 200 The file */ Blob;
 export type DownloadPayslipApiArg = {
   payPeriodId: string;
+};
+export type ListPositionsApiResponse = /** status 200 OK */ PositionPage;
+export type ListPositionsApiArg = {
+  limit?: number;
+  cursor?: string;
+};
+export type CreatePositionApiResponse = /** status 201 Created */ Position;
+export type CreatePositionApiArg = {
+  positionCreate: PositionCreate;
+};
+export type GetPositionApiResponse = /** status 200 OK */ Position;
+export type GetPositionApiArg = {
+  positionId: string;
+};
+export type UpdatePositionApiResponse = /** status 200 OK */ Position;
+export type UpdatePositionApiArg = {
+  positionId: string;
+  positionUpdate: PositionUpdate;
+};
+export type DeletePositionApiResponse = unknown;
+export type DeletePositionApiArg = {
+  positionId: string;
+};
+export type ListPositionWorkersApiResponse =
+  /** status 200 OK */ PositionWorkerPage;
+export type ListPositionWorkersApiArg = {
+  positionId: string;
+  limit?: number;
+  cursor?: string;
+  q?: string;
+  membersOnly?: boolean;
+};
+export type AddPositionMemberApiResponse = unknown;
+export type AddPositionMemberApiArg = {
+  positionId: string;
+  userId: string;
+};
+export type RemovePositionMemberApiResponse = unknown;
+export type RemovePositionMemberApiArg = {
+  positionId: string;
+  userId: string;
+};
+export type ListEventsApiResponse = /** status 200 OK */ EventPage;
+export type ListEventsApiArg = {
+  limit?: number;
+  cursor?: string;
+  period?: "upcoming" | "past";
+  /** Only events that end after this. */
+  from?: string;
+  /** Only events that start before this. */
+  to?: string;
+  q?: string;
+};
+export type CreateEventApiResponse = /** status 201 Created */ EventDetail;
+export type CreateEventApiArg = {
+  eventCreate: EventCreate;
+};
+export type GetEventApiResponse = /** status 200 OK */ EventDetail;
+export type GetEventApiArg = {
+  eventId: string;
+};
+export type UpdateEventApiResponse = /** status 200 OK */ EventDetail;
+export type UpdateEventApiArg = {
+  eventId: string;
+  eventUpdate: EventUpdate;
+};
+export type GetEventOptionsApiResponse = /** status 200 OK */ EventOptions;
+export type GetEventOptionsApiArg = void;
+export type CancelEventApiResponse = /** status 200 OK */ EventDetail;
+export type CancelEventApiArg = {
+  eventId: string;
+};
+export type DuplicateEventApiResponse = /** status 201 Created */ EventDetail;
+export type DuplicateEventApiArg = {
+  eventId: string;
+  eventDuplicate: EventDuplicate;
+};
+export type CancelShiftApiResponse = /** status 200 OK */ Shift;
+export type CancelShiftApiArg = {
+  shiftId: string;
+};
+export type ReplaceAssigneeApiResponse = /** status 200 OK */ Shift;
+export type ReplaceAssigneeApiArg = {
+  shiftId: string;
+  assignee: Assignee;
+};
+export type UpdateShiftsApiResponse = unknown;
+export type UpdateShiftsApiArg = {
+  eventId: string;
+  shiftBatchUpdate: ShiftBatchUpdate;
+};
+export type CancelShiftsApiResponse = unknown;
+export type CancelShiftsApiArg = {
+  eventId: string;
+  shiftBatch: ShiftBatch;
+};
+export type FillShiftsApiResponse = unknown;
+export type FillShiftsApiArg = {
+  eventId: string;
+  assignmentBatch: AssignmentBatch;
+};
+export type ListCandidatesApiResponse = /** status 200 OK */ CandidatePage;
+export type ListCandidatesApiArg = {
+  shiftId: string;
+  limit?: number;
+  cursor?: string;
+  q?: string;
+};
+export type ListProposalsApiResponse = /** status 200 OK */ ProposalList;
+export type ListProposalsApiArg = {
+  eventId: string;
+};
+export type ListReadinessGapsApiResponse =
+  /** status 200 OK */ ReadinessItemPage;
+export type ListReadinessGapsApiArg = {
+  eventId: string;
+};
+export type RemindUnconfirmedWorkersApiResponse =
+  /** status 200 OK */ ReminderResult;
+export type RemindUnconfirmedWorkersApiArg = {
+  eventId: string;
+};
+export type GetRosterApiResponse = /** status 200 OK */ Roster;
+export type GetRosterApiArg = {
+  eventId: string;
+};
+export type AddWalkInApiResponse = /** status 201 Created */ Shift;
+export type AddWalkInApiArg = {
+  eventId: string;
+  walkIn: WalkIn;
+};
+export type GetDashboardApiResponse = /** status 200 OK */ Dashboard;
+export type GetDashboardApiArg = void;
+export type ListClockedInShiftsApiResponse =
+  /** status 200 OK */ ClockedInShiftPage;
+export type ListClockedInShiftsApiArg = {
+  limit?: number;
+  cursor?: string;
+};
+export type ListUnfilledShiftsApiResponse =
+  /** status 200 OK */ UnfilledShiftPage;
+export type ListUnfilledShiftsApiArg = {
+  limit?: number;
+  cursor?: string;
 };
 export type Health = {
   status: string;
@@ -2197,6 +2708,37 @@ export type ShiftPage = {
   items: Shift[];
   nextCursor: string | null;
 };
+export type ShiftList = {
+  items: Shift[];
+};
+export type ShiftCreate = {
+  role: string;
+  /** An RFC 3339 timestamp, or the venue's local time without an offset, such as 2027-03-05T18:00. */
+  start: string;
+  /** An RFC 3339 timestamp, or the venue's local time without an offset, such as 2027-03-05T18:00. */
+  end: string;
+  rateCents: number;
+  positionId?: string | null;
+  breakMin?: number;
+  shiftCount?: number;
+  claimable?: boolean;
+  eventId: string;
+  /** Gets the first of the shifts. */
+  userId?: string | null;
+};
+export type ShiftUpdate = {
+  role?: string;
+  /** An RFC 3339 timestamp, or the venue's local time without an offset, such as 2027-03-05T18:00. */
+  start?: string;
+  /** An RFC 3339 timestamp, or the venue's local time without an offset, such as 2027-03-05T18:00. */
+  end?: string;
+  rateCents?: number;
+  positionId?: string | null;
+  breakMin?: number;
+  claimable?: boolean;
+  /** null reopens the shift. */
+  userId?: string | null;
+};
 export type ShiftClaim = {
   /** If this shift is taken, claim another with the same terms. */
   anySlot?: boolean;
@@ -2778,6 +3320,335 @@ export type PaySummary = {
   /** Paid periods, newest first. */
   recentPeriods: PayPeriodTotals[];
 };
+export type Position = {
+  id: string;
+  name: string;
+  defaultRateCents: number;
+  isOpenToAll: boolean;
+  memberCount: number;
+};
+export type PositionPage = {
+  items: Position[];
+  nextCursor: string | null;
+};
+export type PositionCreate = {
+  name: string;
+  defaultRateCents: number;
+  /** When false, only its members can work it. */
+  isOpenToAll?: boolean;
+};
+export type PositionUpdate = {
+  name?: string;
+  defaultRateCents?: number;
+  /** When false, only its members can work it. */
+  isOpenToAll?: boolean;
+};
+export type PositionWorker = {
+  id: string;
+  name: string;
+  isMember: boolean;
+};
+export type PositionWorkerPage = {
+  items: PositionWorker[];
+  nextCursor: string | null;
+};
+export type GapCounts = {
+  unfilled: number;
+  ineligible: number;
+  neverSignedIn: number;
+  unconfirmed: number;
+};
+export type AttendanceCounts = {
+  toConfirm: number;
+  notArrived: number;
+  unfilled: number;
+  travelling: number;
+  clockedIn: number;
+  expected: number;
+  finished: number;
+  noShow: number;
+};
+export type Event = {
+  id: string;
+  orgId: string;
+  orgName: string;
+  venueId: string;
+  venue: Venue;
+  name: string;
+  start: string;
+  end: string;
+  dress: string;
+  notes: string;
+  cancelledAt: string | null;
+  managerIds: string[];
+  managers: EventManager[];
+  slotCount: number;
+  filledCount: number;
+  readyCount: number;
+  gapCounts: GapCounts;
+  attendanceCounts: AttendanceCounts;
+};
+export type EventPage = {
+  items: Event[];
+  nextCursor: string | null;
+};
+export type ShiftLine = {
+  positionId: string | null;
+  role: string;
+  start: string;
+  end: string;
+  breakMin: number;
+  /** null unless one manages shifts. */
+  rateCents: number | null;
+  shiftCount: number;
+  claimableCount: number;
+  shiftIds: string[];
+  openShiftIds: string[];
+};
+export type EventDetail = {
+  id: string;
+  orgId: string;
+  orgName: string;
+  venueId: string;
+  venue: Venue;
+  name: string;
+  start: string;
+  end: string;
+  dress: string;
+  notes: string;
+  cancelledAt: string | null;
+  managerIds: string[];
+  managers: EventManager[];
+  slotCount: number;
+  filledCount: number;
+  readyCount: number;
+  gapCounts: GapCounts;
+  attendanceCounts: AttendanceCounts;
+  lines: ShiftLine[];
+};
+export type ShiftLineInput = {
+  role: string;
+  /** An RFC 3339 timestamp, or the venue's local time without an offset, such as 2027-03-05T18:00. */
+  start: string;
+  /** An RFC 3339 timestamp, or the venue's local time without an offset, such as 2027-03-05T18:00. */
+  end: string;
+  rateCents: number;
+  positionId?: string | null;
+  breakMin?: number;
+  shiftCount?: number;
+  claimable?: boolean;
+};
+export type EventCreate = {
+  dress?: string;
+  notes?: string;
+  orgId: string;
+  venueId: string;
+  name: string;
+  /** An RFC 3339 timestamp, or the venue's local time without an offset, such as 2027-03-05T18:00. */
+  start: string;
+  /** An RFC 3339 timestamp, or the venue's local time without an offset, such as 2027-03-05T18:00. */
+  end: string;
+  managerIds: string[];
+  lines?: ShiftLineInput[];
+};
+export type EventUpdate = {
+  dress?: string;
+  notes?: string;
+  orgId?: string;
+  venueId?: string;
+  name?: string;
+  /** An RFC 3339 timestamp, or the venue's local time without an offset, such as 2027-03-05T18:00. */
+  start?: string;
+  /** An RFC 3339 timestamp, or the venue's local time without an offset, such as 2027-03-05T18:00. */
+  end?: string;
+  managerIds?: string[];
+  /** Move the shifts that have not started as far as start moves. */
+  moveShifts?: boolean;
+};
+export type EventOption = {
+  id: string;
+  name: string;
+};
+export type EventOptions = {
+  organizations: EventOption[];
+  managers: EventOption[];
+};
+export type EventDuplicate = {
+  /** The venue-local date on which the copy starts. */
+  date: string;
+};
+export type Assignee = {
+  userId: string;
+};
+export type ShiftBatchUpdate = {
+  role?: string;
+  /** An RFC 3339 timestamp, or the venue's local time without an offset, such as 2027-03-05T18:00. */
+  start?: string;
+  /** An RFC 3339 timestamp, or the venue's local time without an offset, such as 2027-03-05T18:00. */
+  end?: string;
+  rateCents?: number;
+  positionId?: string | null;
+  breakMin?: number;
+  claimable?: boolean;
+  shiftIds: string[];
+};
+export type ShiftBatch = {
+  shiftIds: string[];
+};
+export type Assignment = {
+  userId: string;
+  shiftId: string;
+};
+export type AssignmentBatch = {
+  assignments: Assignment[];
+};
+export type Candidate = {
+  id: string;
+  name: string;
+  /** Booked from Monday to Sunday of the shift's week. */
+  weekHours: number;
+  reason: "already_booked" | "unavailable" | "not_in_position" | null;
+  hasSignedIn: boolean;
+};
+export type CandidatePage = {
+  items: Candidate[];
+  nextCursor: string | null;
+};
+export type Proposal = {
+  shiftId: string;
+  role: string;
+  start: string;
+  end: string;
+  userId: string;
+  userName: string;
+  weekHours: number;
+};
+export type ProposalList = {
+  items: Proposal[];
+  /** Open shifts with nobody to propose. */
+  unfilledCount: number;
+};
+export type ReadinessItem = {
+  shiftId: string;
+  role: string;
+  start: string;
+  end: string;
+  userId: string | null;
+  userName: string | null;
+  phone: string | null;
+  gap: "unfilled" | "ineligible" | "never_signed_in" | "unconfirmed";
+  reason: "already_booked" | "unavailable" | "not_in_position" | null;
+};
+export type ReadinessItemPage = {
+  items: ReadinessItem[];
+  nextCursor: string | null;
+};
+export type ReminderResult = {
+  remindedCount: number;
+};
+export type RosterItem = {
+  shiftId: string;
+  userId: string | null;
+  name: string | null;
+  phone: string | null;
+  role: string;
+  start: string;
+  end: string;
+  status: "open" | "assigned" | "in_progress" | "completed" | "cancelled";
+  state:
+    | "to_confirm"
+    | "not_arrived"
+    | "unfilled"
+    | "travelling"
+    | "clocked_in"
+    | "expected"
+    | "finished"
+    | "no_show";
+  claimable: boolean;
+  confirmedAt: string | null;
+  onTheWayAt: string | null;
+  clockInAt: string | null;
+  clockInStatus: "accepted" | "pending_confirmation" | "rejected" | null;
+  clockOutAt: string | null;
+  isTrackingUnavailable: boolean;
+  flags: (
+    | "weak_gps"
+    | "mocked_location"
+    | "no_location"
+    | "no_face_check"
+    | "face_mismatch"
+    | "review_requested"
+    | "outside_window"
+    | "marked_no_show"
+    | "offline"
+    | "clock_skew"
+    | "off_site"
+    | "auto_closed"
+    | "interrupted"
+    | "recorded_by_manager"
+    | "self_reviewed"
+  )[];
+  rejectedAttemptCount: number;
+  lastRejectReason:
+    | "outside_geofence"
+    | "outside_window"
+    | "face_mismatch"
+    | "rejected_by_manager"
+    | null;
+};
+export type Roster = {
+  items: RosterItem[];
+  /** null: a roster comes whole. */
+  nextCursor: string | null;
+  counts: AttendanceCounts;
+  pendingClockEvents: ClockEvent[];
+};
+export type WalkIn = {
+  userId: string;
+  /** An open shift to take, or a filled one whose terms are copied. */
+  shiftId: string;
+};
+export type Dashboard = {
+  clockedInCount: number;
+  /** Clock events plus timesheets. */
+  pendingApprovalCount: number;
+  pendingClockEventCount: number;
+  pendingTimesheetCount: number;
+  unfilledSlotCount: number;
+};
+export type ClockedInShift = {
+  shiftId: string;
+  role: string;
+  start: string;
+  end: string;
+  eventId: string;
+  eventName: string;
+  venueName: string;
+  timeZone: string;
+  userId: string;
+  userName: string;
+  clockInAt: string;
+  clockInStatus: "accepted" | "pending_confirmation" | "rejected";
+};
+export type ClockedInShiftPage = {
+  items: ClockedInShift[];
+  nextCursor: string | null;
+};
+export type UnfilledShift = {
+  shiftId: string;
+  role: string;
+  start: string;
+  end: string;
+  eventId: string;
+  eventName: string;
+  venueName: string;
+  timeZone: string;
+  claimable: boolean;
+};
+export type UnfilledShiftPage = {
+  items: UnfilledShift[];
+  nextCursor: string | null;
+};
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
@@ -2877,8 +3748,10 @@ export const {
   useDeleteVenueMutation,
   useListShiftsQuery,
   useLazyListShiftsQuery,
+  useCreateShiftsMutation,
   useGetShiftQuery,
   useLazyGetShiftQuery,
+  useUpdateShiftMutation,
   useClaimShiftMutation,
   useConfirmShiftMutation,
   useReleaseShiftMutation,
@@ -2940,4 +3813,46 @@ export const {
   useLazyGetPayPeriodQuery,
   useDownloadPayslipQuery,
   useLazyDownloadPayslipQuery,
+  useListPositionsQuery,
+  useLazyListPositionsQuery,
+  useCreatePositionMutation,
+  useGetPositionQuery,
+  useLazyGetPositionQuery,
+  useUpdatePositionMutation,
+  useDeletePositionMutation,
+  useListPositionWorkersQuery,
+  useLazyListPositionWorkersQuery,
+  useAddPositionMemberMutation,
+  useRemovePositionMemberMutation,
+  useListEventsQuery,
+  useLazyListEventsQuery,
+  useCreateEventMutation,
+  useGetEventQuery,
+  useLazyGetEventQuery,
+  useUpdateEventMutation,
+  useGetEventOptionsQuery,
+  useLazyGetEventOptionsQuery,
+  useCancelEventMutation,
+  useDuplicateEventMutation,
+  useCancelShiftMutation,
+  useReplaceAssigneeMutation,
+  useUpdateShiftsMutation,
+  useCancelShiftsMutation,
+  useFillShiftsMutation,
+  useListCandidatesQuery,
+  useLazyListCandidatesQuery,
+  useListProposalsQuery,
+  useLazyListProposalsQuery,
+  useListReadinessGapsQuery,
+  useLazyListReadinessGapsQuery,
+  useRemindUnconfirmedWorkersMutation,
+  useGetRosterQuery,
+  useLazyGetRosterQuery,
+  useAddWalkInMutation,
+  useGetDashboardQuery,
+  useLazyGetDashboardQuery,
+  useListClockedInShiftsQuery,
+  useLazyListClockedInShiftsQuery,
+  useListUnfilledShiftsQuery,
+  useLazyListUnfilledShiftsQuery,
 } = injectedRtkApi;
