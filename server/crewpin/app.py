@@ -45,6 +45,7 @@ from crewpin.scheduling import availability_routes, position_routes, venue_route
 from crewpin.sockets.routes import init_sockets, ticket_blueprint
 from crewpin.staffing import event_routes, planning_routes, worker_routes
 from crewpin.timesheets import routes as timesheet_routes
+from crewpin.tracking import routes as tracking_routes
 from crewpin.users import routes as profile_routes
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
@@ -64,6 +65,7 @@ BLUEPRINTS: list[ApiBlueprint] = [
     ticket_blueprint,
     notification_routes.blueprint,
     messaging_routes.blueprint,
+    tracking_routes.blueprint,
     venue_routes.blueprint,
     worker_routes.blueprint,
     availability_routes.blueprint,

@@ -15,6 +15,7 @@ from crewpin.diagnostics.service import delete_expired_error_reports
 from crewpin.notifications.inbox import purge_notifications
 from crewpin.sockets.tickets import purge_socket_tickets
 from crewpin.timesheets.jobs import send_timesheet_reminders
+from crewpin.tracking.history import purge_travel_points
 
 JOBS = [
     Job(attendance_jobs.close_overdue_shifts, interval=attendance_jobs.JOB_INTERVAL),
@@ -27,6 +28,7 @@ JOBS = [
     Job(delete_expired_rate_limit_hits, interval=timedelta(hours=1)),
     Job(purge_publications, interval=timedelta(minutes=1)),
     Job(purge_socket_tickets, interval=timedelta(minutes=10)),
+    Job(purge_travel_points, interval=timedelta(hours=1)),
     Job(purge_notifications, interval=timedelta(hours=1)),
     Job(send_timesheet_reminders, interval=timedelta(minutes=10)),
 ]

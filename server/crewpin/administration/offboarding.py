@@ -13,7 +13,9 @@ from crewpin.core.access import ActingUser
 from crewpin.core.audit import AuditEntry
 from crewpin.core.database import db
 from crewpin.diagnostics.service import erase_error_reports
+from crewpin.messaging.service import erase_messages
 from crewpin.notifications.inbox import erase_notifications
+from crewpin.tracking.history import erase_travel_points
 from crewpin.users.models import User
 from crewpin.users.sessions import revoke_user_sessions
 
@@ -21,7 +23,9 @@ CONTACT_FIELD_NAMES = ("email", "phone")
 
 ERASERS: list[Callable[[UUID], None]] = [
     erase_error_reports,
+    erase_messages,
     erase_notifications,
+    erase_travel_points,
 ]
 
 

@@ -8,7 +8,7 @@ from crewpin.core.permissions import Permission
 from crewpin.core.realtime import publish_data_changed
 from crewpin.scheduling.scope import list_event_viewer_ids
 
-EVENT_TAGS = ["Events", "Roster", "Staffing", "ClockEvents", "Dashboard"]
+EVENT_TAGS = ["Events", "Roster", "Staffing", "ClockEvents", "Dashboard", "LiveLocations"]
 # A shift also decides who is in the event's team thread.
 WORKER_TAGS = ["Shifts", "Threads"]
 

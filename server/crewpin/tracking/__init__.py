@@ -1,0 +1,1 @@
+"""Travel points and the live map."""
