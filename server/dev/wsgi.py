@@ -2,6 +2,7 @@
 
 import logging
 import os
+from datetime import timedelta
 from pathlib import Path
 
 from flask_cors import CORS
@@ -9,10 +10,13 @@ from flask_cors import CORS
 from crewpin.app import create_app
 from crewpin.config import load_config
 from crewpin.core.dependencies import Dependencies
+from crewpin.core.jobs import Job
+from crewpin.jobs import JOBS
 from dev.clock import OffsetClock, create_clock_blueprint
 from dev.commands import prepare_database
 from dev.databases import DEFAULT_DATABASE_URL
 from dev.delivery_routes import create_delivery_blueprint
+from dev.demo.tracking import move_demo_crew
 from dev.recorders import DeliveryRecorder
 
 STATE_DIRECTORY = Path(os.environ.get("DEV_STATE_DIRECTORY") or Path(__file__).parents[2] / ".dev-state")
@@ -41,5 +45,6 @@ app = create_app(
 app.register_blueprint(create_clock_blueprint(clock))
 app.register_blueprint(create_delivery_blueprint(recorder))
 app.cli.add_command(prepare_database)
+JOBS.append(Job(move_demo_crew, interval=timedelta(seconds=30)))
 # Only the preview is a browser, and it is served from another port of this machine.
 CORS(app, origins=[r"http://(localhost|127\.0\.0\.1)(:\d+)?$"], expose_headers=["Content-Disposition"], max_age=600)

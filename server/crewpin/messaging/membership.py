@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, case, or_, select, union_all
+from sqlalchemy import ColumnElement, Select, and_, any_, case, func, or_, select, union_all
 
 from crewpin.core.access import ActingUser
 from crewpin.core.database import db
@@ -111,6 +111,8 @@ def _match_contacts(user: ActingUser) -> ColumnElement[bool]:
     is_managed_client = and_(~_IS_AGENCY_USER, User.org_id.in_(managed_client_ids))
     if user.permissions & AGENCY_WIDE_PERMISSIONS:
         return or_(_IS_AGENCY_USER, is_managed_client)
-    teammate_ids = select(TEAM_MEMBERS.c.user_id).where(TEAM_MEMBERS.c.event_id.in_(select_team_event_ids(user.id)))
+    # PostgreSQL applies an array inside the UNION, where it uses the indexes. With IN it reads every shift.
+    own_event_ids = func.array(select_team_event_ids(user.id).scalar_subquery())
+    teammate_ids = select(TEAM_MEMBERS.c.user_id).where(TEAM_MEMBERS.c.event_id == any_(own_event_ids))
     admin_ids = select_user_ids_with_permission(Permission.USERS_MANAGE).correlate(None)
     return or_(User.id.in_(teammate_ids), User.id.in_(admin_ids), is_managed_client)

@@ -1,5 +1,3 @@
-import threading
-
 from flask import Blueprint, Flask, g, request
 from flask_sock import Sock
 from simple_websocket import Server
@@ -17,7 +15,6 @@ from crewpin.sockets.tickets import issue_ticket, redeem_ticket
 from crewpin.users.sessions import authenticate_session
 
 PROTOCOL_PING_INTERVAL_S = 30
-CLOSE_TIMEOUT_S = 5
 # Applies to one frame and to the frames that wait to be handled. Beyond it the socket is closed.
 MAX_BUFFERED_INPUT_LENGTH = MEBIBYTE
 
@@ -73,8 +70,7 @@ def unsubscribe_connection(_error: BaseException | None) -> None:
 @allow_anonymous
 def serve_socket(websocket: Server) -> None:
     connection: Connection = g.connection
-    writer = threading.Thread(target=connection.write_until_closed, args=(websocket,), daemon=True)
-    writer.start()
+    connection.attach_websocket(websocket)
     try:
         while not connection.is_closing:
             payload = websocket.receive()
@@ -84,5 +80,4 @@ def serve_socket(websocket: Server) -> None:
                 handle_frame(connection, payload)
     finally:
         connection.close(CloseCode.NORMAL)
-        writer.join(CLOSE_TIMEOUT_S)
-        connection.abort()
+        connection.wait_until_closed()

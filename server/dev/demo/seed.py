@@ -3,9 +3,11 @@ from datetime import datetime
 
 from crewpin.core.database import db
 from dev.demo.context import DemoContext
+from dev.demo.notifications import seed_notifications
 from dev.demo.payroll import seed_payroll
 from dev.demo.scheduling import seed_scheduling
 from dev.demo.timesheets import seed_timesheets
+from dev.demo.tracking import seed_tracking
 from dev.demo.users import seed_users
 
 # Each step can query the rows of the steps before it.
@@ -13,6 +15,8 @@ SEED_STEPS: list[Callable[[DemoContext], None]] = [
     seed_scheduling,
     seed_timesheets,
     seed_payroll,
+    seed_tracking,
+    seed_notifications,
 ]
 
 

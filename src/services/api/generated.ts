@@ -18,6 +18,8 @@ export const addTagTypes = [
   "ThreadMembers",
   "Messages",
   "Contacts",
+  "TravelPoints",
+  "LiveLocations",
   "Venues",
   "Shifts",
   "Staffing",
@@ -578,6 +580,62 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ["Contacts"],
+      }),
+      uploadTravelPoints: build.mutation<
+        UploadTravelPointsApiResponse,
+        UploadTravelPointsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/travel-points`,
+          method: "POST",
+          body: queryArg.travelPointBatch,
+        }),
+        invalidatesTags: ["TravelPoints"],
+      }),
+      reportTrackingStatus: build.mutation<
+        ReportTrackingStatusApiResponse,
+        ReportTrackingStatusApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/shifts/${queryArg.shiftId}/tracking-status`,
+          method: "POST",
+          body: queryArg.trackingStatusReport,
+        }),
+        invalidatesTags: ["TravelPoints"],
+      }),
+      listLiveLocations: build.query<
+        ListLiveLocationsApiResponse,
+        ListLiveLocationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/live-locations`,
+          params: {
+            eventId: queryArg.eventId,
+          },
+        }),
+        providesTags: ["LiveLocations"],
+      }),
+      listTravelHistory: build.query<
+        ListTravelHistoryApiResponse,
+        ListTravelHistoryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/travel-history`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["TravelPoints"],
+      }),
+      listTravelPoints: build.query<
+        ListTravelPointsApiResponse,
+        ListTravelPointsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/shifts/${queryArg.shiftId}/travel-points`,
+        }),
+        providesTags: ["TravelPoints"],
       }),
       listVenues: build.query<ListVenuesApiResponse, ListVenuesApiArg>({
         query: (queryArg) => ({
@@ -1696,6 +1754,31 @@ export type ListContactsApiArg = {
   cursor?: string;
   q?: string;
 };
+export type UploadTravelPointsApiResponse =
+  /** status 200 OK */ TravelPointUpload;
+export type UploadTravelPointsApiArg = {
+  travelPointBatch: TravelPointBatch;
+};
+export type ReportTrackingStatusApiResponse = /** status 200 OK */ TrackingEnd;
+export type ReportTrackingStatusApiArg = {
+  shiftId: string;
+  trackingStatusReport: TrackingStatusReport;
+};
+export type ListLiveLocationsApiResponse = /** status 200 OK */ LiveMap;
+export type ListLiveLocationsApiArg = {
+  /** By default, all of the caller's events. */
+  eventId?: string;
+};
+export type ListTravelHistoryApiResponse =
+  /** status 200 OK */ TravelHistoryEntryPage;
+export type ListTravelHistoryApiArg = {
+  limit?: number;
+  cursor?: string;
+};
+export type ListTravelPointsApiResponse = /** status 200 OK */ ShiftTravel;
+export type ListTravelPointsApiArg = {
+  shiftId: string;
+};
 export type ListVenuesApiResponse = /** status 200 OK */ VenuePage;
 export type ListVenuesApiArg = {
   limit?: number;
@@ -2629,6 +2712,105 @@ export type Contact = {
 export type ContactPage = {
   items: Contact[];
   nextCursor: string | null;
+};
+export type TravelPointUpload = {
+  /** The phone stops tracking at this time. */
+  trackingEndsAt: string;
+  /** The points within the tracking window, including repeated ones. */
+  acceptedCount: number;
+};
+export type PositionFix = {
+  at: string;
+  lat: number;
+  lng: number;
+  accuracyM: number;
+};
+export type TravelPointBatch = {
+  shiftId: string;
+  points: PositionFix[];
+};
+export type TrackingEnd = {
+  /** The phone stops tracking at this time. */
+  trackingEndsAt: string;
+};
+export type TrackingStatusReport = {
+  status: "active" | "unavailable" | "stopped";
+};
+export type LiveLocation = {
+  at: string;
+  lat: number;
+  lng: number;
+  accuracyM: number;
+  userId: string;
+  shiftId: string;
+  eventId: string;
+  name: string;
+  role: string;
+  phone: string | null;
+  isTrackingUnavailable: boolean;
+  distanceM: number;
+  state: "travelling" | "on_site" | "off_site";
+  isStale: boolean;
+};
+export type TrackedPerson = {
+  userId: string;
+  shiftId: string;
+  eventId: string;
+  name: string;
+  role: string;
+  phone: string | null;
+  isTrackingUnavailable: boolean;
+};
+export type LiveVenue = {
+  name: string;
+  lat: number;
+  lng: number;
+  radiusM: number;
+  eventId: string;
+  eventName: string;
+};
+export type LiveMap = {
+  items: LiveLocation[];
+  nextCursor: string | null;
+  unlocated: TrackedPerson[];
+  venues: LiveVenue[];
+};
+export type TravelHistoryEntry = {
+  shiftId: string;
+  eventName: string;
+  venueName: string;
+  timeZone: string;
+  start: string;
+  end: string;
+  pointCount: number;
+  deletesAt: string;
+};
+export type TravelHistoryEntryPage = {
+  items: TravelHistoryEntry[];
+  nextCursor: string | null;
+};
+export type TravelPoint = {
+  at: string;
+  lat: number;
+  lng: number;
+  accuracyM: number;
+  shiftId: string;
+  userId: string;
+  phase: "to_venue" | "on_site" | "from_venue";
+};
+export type TravelVenue = {
+  name: string;
+  lat: number;
+  lng: number;
+  radiusM: number;
+  timeZone: string;
+};
+export type ShiftTravel = {
+  items: TravelPoint[];
+  /** When the last point is deleted. */
+  deletesAt: string | null;
+  eventName: string;
+  venue: TravelVenue;
 };
 export type Venue = {
   id: string;
@@ -3739,6 +3921,14 @@ export const {
   useSendMessageMutation,
   useListContactsQuery,
   useLazyListContactsQuery,
+  useUploadTravelPointsMutation,
+  useReportTrackingStatusMutation,
+  useListLiveLocationsQuery,
+  useLazyListLiveLocationsQuery,
+  useListTravelHistoryQuery,
+  useLazyListTravelHistoryQuery,
+  useListTravelPointsQuery,
+  useLazyListTravelPointsQuery,
   useListVenuesQuery,
   useLazyListVenuesQuery,
   useCreateVenueMutation,
