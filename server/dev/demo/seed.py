@@ -3,6 +3,7 @@ from datetime import datetime
 
 from crewpin.core.database import db
 from dev.demo.context import DemoContext
+from dev.demo.messaging import seed_messaging
 from dev.demo.notifications import seed_notifications
 from dev.demo.payroll import seed_payroll
 from dev.demo.scheduling import seed_scheduling
@@ -17,6 +18,7 @@ SEED_STEPS: list[Callable[[DemoContext], None]] = [
     seed_payroll,
     seed_tracking,
     seed_notifications,
+    seed_messaging,
 ]
 
 
