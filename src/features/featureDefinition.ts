@@ -56,7 +56,8 @@ export interface TodoItem {
 }
 
 export interface TodoSourceEntry extends OrderedEntry {
-  useTodoItems(): TodoItem[];
+  /** Undefined until the source has data, so that Home does not say "Nothing pending" too early. */
+  useTodoItems(): TodoItem[] | undefined;
 }
 
 export interface QuickActionEntry extends OrderedEntry {

@@ -72,6 +72,14 @@ test('says "Nothing pending" when no source has a to-do', async () => {
   expect(screen.getByText('Nothing pending')).toBeOnTheScreen();
 });
 
+test('does not say "Nothing pending" while a source has no data', async () => {
+  await renderHome({
+    todoSources: [{ id: 'loading', order: 1, useTodoItems: () => undefined }],
+  });
+
+  expect(screen.queryByText('Nothing pending')).not.toBeOnTheScreen();
+});
+
 test('shows the first four quick actions', async () => {
   await renderHome({ quickActions: [5, 4, 3, 2, 1].map(buildQuickAction) });
 

@@ -36,7 +36,7 @@ describe('the location bar', () => {
       2000,
       20,
       'You’re not at the venue',
-      '2.0 km away · get within 150 m to clock in',
+      '2.0 km away · clock in within 150 m',
     ],
   ])(
     'at %d m with %d m accuracy says %p',

@@ -9,10 +9,12 @@ import { findCurrentShift, getShiftAction } from '../shiftRules';
 import { useUpcomingShifts } from './useShifts';
 
 /** One row for the shifts to confirm, apart from the one that has its own card on Home. */
-export function useSchedulingTodoItems(): TodoItem[] {
+export function useSchedulingTodoItems(): TodoItem[] | undefined {
   const { t } = useTranslation('scheduling');
   const nowMs = useNow();
-  const shifts = useUpcomingShifts().currentData ?? [];
+  const shifts = useUpcomingShifts().currentData;
+  if (!shifts) return undefined;
+
   const currentShift = findCurrentShift(shifts, nowMs);
   const unconfirmedShifts = shifts.filter(
     (shift) =>
