@@ -26,6 +26,7 @@ function createProject(platform) {
       '^@/(.*)$': '<rootDir>/src/$1',
       '^@(assets|dev|test)/(.*)$': '<rootDir>/$1/$2',
     },
+    transform: { '\\.tflite$': 'jest-expo/src/preset/assetFileTransformer.js' },
     transformIgnorePatterns: [
       `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
       ...preset.transformIgnorePatterns.slice(1),

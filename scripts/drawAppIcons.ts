@@ -3,6 +3,8 @@ import path from 'node:path';
 
 import { chromium } from '@playwright/test';
 
+import { findChromium } from '../e2e/support/findChromium';
+
 interface IconDefinition {
   fileName: string;
   side: number;
@@ -47,7 +49,7 @@ function renderIcon({ side, markRatio, cornerRatio }: IconDefinition): string {
 
 async function drawIcons(): Promise<void> {
   const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium',
+    executablePath: findChromium(),
   });
   const page = await browser.newPage();
   for (const icon of ICONS) {

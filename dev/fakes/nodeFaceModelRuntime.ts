@@ -32,6 +32,19 @@ function importScripts(scriptPath: string): void {
   });
 }
 
+async function loadWasmRuntime(): Promise<void> {
+  Object.assign(globalThis, { self: globalThis, importScripts });
+  globalThis.navigator ??= {} as Navigator;
+  // The loader always warns that Node has no WebGPU, which the models do not use.
+  const { warn } = console;
+  console.warn = () => undefined;
+  try {
+    await loadLiteRt(WASM_DIRECTORY);
+  } finally {
+    console.warn = warn;
+  }
+}
+
 function loadModelFile(fileName: string) {
   const filePath = path.join(PROJECT_DIRECTORY, 'assets/models', fileName);
   return loadLitertModel(new Uint8Array(readFileSync(filePath)));
@@ -39,9 +52,7 @@ function loadModelFile(fileName: string) {
 
 /** Runs the app's model files in Node and Jest. */
 export const nodeFaceModelRuntime = createFaceModelRuntime(async () => {
-  Object.assign(globalThis, { self: globalThis, importScripts });
-  globalThis.navigator ??= {} as Navigator;
-  await loadLiteRt(WASM_DIRECTORY);
+  await loadWasmRuntime();
   return {
     runDetector: await loadModelFile('face_detection_short_range.tflite'),
     runMesh: await loadModelFile('face_landmark.tflite'),

@@ -24,7 +24,11 @@ function createRootReducer() {
   return combineReducers({
     [api.reducerPath]: api.reducer,
     session: persistReducer(
-      { ...persistOptions, key: 'session', whitelist: ['user'] },
+      {
+        ...persistOptions,
+        key: 'session',
+        whitelist: ['user', 'faceMismatchCount'],
+      },
       sessionSlice.reducer,
     ),
     preferences: persistReducer(

@@ -7,8 +7,10 @@ export type FaceStep = 'enrol' | 'verify';
 
 interface SessionState {
   status: 'restoring' | 'signedOut' | FaceStep | 'signedIn';
-  /** The last known profile, and the only field that is persisted. */
+  /** The last known profile. It is persisted. */
   user: CurrentUser | null;
+  /** Consecutive face mismatches at clock-in. It is persisted, so a restart does not reset it. */
+  faceMismatchCount: number;
   /** Why the last session ended, when the user did not end it. */
   endMessage: string | null;
 }
@@ -16,6 +18,7 @@ interface SessionState {
 const initialState: SessionState = {
   status: 'restoring',
   user: null,
+  faceMismatchCount: 0,
   endMessage: null,
 };
 
@@ -35,7 +38,11 @@ export const sessionSlice = createSlice({
     sessionEnded(state, action: PayloadAction<string | null>) {
       state.status = 'signedOut';
       state.user = null;
+      state.faceMismatchCount = 0;
       state.endMessage = action.payload;
+    },
+    faceMismatchCountChanged(state, action: PayloadAction<number>) {
+      state.faceMismatchCount = action.payload;
     },
   },
   extraReducers: (builder) => {
@@ -47,5 +54,9 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { faceStepStarted, sessionStarted, sessionEnded } =
-  sessionSlice.actions;
+export const {
+  faceStepStarted,
+  sessionStarted,
+  sessionEnded,
+  faceMismatchCountChanged,
+} = sessionSlice.actions;

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { playHaptic } from '@/components';
+import { useServices } from '@/hooks/useServices';
 
 import { INITIAL_CHALLENGE, type ChallengeState } from '../pipeline/challenge';
 import type { FaceDescriptor } from '../pipeline/descriptor';
@@ -18,6 +19,7 @@ const PROGRESS_BY_STEP = { position: 0, hold: 0.35, turn: 0.65, complete: 1 };
 /** The state of one pass through the challenge. An interruption is not a failed attempt. */
 export function useFaceScan(onCapture: (descriptor: FaceDescriptor) => void) {
   const { t } = useTranslation('face');
+  const { errorReporter } = useServices();
   const [challenge, setChallenge] = useState(INITIAL_CHALLENGE);
   const [interruption, setInterruption] = useState<Interruption | null>(null);
 
@@ -27,6 +29,11 @@ export function useFaceScan(onCapture: (descriptor: FaceDescriptor) => void) {
       playHaptic('selection');
     }
     if (nextChallenge.step === 'complete') onCapture(nextChallenge.descriptor);
+  }
+
+  function handleError(error: unknown) {
+    void errorReporter.report(error);
+    setInterruption('cameraError');
   }
 
   const instructionKey = interruption ?? challenge.hint ?? challenge.step;
@@ -44,7 +51,7 @@ export function useFaceScan(onCapture: (descriptor: FaceDescriptor) => void) {
       onProgress: handleProgress,
       onTimeout: () =>
         setInterruption(challenge.step === 'turn' ? 'noTurn' : 'noUsableFrame'),
-      onError: () => setInterruption('cameraError'),
+      onError: handleError,
     },
   };
 }
