@@ -1,3 +1,4 @@
+import { attendanceFeature } from '@/features/attendance/feature';
 import type { FeatureDefinition } from '@/features/featureDefinition';
 import { homeFeature } from '@/features/home/feature';
 import { messagingFeature } from '@/features/messaging/feature';
@@ -9,6 +10,7 @@ import { trackingFeature } from '@/features/tracking/feature';
 
 // prettier-ignore
 export const features: readonly FeatureDefinition[] = [
+  attendanceFeature,
   homeFeature,
   messagingFeature,
   moreFeature,

@@ -5,6 +5,8 @@ import type { Persistor } from 'redux-persist';
 import { showToast } from '@/components';
 import type { Unsubscribe } from '@/device';
 import { i18n } from '@/locales/i18n';
+import { navigationRef } from '@/navigation/navigationRef';
+import type { ApiError } from '@/services/api/apiError';
 import type { Services } from '@/services/createServices';
 
 import { invalidateTags } from './cacheUpdates';
@@ -69,6 +71,14 @@ function listenForReadTimeouts(
   });
 }
 
+/** After the last face mismatch, the clock-in screen offers "Ask my manager" and then signs out itself. */
+function isAwaitingReviewRequest(error: ApiError): boolean {
+  return (
+    error.code === 'face_locked_out' &&
+    navigationRef.getCurrentRoute()?.name === 'ClockIn'
+  );
+}
+
 /** Connects the services to the rehydrated store, and restores the session. */
 export function startServices(
   store: AppStore,
@@ -80,7 +90,9 @@ export function startServices(
     listenForResumeAndReconnect(store, persistor, services),
     listenForReadTimeouts(store, services),
     services.apiClient.unauthorized.subscribe((error) => {
-      void store.dispatch(endSession(error.message));
+      if (!isAwaitingReviewRequest(error)) {
+        void store.dispatch(endSession(error.message));
+      }
     }),
     services.offlineQueue.delivered.subscribe(({ kind }) => {
       store.dispatch(invalidateTags(TAGS_BY_QUEUE_ITEM_KIND[kind]));
