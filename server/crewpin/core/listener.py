@@ -14,13 +14,16 @@ logger = logging.getLogger(__name__)
 RECONNECT_DELAY_S = 0.5
 LIVENESS_INTERVAL_S = 15
 
+# It may query the connection: psycopg keeps the payloads that arrive meanwhile.
+PayloadHandler = Callable[[list[str], psycopg.Connection], None]
+
 
 def listen_forever(
     database_url: URL,
     channel: str,
     *,
     on_connect: Callable[[], None],
-    on_payloads: Callable[[list[str]], None],
+    on_payloads: PayloadHandler,
 ) -> NoReturn:
     """Pass the NOTIFY payloads of `channel` to `on_payloads`, in commit order.
 
@@ -45,12 +48,12 @@ def listen_forever(
             time.sleep(RECONNECT_DELAY_S)
 
 
-def _receive_payloads(connection: psycopg.Connection, on_payloads: Callable[[list[str]], None]) -> NoReturn:
+def _receive_payloads(connection: psycopg.Connection, on_payloads: PayloadHandler) -> NoReturn:
     while True:
         notifies = connection.notifies(timeout=LIVENESS_INTERVAL_S, stop_after=1)
         payloads = [notify.payload for notify in notifies]
         if payloads:
-            on_payloads(payloads)
+            on_payloads(payloads, connection)
         else:
             # An idle connection does not detect an unreachable server until it writes.
             connection.execute("SELECT 1")

@@ -69,7 +69,7 @@ def start_outbox_delivery(app: Flask) -> None:
         args=(database_url, OUTBOX_CHANNEL),
         kwargs={
             "on_connect": lambda: wake_channels(list(DeliveryChannel)),
-            "on_payloads": wake_channels,
+            "on_payloads": lambda channels, _connection: wake_channels(channels),
         },
         daemon=True,
     ).start()

@@ -4,8 +4,22 @@ from collections.abc import Sequence
 from datetime import UTC, datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, Select, Subquery, Uuid, and_, cast, distinct, func, null, or_, select, union_all
+from sqlalchemy import (
+    ColumnElement,
+    SQLColumnExpression,
+    Subquery,
+    Uuid,
+    and_,
+    cast,
+    distinct,
+    func,
+    null,
+    or_,
+    select,
+    union_all,
+)
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import aliased
 
 from crewpin.core.access import ActingUser
 from crewpin.core.bulk import match_any_id
@@ -30,12 +44,15 @@ PREVIEW_LENGTH = 200
 # Sorts a team thread with no messages after all others.
 NO_ACTIVITY = datetime(1970, 1, 1, tzinfo=UTC)
 
+_READ_SEQUENCE = func.coalesce(ReadMarker.sequence, 0)
+_unread = aliased(Message)
+
 
 def list_threads(user: ActingUser, *, arguments: JsonObject, now: datetime) -> Page:
     """List by latest message. Team threads with no messages follow, for events that are still to end."""
     threads = _build_user_threads(user.id)
     query = (
-        _select_details(threads, user.id)
+        _select_summaries(threads)
         .where(
             or_(threads.c.active_at > NO_ACTIVITY, threads.c.listed_until > now),
             match_search_terms(func.fold_text(threads.c.title), arguments["q"]),
@@ -50,7 +67,7 @@ def list_threads(user: ActingUser, *, arguments: JsonObject, now: datetime) -> P
 
 def get_thread(thread_id: UUID, *, user: ActingUser) -> JsonObject:
     threads = _build_user_threads(user.id)
-    rows = db.session.execute(_select_details(threads, user.id).where(threads.c.id == thread_id)).all()
+    rows = db.session.execute(_select_summaries(threads).where(threads.c.id == thread_id)).all()
     if not rows:
         raise ThreadNotFoundError(f"thread_id={thread_id} user_id={user.id}")
     return _complete_threads(serialize_rows(rows), user.id)[0]
@@ -58,7 +75,7 @@ def get_thread(thread_id: UUID, *, user: ActingUser) -> JsonObject:
 
 def count_unread_messages(user: ActingUser) -> int:
     threads = _build_user_threads(user.id)
-    unread_count = _select_unread_count(threads, user.id).scalar_subquery()
+    unread_count = _build_unread_count(threads.c.id, threads.c.read_sequence, user.id)
     query = select(func.coalesce(func.sum(unread_count), 0)).select_from(threads)
     return int(db.session.execute(query.where(threads.c.last_sequence > threads.c.read_sequence)).scalar_one())
 
@@ -85,12 +102,7 @@ def open_direct_thread(member_ids: Sequence[UUID], *, user: ActingUser, now: dat
 
 
 def _build_user_threads(user_id: UUID) -> Subquery:
-    marker_condition: ColumnElement[bool] = and_(ReadMarker.thread_id == Thread.id, ReadMarker.user_id == user_id)
-    progress = (
-        Thread.last_message_at,
-        Thread.last_sequence,
-        func.coalesce(ReadMarker.sequence, 0).label("read_sequence"),
-    )
+    progress = (Thread.last_message_at, Thread.last_sequence, _READ_SEQUENCE.label("read_sequence"))
     team_threads = (
         select(
             Event.id,
@@ -104,7 +116,7 @@ def _build_user_threads(user_id: UUID) -> Subquery:
         )
         .select_from(Event)
         .outerjoin(Thread, Thread.id == Event.id)
-        .outerjoin(ReadMarker, marker_condition)
+        .outerjoin(ReadMarker, _match_read_marker(user_id))
         .where(Event.id.in_(select_team_event_ids(user_id)))
     )
     direct_threads = (
@@ -120,47 +132,45 @@ def _build_user_threads(user_id: UUID) -> Subquery:
         )
         .select_from(Thread)
         .join(User, User.id == build_peer_id(user_id))
-        .outerjoin(ReadMarker, marker_condition)
+        .outerjoin(ReadMarker, _match_read_marker(user_id))
         .where(match_direct_threads(user_id))
     )
     return union_all(team_threads, direct_threads).subquery()
 
 
-def _select_unread_count(threads: Subquery, user_id: UUID) -> Select[int]:
+def _match_read_marker(user_id: UUID) -> ColumnElement[bool]:
+    return and_(ReadMarker.thread_id == Thread.id, ReadMarker.user_id == user_id)
+
+
+def _build_unread_count(
+    thread_id: SQLColumnExpression[UUID], read_sequence: SQLColumnExpression[int], user_id: UUID
+) -> ColumnElement[int]:
     return (
         select(func.count())
-        .where(Message.thread_id == threads.c.id, Message.sequence > threads.c.read_sequence)
-        .where(Message.sender_id != user_id)
-        .correlate(threads)
+        .where(_unread.thread_id == thread_id, _unread.sequence > read_sequence, _unread.sender_id != user_id)
+        .correlate_except(_unread)
+        .scalar_subquery()
     )
 
 
-def _select_details(threads: Subquery, user_id: UUID) -> AnySelect:
-    last_message_id = select(Message.id).where(
-        Message.thread_id == threads.c.id, Message.sequence == threads.c.last_sequence
-    )
-    return select(
-        threads.c.id,
-        threads.c.title,
-        threads.c.event_id,
-        threads.c.peer_id,
-        threads.c.last_message_at,
-        last_message_id.scalar_subquery().label("last_message_id"),
-        _select_unread_count(threads, user_id).scalar_subquery().label("unread_count"),
-    )
+def _select_summaries(threads: Subquery) -> AnySelect:
+    return select(threads.c.id, threads.c.title, threads.c.event_id, threads.c.peer_id, threads.c.last_message_at)
 
 
 def _complete_threads(threads: list[JsonObject], user_id: UUID) -> list[JsonObject]:
-    """Add each thread's type, members and preview, with two queries for all of them."""
-    member_ids_by_event_id = _load_team_member_ids([thread["eventId"] for thread in threads])
-    previews_by_id = _load_previews([thread["lastMessageId"] for thread in threads])
+    """Add each thread's type, members, preview and unread count, with two queries for all of them."""
+    thread_ids = [thread["id"] for thread in threads]
+    member_ids_by_event_id = _load_team_member_ids(thread_ids)
+    previews_by_thread_id = _load_previews(thread_ids, user_id)
     for thread in threads:
         peer_id = thread.pop("peerId")
         member_ids = [user_id, peer_id] if peer_id else member_ids_by_event_id.get(thread["id"], [])
+        preview = previews_by_thread_id.get(thread["id"])
         thread["type"] = ThreadType.DIRECT if peer_id else ThreadType.EVENT
         thread["memberIds"] = member_ids
         thread["memberCount"] = len(member_ids)
-        thread["lastMessage"] = previews_by_id.get(thread.pop("lastMessageId"))
+        thread["unreadCount"] = preview.pop("unreadCount") if preview else 0
+        thread["lastMessage"] = preview
     return threads
 
 
@@ -173,15 +183,20 @@ def _load_team_member_ids(event_ids: Sequence[UUID]) -> dict[UUID, list[UUID]]:
     return {row.event_id: row.user_ids for row in db.session.execute(query)}
 
 
-def _load_previews(message_ids: Sequence[UUID]) -> dict[UUID, JsonObject]:
+def _load_previews(thread_ids: Sequence[UUID], user_id: UUID) -> dict[UUID, JsonObject]:
     query = (
         select(
+            Message.thread_id,
             Message.id,
             Message.sender_id,
             User.name.label("sender_name"),
             func.left(Message.text, PREVIEW_LENGTH).label("text"),
+            _build_unread_count(Thread.id, _READ_SEQUENCE, user_id).label("unread_count"),
         )
-        .join(User)
-        .where(match_any_id(Message.id, message_ids))
+        .select_from(Thread)
+        .join(Message, and_(Message.thread_id == Thread.id, Message.sequence == Thread.last_sequence))
+        .join(User, User.id == Message.sender_id)
+        .outerjoin(ReadMarker, _match_read_marker(user_id))
+        .where(match_any_id(Thread.id, thread_ids))
     )
-    return {preview["id"]: preview for preview in serialize_rows(db.session.execute(query).all())}
+    return {preview.pop("threadId"): preview for preview in serialize_rows(db.session.execute(query).all())}

@@ -6,8 +6,8 @@ import time
 from collections.abc import Callable
 from typing import NoReturn
 
+import psycopg
 from flask import Flask, current_app
-from sqlalchemy import select
 
 from crewpin.core.database import db
 from crewpin.core.dependencies import get_now
@@ -15,7 +15,6 @@ from crewpin.core.listener import listen_forever
 from crewpin.core.realtime import (
     REALTIME_CHANNEL,
     FrameType,
-    Publication,
     PublicationContent,
     decode_publication,
     encode_frame,
@@ -94,13 +93,13 @@ class SocketHub:
             connection.send_frame(frame)
         self._has_listened.set()
 
-    def _deliver_publications(self, payloads: list[str]) -> None:
+    def _deliver_publications(self, payloads: list[str], database: psycopg.Connection) -> None:
         if not self._connections_by_user_id:
             return
         publication_ids = [int(payload) for payload in payloads]
-        query = select(Publication.id, Publication.content).where(Publication.id.in_(publication_ids))
-        with self._app.app_context():
-            content_by_id = {row.id: row.content for row in db.session.execute(query)}
+        # The LISTEN connection reads them, so that delivery never waits behind requests for a pooled one.
+        rows = database.execute("SELECT id, content FROM publications WHERE id = ANY(%s)", [publication_ids])
+        content_by_id = dict(rows.fetchall())
         for publication_id in publication_ids:
             if publication_id in content_by_id:
                 self._deliver_content(decode_publication(content_by_id[publication_id]))

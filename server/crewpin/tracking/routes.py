@@ -26,7 +26,7 @@ blueprint = ApiBlueprint("TravelPoints", __name__)
 
 @blueprint.post("/travel-points")
 @require_permission(Permission.SHIFTS_VIEW)
-@blueprint.arguments(TravelPointBatchSchema)
+@blueprint.arguments(TravelPointBatchSchema())
 @blueprint.response(200, TravelPointUploadSchema)
 def upload_travel_points(body: JsonObject) -> Response:
     """Store a batch for the caller's shift. Points outside the tracking window are discarded; a retry is safe."""

@@ -17,7 +17,9 @@ class PositionFixSchema(Schema):
 
 class TravelPointBatchSchema(Schema):
     shift_id = fields.UUID(required=True)
-    points = fields.List(fields.Nested(PositionFixSchema), required=True, metadata={"maxItems": MAX_BATCH_SIZE})
+    points = fields.Nested(
+        PositionFixSchema, many=True, required=True, metadata={"description": f"At most {MAX_BATCH_SIZE}."}
+    )
 
     @pre_load
     def check_batch_size(self, data: Any, **_options: object) -> Any:

@@ -2727,6 +2727,7 @@ export type PositionFix = {
 };
 export type TravelPointBatch = {
   shiftId: string;
+  /** At most 500. */
   points: PositionFix[];
 };
 export type TrackingEnd = {
