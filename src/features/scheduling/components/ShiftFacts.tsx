@@ -9,7 +9,6 @@ import {
   Row,
   showToast,
 } from '@/components';
-import { useDevice } from '@/device';
 import {
   countMinutesBetween,
   formatClockChange,
@@ -18,6 +17,7 @@ import {
   joinDetails,
 } from '@/formatting';
 import { useFeatureEntries } from '@/hooks/useFeatureEntries';
+import { usePhoneCall } from '@/hooks/usePhoneCall';
 import type { Shift } from '@/services/api/generated';
 
 /** When, where, what to wear and whom to ask. */
@@ -90,14 +90,8 @@ function ManagerRow({
   manager: Shift['managers'][number];
 }) {
   const { t } = useTranslation('scheduling');
-  const { system } = useDevice();
+  const callPhone = usePhoneCall();
   const contactActions = useFeatureEntries('contactActions');
-  const callManager = () =>
-    system
-      .openUrl(`tel:${phone}`)
-      .catch(() =>
-        showToast({ tone: 'danger', title: t('detail.callFailed', { phone }) }),
-      );
 
   return (
     <ListRow
@@ -111,7 +105,7 @@ function ManagerRow({
               icon="phone"
               variant="tinted"
               label={t('detail.call', { name })}
-              onPress={callManager}
+              onPress={() => callPhone(phone)}
             />
           )}
           {contactActions.map(({ id: actionId, component: ContactAction }) => (

@@ -2,24 +2,19 @@ import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon } from '@/components';
 import {
   useDevice,
   type Coordinates,
   type MapHandle,
-  type MapMarker,
   type MapViewProps,
 } from '@/device';
 import { computeEnclosingRegion } from '@/geo/region';
+import {
+  buildGeofenceCircle,
+  buildVenueMarker,
+  type MappedVenue,
+} from '@/geo/venueOverlays';
 import { createStyles, radius, useTheme } from '@/theme';
-
-/** Appended to a #RRGGBB colour. */
-const FILL_ALPHA = '26';
-
-interface MappedVenue extends Coordinates {
-  name: string;
-  radiusM: number;
-}
 
 interface VenueMapProps extends Pick<MapViewProps, 'padding' | 'style'> {
   ref?: Ref<MapHandle>;
@@ -30,25 +25,12 @@ interface VenueMapProps extends Pick<MapViewProps, 'padding' | 'style'> {
 /** The venue, its geofence and the user's position. Renders nothing in a build without a map. */
 export function VenueMap({ venue, position, ...mapProps }: VenueMapProps) {
   const { t } = useTranslation('scheduling');
-  const { scheme, colors } = useTheme();
+  const theme = useTheme();
   const styles = useStyles();
   const { isAvailable, MapView } = useDevice().map;
   if (!isAvailable) return null;
 
-  const center = { lat: venue.lat, lng: venue.lng };
-  const strokeColor = colors.tones.primary.accent;
-  const markers: MapMarker[] = [
-    {
-      id: `venue-${scheme}`,
-      position: center,
-      accessibilityLabel: venue.name,
-      content: (
-        <View style={styles.venue}>
-          <Icon name="map-pin" size={16} color="primary" />
-        </View>
-      ),
-    },
-  ];
+  const markers = [buildVenueMarker(venue)];
   if (position) {
     markers.push({
       id: 'position',
@@ -64,18 +46,10 @@ export function VenueMap({ venue, position, ...mapProps }: VenueMapProps) {
       initialRegion={computeEnclosingRegion(
         position ? [venue, position] : [venue],
       )}
-      colorScheme={scheme}
+      colorScheme={theme.scheme}
       accessibilityLabel={t('map.label', { venue: venue.name })}
       isInteractive={false}
-      circles={[
-        {
-          id: 'geofence',
-          center,
-          radiusM: venue.radiusM,
-          strokeColor,
-          fillColor: `${strokeColor}${FILL_ALPHA}`,
-        },
-      ]}
+      circles={[buildGeofenceCircle(venue, theme)]}
       markers={markers}
       {...mapProps}
     />
@@ -83,14 +57,6 @@ export function VenueMap({ venue, position, ...mapProps }: VenueMapProps) {
 }
 
 const useStyles = createStyles((colors) => ({
-  venue: {
-    width: 30,
-    height: 30,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.full,
-    backgroundColor: colors.card,
-  },
   position: {
     width: 20,
     height: 20,

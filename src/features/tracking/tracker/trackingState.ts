@@ -1,4 +1,5 @@
 import type { GpsFix } from '@/device';
+import type { TrackingStatusReport } from '@/services/api/generated';
 
 import {
   selectFixesToRecord,
@@ -14,7 +15,7 @@ export interface TrackedShift {
   event: { name: string };
 }
 
-export type ReportedStatus = 'active' | 'unavailable' | 'stopped';
+export type ReportedStatus = TrackingStatusReport['status'];
 
 export interface TrackingSession {
   shiftId: string;

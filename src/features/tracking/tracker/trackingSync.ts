@@ -1,6 +1,7 @@
 import type { Dependencies, GpsFix } from '@/device';
 import { createHttpClient } from '@/services/api/apiClient';
 import { toApiError } from '@/services/api/apiError';
+import type { PositionFix, TravelPointUpload } from '@/services/api/generated';
 import { SESSION_TOKEN_KEY } from '@/services/session/sessionTokenStore';
 
 import { createSerialQueue } from './serialQueue';
@@ -20,7 +21,12 @@ type PostResult<Body> =
   | { status: 'refused' }
   | { status: 'notSent' };
 
-function toTravelPoint({ timestampMs, lat, lng, accuracyM }: GpsFix) {
+function toTravelPoint({
+  timestampMs,
+  lat,
+  lng,
+  accuracyM,
+}: GpsFix): PositionFix {
   return { at: new Date(timestampMs).toISOString(), lat, lng, accuracyM };
 }
 
@@ -66,13 +72,10 @@ export class TrackingSync {
     const batch = this.store
       .getSnapshot()
       .unsentPoints.filter((point) => point.shiftId === shiftId);
-    const result = await this.post<{ trackingEndsAt: string }>(
-      '/travel-points',
-      {
-        shiftId,
-        points: batch.map(({ fix }) => toTravelPoint(fix)),
-      },
-    );
+    const result = await this.post<TravelPointUpload>('/travel-points', {
+      shiftId,
+      points: batch.map(({ fix }) => toTravelPoint(fix)),
+    });
     if (result.status === 'notSent') {
       return;
     }

@@ -1,0 +1,9 @@
+export {};
+
+declare module '@/navigation/routes' {
+  interface RootParamList {
+    LiveMap: { eventId?: string } | undefined;
+    LocationHistory: undefined;
+    TravelPoints: { shiftId: string };
+  }
+}
