@@ -56,7 +56,7 @@ def check_can_grant(actor: ActingUser, permissions: Iterable[str]) -> None:
 
 
 def match_roles_within(permissions: Iterable[Permission]) -> ColumnElement[bool]:
-    return Role.permissions.contained_by(sorted(permissions))
+    return Role.permissions.bool_op("<@")(sorted(permissions))
 
 
 def lock_editable_user(user_id: UUID, *, actor: ActingUser) -> User:

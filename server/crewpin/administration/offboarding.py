@@ -6,6 +6,11 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from crewpin.attendance.offboarding import (
+    erase_clock_event_locations,
+    erase_work_preferences,
+    withdraw_user_from_shifts,
+)
 from crewpin.auth.face import erase_face
 from crewpin.auth.password_links import delete_password_links
 from crewpin.auth.retention import erase_login_codes
@@ -22,10 +27,12 @@ from crewpin.users.sessions import revoke_user_sessions
 CONTACT_FIELD_NAMES = ("email", "phone")
 
 ERASERS: list[Callable[[UUID], None]] = [
+    erase_clock_event_locations,
     erase_error_reports,
     erase_messages,
     erase_notifications,
     erase_travel_points,
+    erase_work_preferences,
 ]
 
 
@@ -34,6 +41,7 @@ def end_access(user: User, *, actor: ActingUser, now: datetime) -> None:
     revoke_user_sessions(user.id, now=now)
     delete_password_links(user.id)
     erase_login_codes(user.id)
+    withdraw_user_from_shifts(user.id, actor=actor, now=now)
 
 
 def delete_account(user: User, *, actor: ActingUser, now: datetime) -> None:

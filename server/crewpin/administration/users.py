@@ -107,7 +107,7 @@ def record_user_changed(user: User, previous: JsonObject, *, actor_id: UUID | No
 
 
 def _resolve_attributes(user: User, values: JsonObject, *, actor: ActingUser) -> JsonObject:
-    attributes = {name: values[name] for name in ("name", "email", "is_face_exempt") if name in values}
+    attributes: JsonObject = {name: values[name] for name in ("name", "email", "is_face_exempt") if name in values}
     if "phone" in values:
         attributes["phone"] = parse_optional_phone(values["phone"])
     if "payroll_id" in values:

@@ -3,6 +3,7 @@ from collections.abc import Mapping
 from typing import Any
 
 from marshmallow import fields, validate
+from typing_extensions import override
 
 from crewpin.auth.codes import CODE_LENGTH
 from crewpin.auth.face import DESCRIPTOR_LENGTH
@@ -25,9 +26,8 @@ class Descriptor(fields.List[float]):
         metadata = {"minItems": DESCRIPTOR_LENGTH, "maxItems": DESCRIPTOR_LENGTH}
         super().__init__(fields.Float(), metadata=metadata, **options)
 
-    def _deserialize(
-        self, value: Any, _attr: str | None, _data: Mapping[str, Any] | None, **_options: Any
-    ) -> list[Any]:
+    @override
+    def _deserialize(self, value: Any, attr: str | None, data: Mapping[str, Any] | None, **options: Any) -> list[Any]:
         if not isinstance(value, list) or len(value) != DESCRIPTOR_LENGTH:
             raise self.make_error("invalid")
         if not set(map(type, value)) <= {int, float} or not all(map(math.isfinite, value)):

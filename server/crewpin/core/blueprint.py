@@ -4,7 +4,7 @@ from collections.abc import Callable, Iterator
 from typing import Any, NoReturn, TypeVar, cast
 
 import orjson
-from flask import Request
+from flask import Request, Response
 from flask_smorest import Blueprint
 from marshmallow import ValidationError, missing
 from webargs.flaskparser import FlaskParser
@@ -13,6 +13,7 @@ from crewpin.core.errors import BadRequestError, InvalidInputError, UnsupportedM
 from crewpin.core.limits import MAX_JSON_BYTES
 
 View = TypeVar("View", bound=Callable[..., Any])
+ResponseDecorator = Callable[[Callable[..., object]], Callable[..., Response]]
 
 
 class MalformedJsonError(BadRequestError):
@@ -72,8 +73,8 @@ class ApiBlueprint(Blueprint):
     def arguments(self, schema: object, **options: Any) -> Callable[[View], View]:  # type: ignore[override]
         return cast(Callable[[View], View], super().arguments(schema, **options))
 
-    def response(self, status_code: int, schema: object = None, **options: Any) -> Callable[[View], View]:  # type: ignore[override]
-        return cast(Callable[[View], View], super().response(status_code, schema, **options))
+    def response(self, status_code: int, schema: object = None, **options: Any) -> ResponseDecorator:  # type: ignore[override]
+        return cast(ResponseDecorator, super().response(status_code, schema, **options))
 
     def alt_response(self, status_code: int, **options: Any) -> Callable[[View], View]:  # type: ignore[override]
         return cast(Callable[[View], View], super().alt_response(status_code, **options))
