@@ -2,6 +2,7 @@
 
 from pathlib import Path
 
+import jwt
 import orjson
 from flask import Flask
 from flask_jwt_extended import JWTManager
@@ -121,7 +122,7 @@ def register_api(app: Flask) -> Api:
 def _build_flask_settings(config: Config) -> dict[str, object]:
     return {
         "SECRET_KEY": config.secret_key,
-        "JWT_SECRET_KEY": config.secret_key,
+        "JWT_SECRET_KEY": jwt.Key.load(config.secret_key, "HS256"),
         "JWT_ENCODE_NBF": False,
         "JWT_COOKIE_CSRF_PROTECT": False,
         # Allows for clock differences between the hosts that issue and verify a token.

@@ -1,9 +1,7 @@
 import math
-from collections.abc import Mapping
 from typing import Any
 
 from marshmallow import fields, validate
-from typing_extensions import override
 
 from crewpin.auth.codes import CODE_LENGTH
 from crewpin.auth.face import DESCRIPTOR_LENGTH
@@ -26,8 +24,7 @@ class Descriptor(fields.List[float]):
         metadata = {"minItems": DESCRIPTOR_LENGTH, "maxItems": DESCRIPTOR_LENGTH}
         super().__init__(fields.Float(), metadata=metadata, **options)
 
-    @override
-    def _deserialize(self, value: Any, attr: str | None, data: Mapping[str, Any] | None, **options: Any) -> list[Any]:
+    def _deserialize(self, value: Any, *_arguments: Any, **_options: Any) -> list[Any]:
         if not isinstance(value, list) or len(value) != DESCRIPTOR_LENGTH:
             raise self.make_error("invalid")
         if not set(map(type, value)) <= {int, float} or not all(map(math.isfinite, value)):

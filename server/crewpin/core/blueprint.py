@@ -64,17 +64,17 @@ class ApiBlueprint(Blueprint):
     ARGUMENTS_PARSER = RequestParser()
 
     def __init__(self, name: str, import_name: str, *, tag: str | None = None, **options: Any) -> None:
-        super().__init__(name, import_name, **options)
+        super().__init__(name, import_name, **options)  # type: ignore[no-untyped-call]
         self.tag = tag or name
 
-    def route(self, rule: str, *, tags: list[str] | None = None, **options: Any) -> Callable[[View], View]:  # type: ignore[override]
-        return cast(Callable[[View], View], super().route(rule, tags=tags or [self.tag], **options))
+    def route(self, rule: str, *, tags: list[str] | None = None, **options: Any) -> Callable[[View], View]:
+        return cast(Callable[[View], View], super().route(rule, tags=tags or [self.tag], **options))  # type: ignore[no-untyped-call]
 
-    def arguments(self, schema: object, **options: Any) -> Callable[[View], View]:  # type: ignore[override]
-        return cast(Callable[[View], View], super().arguments(schema, **options))
+    def arguments(self, schema: object, **options: Any) -> Callable[[View], View]:
+        return cast(Callable[[View], View], super().arguments(schema, **options))  # type: ignore[no-untyped-call]
 
-    def response(self, status_code: int, schema: object = None, **options: Any) -> ResponseDecorator:  # type: ignore[override]
-        return cast(ResponseDecorator, super().response(status_code, schema, **options))
+    def response(self, status_code: int, schema: object = None, **options: Any) -> ResponseDecorator:
+        return cast(ResponseDecorator, super().response(status_code, schema, **options))  # type: ignore[no-untyped-call]
 
-    def alt_response(self, status_code: int, **options: Any) -> Callable[[View], View]:  # type: ignore[override]
-        return cast(Callable[[View], View], super().alt_response(status_code, **options))
+    def alt_response(self, status_code: int, **options: Any) -> Callable[[View], View]:
+        return cast(Callable[[View], View], super().alt_response(status_code, **options))  # type: ignore[no-untyped-call]

@@ -3,14 +3,14 @@
 import logging
 
 from flask import has_request_context, request
-from pythonjsonlogger.orjson import OrjsonFormatter
+from pythonjsonlogger.json import JsonFormatter
 
 from crewpin.core.http import get_request_id
 
 
 def build_log_handler() -> logging.Handler:
     handler = logging.StreamHandler()
-    handler.setFormatter(OrjsonFormatter("%(levelname)s %(name)s %(message)s", timestamp=True))
+    handler.setFormatter(JsonFormatter("%(levelname)s %(name)s %(message)s", timestamp=True))
     handler.addFilter(_add_request_fields)
     return handler
 

@@ -117,7 +117,10 @@ def revoke_session(session_id: UUID, *, now: datetime) -> None:
 
 
 def revoke_user_sessions(user_id: UUID, *, now: datetime, except_session_id: UUID | None = None) -> None:
-    _revoke_sessions(UserSession.user_id == user_id, UserSession.id != except_session_id, now=now)
+    conditions = (UserSession.user_id == user_id, UserSession.id != except_session_id)
+    _revoke_sessions(*conditions, now=now)
+    # A session that face mismatches have already revoked loses its FACE_LOCKOUT_GRACE.
+    db.session.execute(update(UserSession).where(*conditions).values(face_mismatch_count=0))
 
 
 def _revoke_sessions(*conditions: ColumnElement[bool], now: datetime) -> None:

@@ -2,6 +2,7 @@ from collections.abc import Callable
 from datetime import datetime
 
 from crewpin.core.database import db
+from dev.demo.administration import seed_administration
 from dev.demo.context import DemoContext
 from dev.demo.messaging import seed_messaging
 from dev.demo.notifications import seed_notifications
@@ -19,6 +20,7 @@ SEED_STEPS: list[Callable[[DemoContext], None]] = [
     seed_tracking,
     seed_notifications,
     seed_messaging,
+    seed_administration,
 ]
 
 

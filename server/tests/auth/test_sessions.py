@@ -6,6 +6,7 @@ import pytest
 from crewpin.auth.retention import delete_expired_credentials
 from crewpin.core.database import db
 from crewpin.users.models import UserSession
+from tests.factories.auth import OTHER_DESCRIPTOR
 from tests.support.database import load_all
 
 
@@ -17,7 +18,7 @@ def test_request_without_a_valid_token_is_refused(create_client, token):
 def test_token_signed_with_another_key_is_refused(create_user, create_client):
     claims = jwt.decode(create_client(create_user()).token, options={"verify_signature": False})
 
-    assert create_client(token=jwt.encode(claims, "f" * 64)).get("/me").status_code == 401
+    assert create_client(token=jwt.encode(claims, jwt.Key.load("f" * 64, "HS256"))).get("/me").status_code == 401
 
 
 @pytest.mark.parametrize(("lifetime_left_s", "expected_status"), [(1, 200), (0, 401)])
@@ -60,3 +61,12 @@ def test_retention_job_deletes_only_expired_sessions(create_user, create_client,
     db.session.commit()
 
     assert [session.id for session in load_all(UserSession)] == [live_session_id]
+
+
+def test_logout_everywhere_ends_the_grace_of_a_face_lockout(staffed, clock_in, create_client):
+    for _ in range(3):
+        clock_in(staffed.worker_client, staffed.shift, descriptor=OTHER_DESCRIPTOR)
+
+    create_client(staffed.worker).post("/auth/logout-all")
+
+    assert clock_in(staffed.worker_client, staffed.shift, reviewReason="face_mismatch").status_code == 401

@@ -10,7 +10,7 @@ from itertools import islice
 from typing import TYPE_CHECKING, cast
 
 import openpyxl
-from openpyxl.cell import Cell, MergedCell
+from openpyxl.cell.read_only import EmptyCell, ReadOnlyCell
 
 from crewpin.administration.imports.errors import ImportTooLargeError, UnreadableImportError, UnsupportedImportError
 from crewpin.core.limits import MAX_FILE_BYTES, MEBIBYTE
@@ -91,9 +91,9 @@ def _read_sheet(sheet: "ReadOnlyWorksheet") -> Table:
         raise UnreadableImportError(type(error).__name__) from error
 
 
-def _format_cell(cell: Cell | MergedCell) -> str:
+def _format_cell(cell: ReadOnlyCell | EmptyCell) -> str:
     value = cell.value
-    if isinstance(value, int | float) and value == int(value):
+    if isinstance(value, int | float) and value == int(value) and cell.number_format:
         # A format such as 00000 displays leading zeros, which are part of a payroll id.
         digit_count = len(cell.number_format) if set(cell.number_format) == {"0"} else 0
         return str(int(value)).zfill(digit_count)
