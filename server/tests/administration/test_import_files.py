@@ -81,6 +81,7 @@ UNREADABLE_FILES = {
     "empty": (lambda: b"", "header row"),
     "header_only": (lambda: b"Name,Email\n", "nobody below"),
     "windows_encoding": (lambda: CLEAN_CSV.encode("cp1252"), "UTF-8"),
+    "unclosed_quote": (lambda: b'Name,Email,Notes\na,b,"open\nc,d,e', "Row 2 has a quotation mark"),
     "repeated_column": (lambda: b"Name,Email,E-mail\na,b,c", "Two columns"),
     "two_lists": (lambda: save_workbook(build_workbook([HEADER, ROW], [HEADER, ROW])), "More than one sheet"),
     "legacy_excel": (lambda: b"\xd0\xcf\x11\xe0 workbook", "isn't a CSV or .xlsx"),

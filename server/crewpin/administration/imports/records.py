@@ -2,10 +2,11 @@
 
 import re
 import unicodedata
+from contextlib import suppress
 from dataclasses import dataclass
 from itertools import islice
 
-from crewpin.administration.imports.errors import ImportTooLargeError, UnreadableImportError
+from crewpin.administration.imports.errors import UnclosedQuoteError, ImportTooLargeError, UnreadableImportError
 from crewpin.administration.imports.tables import Table, read_tables
 
 MAX_RECORD_COUNT = 20_000
@@ -65,7 +66,7 @@ def read_records(content: bytes) -> list[Record]:
 
 
 def _find_header(table: Table) -> _Header | None:
-    for row_number, cells in enumerate(islice(table, MAX_HEADER_ROW_NUMBER), start=1):
+    for row_number, cells in enumerate(_read_leading_rows(table), start=1):
         labels = [_normalize_label(cell) for cell in cells]
         indexes = _match_columns(labels)
         if "email" in indexes and ("name" in indexes or {"firstName", "lastName"} <= indexes.keys()):
@@ -76,6 +77,12 @@ def _find_header(table: Table) -> _Header | None:
                     )
             return _Header(row_number, cells, indexes)
     return None
+
+
+def _read_leading_rows(table: Table) -> Table:
+    # Splitting by a delimiter that the file does not use can leave a quote open.
+    with suppress(UnclosedQuoteError):
+        yield from islice(table, MAX_HEADER_ROW_NUMBER)
 
 
 def _normalize_label(cell: str) -> str:

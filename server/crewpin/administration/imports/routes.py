@@ -1,6 +1,4 @@
-import io
-
-from flask import Response, jsonify, send_file
+from flask import Response, jsonify
 
 from crewpin.administration.imports.schemas import ImportFileSchema, ImportQuerySchema, UserImportSchema
 from crewpin.administration.imports.service import import_users
@@ -9,6 +7,7 @@ from crewpin.core.access import get_acting_user, require_permission
 from crewpin.core.blueprint import ApiBlueprint
 from crewpin.core.database import JsonObject, db
 from crewpin.core.dependencies import get_now
+from crewpin.core.downloads import document_download, send_download
 from crewpin.core.permissions import Permission
 
 XLSX_MEDIA_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
@@ -38,7 +37,6 @@ def create_user_import(files: JsonObject, arguments: JsonObject) -> Response:
 
 @blueprint.get("/user-imports/template")
 @require_permission(Permission.USERS_MANAGE)
-@blueprint.response(200, {"type": "string", "format": "binary"}, content_type=XLSX_MEDIA_TYPE)
+@document_download(XLSX_MEDIA_TYPE)
 def download_user_import_template() -> Response:
-    workbook = io.BytesIO(build_template_workbook())
-    return send_file(workbook, mimetype=XLSX_MEDIA_TYPE, as_attachment=True, download_name="crewpin-people.xlsx")
+    return send_download(build_template_workbook(), content_type=XLSX_MEDIA_TYPE, file_name="crewpin-people.xlsx")

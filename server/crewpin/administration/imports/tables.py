@@ -12,7 +12,7 @@ from typing import TYPE_CHECKING, cast
 import openpyxl
 from openpyxl.cell.read_only import EmptyCell, ReadOnlyCell
 
-from crewpin.administration.imports.errors import ImportTooLargeError, UnreadableImportError, UnsupportedImportError
+from crewpin.administration.imports.errors import UnclosedQuoteError, ImportTooLargeError, UnreadableImportError, UnsupportedImportError
 from crewpin.core.limits import MAX_FILE_BYTES, MEBIBYTE
 
 if TYPE_CHECKING:
@@ -55,11 +55,23 @@ def read_tables(content: bytes) -> list[Table]:
 
 
 def _read_csv(text: str, delimiter: str) -> Table:
+    # The added line is the last row, unless an unclosed quote takes it into a cell along with the rest of the file.
+    reader = csv.reader(io.StringIO(f"{text}\n\n", newline=""), delimiter=delimiter, skipinitialspace=True)
+    row_count, values = 0, []
     try:
-        for values in csv.reader(io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True):
+        for values in reader:
+            row_count += 1
             yield _clean_cells(values)
     except csv.Error as error:
-        raise UnreadableImportError(str(error)) from error
+        # The cell exceeds csv.field_size_limit().
+        raise _build_unclosed_quote_error(row_count + 1) from error
+    if values:
+        raise _build_unclosed_quote_error(row_count)
+
+
+def _build_unclosed_quote_error(row_number: int) -> UnclosedQuoteError:
+    message = f"Row {row_number} has a quotation mark that is never closed, or a cell that is far too long."
+    return UnclosedQuoteError(f"row_number={row_number}", message=message)
 
 
 def _open_sheets(content: bytes) -> list["ReadOnlyWorksheet"]:
