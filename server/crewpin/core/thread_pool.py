@@ -3,6 +3,8 @@ from typing import ParamSpec, TypeVar
 
 import gevent
 
+from crewpin.core.errors import ApiError
+
 Parameters = ParamSpec("Parameters")
 Result = TypeVar("Result")
 
@@ -11,4 +13,15 @@ def run_in_thread_pool(
     function: Callable[Parameters, Result], *args: Parameters.args, **kwargs: Parameters.kwargs
 ) -> Result:
     """Run CPU-bound work off the event loop. function gets no Flask context and must not use the database."""
-    return gevent.get_hub().threadpool.apply(function, args, kwargs)
+
+    def call_function() -> Result | ApiError:
+        # gevent prints the traceback of every exception in its pool, and a refusal is not a crash.
+        try:
+            return function(*args, **kwargs)
+        except ApiError as error:
+            return error
+
+    outcome = gevent.get_hub().threadpool.apply(call_function)
+    if isinstance(outcome, ApiError):
+        raise outcome
+    return outcome

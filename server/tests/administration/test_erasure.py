@@ -6,7 +6,8 @@ from sqlalchemy import text
 from crewpin.attendance.models import ClockEvent
 from crewpin.core.database import Base, db
 from crewpin.timesheets.models import Timesheet
-from tests.support.database import load_all
+from crewpin.tracking.models import TravelPoint
+from tests.support.database import count_rows, load_all
 
 PERSONAL_VALUES = {
     "first_email": "first.address@example.com",
@@ -19,7 +20,9 @@ PERSONAL_VALUES = {
 
 
 @pytest.fixture
-def worker(staffed, admin_client, clock, clock_in, clock_out, build_message, deliver_outbox):
+def worker(
+    staffed, admin_client, clock, clock_in, clock_out, build_message, build_point, upload_points, deliver_outbox
+):
     """A worker who has used the app and worked a shift."""
     client, values = staffed.worker_client, PERSONAL_VALUES
     for email in (values["first_email"], values["email"]):
@@ -29,6 +32,7 @@ def worker(staffed, admin_client, clock, clock_in, clock_out, build_message, del
     client.post(f"/threads/{staffed.event.id}/messages", json=build_message(text=values["message"]))
     client.post("/errors", json={"screen": "Home", "message": values["error"], "appVersion": "1.0.0"})
     clock_in(client, staffed.shift)
+    upload_points(staffed.worker, staffed.shift, build_point())
     clock.advance(hours=8)
     clock_out(client, staffed.shift)
     deliver_outbox()
@@ -70,6 +74,14 @@ def test_clock_events_lose_their_coordinates(delete_worker):
     delete_worker()
 
     assert [(event.lat, event.lng) for event in load_all(ClockEvent)] == [(None, None)] * 2
+
+
+def test_travel_points_are_erased(delete_worker):
+    assert count_rows(TravelPoint) == 1
+
+    delete_worker()
+
+    assert count_rows(TravelPoint) == 0
 
 
 def test_name_and_timesheet_are_kept(worker, delete_worker):

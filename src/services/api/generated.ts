@@ -1674,7 +1674,8 @@ export type CreateUserImportApiArg = {
   dryRun?: boolean;
   importFile: ImportFile;
 };
-export type DownloadUserImportTemplateApiResponse = /** status 200 OK */ Blob;
+export type DownloadUserImportTemplateApiResponse =
+  /** status 200 The file */ Blob;
 export type DownloadUserImportTemplateApiArg = void;
 export type CreateSocketTicketApiResponse =
   /** status 201 Created */ SocketTicket;

@@ -6,7 +6,7 @@ from contextlib import suppress
 from dataclasses import dataclass
 from itertools import islice
 
-from crewpin.administration.imports.errors import UnclosedQuoteError, ImportTooLargeError, UnreadableImportError
+from crewpin.administration.imports.errors import ImportTooLargeError, UnclosedQuoteError, UnreadableImportError
 from crewpin.administration.imports.tables import Table, read_tables
 
 MAX_RECORD_COUNT = 20_000

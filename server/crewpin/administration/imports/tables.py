@@ -12,7 +12,12 @@ from typing import TYPE_CHECKING, cast
 import openpyxl
 from openpyxl.cell.read_only import EmptyCell, ReadOnlyCell
 
-from crewpin.administration.imports.errors import UnclosedQuoteError, ImportTooLargeError, UnreadableImportError, UnsupportedImportError
+from crewpin.administration.imports.errors import (
+    ImportTooLargeError,
+    UnclosedQuoteError,
+    UnreadableImportError,
+    UnsupportedImportError,
+)
 from crewpin.core.limits import MAX_FILE_BYTES, MEBIBYTE
 
 if TYPE_CHECKING:
