@@ -30,7 +30,7 @@ class SocketIdentity:
 class Connection:
     """Queues frames for one socket, so that a slow reader delays no other.
 
-    The writer greenlet exists only while frames are queued: an idle one would add a quarter to a socket's memory.
+    The writer greenlet exists only while frames are queued: an idle one would hold its stack for every socket.
     Greenlets switch only on I/O, so the state needs no lock.
     """
 

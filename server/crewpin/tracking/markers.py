@@ -1,4 +1,4 @@
-"""The columns that place a worker relative to their venue, and what they mean. The roster can use them too."""
+"""The columns that place a worker relative to their venue, and what they mean."""
 
 from datetime import datetime
 from typing import NamedTuple, cast
