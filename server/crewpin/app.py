@@ -31,7 +31,7 @@ from crewpin.core.database import build_engine_url, db
 from crewpin.core.deferred import init_deferred_calls
 from crewpin.core.dependencies import Dependencies
 from crewpin.core.error_handlers import register_error_handlers
-from crewpin.core.http import add_response_headers
+from crewpin.core.http import add_response_headers, yield_to_waiting_requests
 from crewpin.core.limits import MAX_REQUEST_BYTES
 from crewpin.core.schemas import ErrorSchema
 from crewpin.core.serialization import OrjsonProvider, encode_json
@@ -101,6 +101,7 @@ def create_app(config: Config, dependencies: Dependencies) -> Flask:
     JWTManager(app)
     Mail(app)
     init_deferred_calls(app)
+    app.before_request(yield_to_waiting_requests)
     app.before_request(enforce_access_policy)
     app.after_request(add_response_headers)
     register_api(app)

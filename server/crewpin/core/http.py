@@ -1,5 +1,6 @@
-"""Request ids, response headers and the client's address."""
+"""Request ids, response headers, the client's address and fairness between connections."""
 
+import time
 from uuid import uuid4
 
 from flask import Response, g, request
@@ -11,6 +12,14 @@ SECURITY_HEADERS = {
     "Strict-Transport-Security": "max-age=31536000",
     "X-Content-Type-Options": "nosniff",
 }
+
+
+def yield_to_waiting_requests() -> None:
+    """Pause before a request, so that a greenlet that waits for a database connection gets it.
+
+    Otherwise a busy keep-alive connection takes back the one that it has just released, and others starve for seconds.
+    """
+    time.sleep(0.001)
 
 
 def get_request_id() -> str:
