@@ -93,7 +93,9 @@ describe('launch', () => {
   test('keeps the theme preference', async () => {
     function ThemeButton() {
       const [preference, setPreference] = useThemePreference();
-      return <Button label={preference} onPress={() => setPreference('dark')} />;
+      return (
+        <Button label={preference} onPress={() => setPreference('dark')} />
+      );
     }
     const app = await renderApp({ features: buildFeatures(ThemeButton) });
     await userEvent.press(screen.getByRole('button', { name: 'system' }));

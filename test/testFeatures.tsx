@@ -15,7 +15,9 @@ export function buildFeatures(
   feature: FeatureDefinition = {},
 ): FeatureDefinition[] {
   return [
-    { tabs: [{ name: 'Home', icon: 'home', getLabel: () => 'Home', component }] },
+    {
+      tabs: [{ name: 'Home', icon: 'home', getLabel: () => 'Home', component }],
+    },
     offlineFeature,
     feature,
   ];

@@ -118,13 +118,15 @@ function RefusedItemCard({ item }: { item: QueueItem }) {
             accessibilityLabel={t('removeItem', { title })}
             onPress={() => setIsConfirming(true)}
           />
-          <Button
-            variant="tinted"
-            size="small"
-            label={t('common:actions.retry')}
-            accessibilityLabel={t('retryItem', { title })}
-            onPress={() => void retry(id)}
-          />
+          {!item.isRefusalFinal && (
+            <Button
+              variant="tinted"
+              size="small"
+              label={t('common:actions.retry')}
+              accessibilityLabel={t('retryItem', { title })}
+              onPress={() => void retry(id)}
+            />
+          )}
         </ButtonRow>
       </Stack>
       <ConfirmationSheet

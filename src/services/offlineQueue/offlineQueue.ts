@@ -2,18 +2,25 @@ import type { ApiRequest } from '@/services/api/apiClient';
 import { toApiError } from '@/services/api/apiError';
 import { Emitter } from '@/services/emitter';
 
-import type { QueueInput, QueueItem, SubmitOutcome } from './queueItems';
-import { buildRequest, getRejectionMessage } from './queueRequests';
+import type {
+  QueueInput,
+  QueueItem,
+  QueueItemState,
+  SendOutcome,
+  SubmitOutcome,
+} from './queueItems';
+import { buildRequest, getRefusal } from './queueRequests';
 import type { QueueStorage } from './queueStorage';
 
 export const MIN_RETRY_DELAY_MS = 2_000;
 export const MAX_RETRY_DELAY_MS = 60_000;
 
-type StatusChange = Pick<QueueItem, 'status' | 'refusalMessage'>;
+const WAITING: QueueItemState = {
+  status: 'waiting',
+  refusalMessage: undefined,
+};
 
-const WAITING: StatusChange = { status: 'waiting', refusalMessage: undefined };
-
-function applyChange(items: QueueItem[], id: string, change: StatusChange) {
+function applyChange(items: QueueItem[], id: string, change: QueueItemState) {
   return items.map((item) => (item.id === id ? { ...item, ...change } : item));
 }
 
@@ -125,26 +132,21 @@ export class OfflineQueue {
       buildRequest(item, { offline, descriptor }),
     );
 
-    let refusalMessage: string | undefined;
-    if (outcome.status === 'refused') {
-      refusalMessage = outcome.error.message;
-    } else if (userId === this.userId) {
-      this.delivered.emit(item, outcome.response);
+    try {
+      if (outcome.status === 'sent' && userId === this.userId) {
+        this.delivered.emit(item, outcome.response);
+      }
+    } finally {
+      // A listener's failure must not keep the item at the head of the queue.
+      const refusal = getRefusal(outcome, { offline });
+      await (refusal
+        ? this.patchItem(userId, item.id, refusal)
+        : this.removeItem(userId, item.id));
+      this.resolveSubmission(item.id, outcome);
     }
-    // The caller of an immediate attempt shows a rejection itself.
-    if (outcome.status === 'sent' && offline) {
-      refusalMessage = getRejectionMessage(outcome.response);
-    }
-
-    await (refusalMessage === undefined
-      ? this.removeItem(userId, item.id)
-      : this.patchItem(userId, item.id, { status: 'refused', refusalMessage }));
-    this.resolveSubmission(item.id, outcome);
   }
 
-  private async sendRequest(
-    request: ApiRequest,
-  ): Promise<Exclude<SubmitOutcome, { status: 'queued' }>> {
+  private async sendRequest(request: ApiRequest): Promise<SendOutcome> {
     try {
       const response = await this.options.sendRequest(request);
       return { status: 'sent', response };
@@ -185,7 +187,7 @@ export class OfflineQueue {
   private patchItem(
     userId: string,
     id: string,
-    change: StatusChange,
+    change: QueueItemState,
   ): Promise<void> {
     return this.updateItems(userId, (items) => applyChange(items, id, change));
   }

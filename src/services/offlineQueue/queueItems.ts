@@ -29,17 +29,23 @@ export type QueueInput =
 
 export type QueueItemKind = QueueInput['kind'];
 
+export interface QueueItemState {
+  status: 'waiting' | 'refused';
+  refusalMessage?: string;
+  /** The server has stored the item as rejected, so a retry would change nothing. */
+  isRefusalFinal?: boolean;
+}
+
 /** A stored clock event has a null `descriptor`; its value is in secure storage. */
 export type QueueItem<Kind extends QueueItemKind = QueueItemKind> = Extract<
   QueueInput,
   { kind: Kind }
-> & {
-  id: string;
-  status: 'waiting' | 'refused';
-  refusalMessage?: string;
-};
+> &
+  QueueItemState & { id: string };
+
+export type SendOutcome<Response = unknown> =
+  | { status: 'sent'; response: Response }
+  | { status: 'refused'; error: ApiError };
 
 export type SubmitOutcome<Response = unknown> =
-  | { status: 'sent'; response: Response }
-  | { status: 'queued' }
-  | { status: 'refused'; error: ApiError };
+  SendOutcome<Response> | { status: 'queued' };

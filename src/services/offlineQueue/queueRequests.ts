@@ -1,7 +1,7 @@
 import { i18n } from '@/locales/i18n';
 import type { ApiRequest } from '@/services/api/apiClient';
 
-import type { QueueItem } from './queueItems';
+import type { QueueItem, QueueItemState, SendOutcome } from './queueItems';
 
 interface RequestOptions {
   /** True for every attempt except an immediate first one. */
@@ -33,10 +33,19 @@ interface ClockEventResponse {
   rejectReason?: 'outside_geofence' | 'outside_window' | 'face_mismatch' | null;
 }
 
-/** The server stores a rejected clock-in and answers 201, but the user must still be told. */
-export function getRejectionMessage(response: unknown): string | undefined {
-  const { rejectReason } = response as ClockEventResponse;
-  return rejectReason
-    ? i18n.t(`offline:rejections.${rejectReason}`)
-    : undefined;
+/** Returns null when the item can leave the queue without the user seeing it again. */
+export function getRefusal(
+  outcome: SendOutcome,
+  { offline }: Pick<RequestOptions, 'offline'>,
+): QueueItemState | null {
+  if (outcome.status === 'refused') {
+    return { status: 'refused', refusalMessage: outcome.error.message };
+  }
+  // A rejected clock-in is a 201. After an immediate attempt, the caller shows it.
+  const { rejectReason } = outcome.response as ClockEventResponse;
+  if (offline && rejectReason) {
+    const refusalMessage = i18n.t(`offline:rejections.${rejectReason}`);
+    return { status: 'refused', refusalMessage, isRefusalFinal: true };
+  }
+  return null;
 }
