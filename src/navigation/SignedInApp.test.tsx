@@ -12,9 +12,16 @@ import {
 } from '@test/users';
 
 function buildTab(name, permission, useBadgeCount) {
-  const component = () => <Text>{name} screen</Text>;
+  const TabScreen = () => <Text>{name} screen</Text>;
   const getLabel = () => name;
-  return { name, permission, icon: 'box', getLabel, component, useBadgeCount };
+  return {
+    name,
+    permission,
+    icon: 'box',
+    getLabel,
+    component: TabScreen,
+    useBadgeCount,
+  };
 }
 
 const features = buildFeatures(undefined, {

@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { createFakeServer, refuse } from '@test/fakeServer';
 import { renderApp } from '@test/renderApp';
@@ -6,9 +6,10 @@ import { buildFeatures } from '@test/testFeatures';
 
 const PHONE = '07700 900001';
 
-const press = (role, name) => userEvent.press(screen.getByRole(role, { name }));
-const fill = (label, text) =>
-  userEvent.paste(screen.getByLabelText(label), text);
+const press = async (role, name) =>
+  userEvent.press(await screen.findByRole(role, { name }));
+const fill = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 function renderLogin({ isPhoneSignInAvailable = true } = {}) {
   const server = createFakeServer();
@@ -132,22 +133,29 @@ describe('phone', () => {
   });
 
   describe('resend', () => {
-    beforeEach(() => jest.useFakeTimers());
-    afterEach(() => jest.useRealTimers());
+    let nowSpy;
+    const advanceClock = (durationMs) =>
+      nowSpy.mockReturnValue(Date.now() + durationMs);
+
+    beforeEach(() => {
+      const nowMs = Date.now();
+      nowSpy = jest.spyOn(Date, 'now').mockReturnValue(nowMs);
+    });
+    afterEach(() => nowSpy.mockRestore());
 
     test('is not offered before 60 s', async () => {
       await renderLogin();
       await requestCode();
 
-      await act(() => jest.advanceTimersByTimeAsync(59_000));
+      advanceClock(59_999);
 
-      expect(screen.getByText('Resend code in 1 s')).toBeOnTheScreen();
+      expect(await screen.findByText('Resend code in 1 s')).toBeOnTheScreen();
     });
 
     test('sends a new code after 60 s', async () => {
       const { server } = await renderLogin();
       await requestCode();
-      await act(() => jest.advanceTimersByTimeAsync(60_000));
+      advanceClock(60_000);
 
       await press('button', 'Resend code');
 
