@@ -25,7 +25,7 @@ interface PagedEndpoint<Args, Data> {
   };
   initiate(
     args: NoInfer<Args>,
-    options?: { subscribe?: boolean },
+    options?: { subscribe: boolean; forceRefetch: boolean },
   ): ThunkAction<Subscription, RootState, unknown, UnknownAction>;
 }
 
@@ -142,7 +142,7 @@ export function usePagedList<Args, Data extends Page>(
 
   const [isRefreshing, setIsRefreshing] = useState(false);
   const fetchPage = (cursor: Cursor) =>
-    dispatch(endpoint.initiate({ ...args, cursor }, { subscribe: false }));
+    dispatch(endpoint.initiate({ ...args, cursor }, { subscribe: false, forceRefetch: true }));
 
   async function refresh(): Promise<void> {
     setIsRefreshing(true);

@@ -65,7 +65,7 @@ test('a refused item is removed after a confirmation', async () => {
   await openRefusedItem();
 
   await pressButton('Remove Winter Gala team');
-  await pressButton(/^Remove$/);
+  await userEvent.press(screen.getByLabelText('Remove'));
 
   await waitFor(() => expect(screen.queryByText('No chat')).toBeNull());
 });
