@@ -13,6 +13,8 @@ const TOKEN_STORAGE_KEY = 'secureStorage:sessionToken';
 // Chromium logs refused requests and sockets itself, and the app's handling of them is what tests assert.
 const BROWSER_NETWORK_LOG =
   /^(Failed to load resource|WebSocket connection to)/;
+// LiteRT writes its start-up log to stderr, which its WebAssembly build maps to console.error.
+const FACE_RUNTIME_LOG = /^(INFO:|WARNING: \[npu_registry)/;
 
 /** One installation of the app: the preview in a browser page. */
 export class Phone {
@@ -26,7 +28,8 @@ export class Phone {
     page.on('console', (message) => {
       if (
         message.type() === 'error' &&
-        !BROWSER_NETWORK_LOG.test(message.text())
+        !BROWSER_NETWORK_LOG.test(message.text()) &&
+        !FACE_RUNTIME_LOG.test(message.text())
       ) {
         this.consoleErrors.push(message.text());
       }

@@ -142,7 +142,12 @@ export function usePagedList<Args, Data extends Page>(
 
   const [isRefreshing, setIsRefreshing] = useState(false);
   const fetchPage = (cursor: Cursor) =>
-    dispatch(endpoint.initiate({ ...args, cursor }, { subscribe: false, forceRefetch: true }));
+    dispatch(
+      endpoint.initiate(
+        { ...args, cursor },
+        { subscribe: false, forceRefetch: true },
+      ),
+    );
 
   async function refresh(): Promise<void> {
     setIsRefreshing(true);

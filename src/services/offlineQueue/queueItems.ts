@@ -1,26 +1,9 @@
 import type { ApiError } from '@/services/api/apiError';
+import type { ClockEventCreate, MessageCreate } from '@/services/api/generated';
 
-export interface ClockEventBody {
-  id: string;
-  shiftId: string;
-  type: 'in' | 'out';
-  at: string;
-  lat: number | null;
-  lng: number | null;
-  accuracyM: number | null;
-  descriptor: number[] | null;
-  isMocked?: boolean;
-  reviewReason?: string;
-  /** With `reason`, when a manager records another person's time. */
-  userId?: string;
-  reason?: string;
-}
-
-export interface MessageBody {
-  id: string;
-  text: string;
-  sentAt: string;
-}
+/** The queue adds the omitted fields to each attempt. */
+export type ClockEventBody = Omit<ClockEventCreate, 'offline' | 'sentAt'>;
+export type MessageBody = Omit<MessageCreate, 'offline'>;
 
 /** `title` names the item in the list of unsent items. */
 export type QueueInput =

@@ -1,5 +1,6 @@
 import { i18n } from '@/locales/i18n';
 import type { ApiRequest } from '@/services/api/apiClient';
+import type { ClockEventResult } from '@/services/api/generated';
 
 import type { QueueItem, QueueItemState, SendOutcome } from './queueItems';
 
@@ -29,10 +30,6 @@ export function buildRequest(
   };
 }
 
-interface ClockEventResponse {
-  rejectReason?: 'outside_geofence' | 'outside_window' | 'face_mismatch' | null;
-}
-
 /** Returns null when the item can leave the queue without the user seeing it again. */
 export function getRefusal(
   outcome: SendOutcome,
@@ -42,7 +39,7 @@ export function getRefusal(
     return { status: 'refused', refusalMessage: outcome.error.message };
   }
   // A rejected clock-in is a 201. After an immediate attempt, the caller shows it.
-  const { rejectReason } = outcome.response as ClockEventResponse;
+  const { rejectReason } = outcome.response as Partial<ClockEventResult>;
   if (offline && rejectReason) {
     const refusalMessage = i18n.t(`offline:rejections.${rejectReason}`);
     return { status: 'refused', refusalMessage, isRefusalFinal: true };

@@ -43,7 +43,7 @@ export class QueueStorage {
   /** Moves a clock event's descriptor into secure storage. */
   async createItem(input: QueueInput): Promise<QueueItem> {
     const state = { id: input.body.id, status: 'waiting' } as const;
-    if (input.kind === 'message' || input.body.descriptor === null) {
+    if (input.kind === 'message' || !input.body.descriptor) {
       return { ...input, ...state };
     }
     // The worked time matters more: without a descriptor, a manager confirms it.
