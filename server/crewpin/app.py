@@ -114,9 +114,9 @@ def create_app(config: Config, dependencies: Dependencies) -> Flask:
 
 
 def register_api(app: Flask) -> Api:
-    api = CrewpinApi(app, spec_kwargs={"title": "Crewpin API", "version": "1.0.0", "openapi_version": "3.1.0"})
+    api = CrewpinApi(app, spec_kwargs={"title": "Crewpin API", "version": "1.0.0", "openapi_version": "3.1.0"})  # type: ignore[no-untyped-call]
     for blueprint in BLUEPRINTS:
-        api.register_blueprint(blueprint)
+        api.register_blueprint(blueprint)  # type: ignore[no-untyped-call]
     return api
 
 

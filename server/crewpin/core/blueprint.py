@@ -76,5 +76,5 @@ class ApiBlueprint(Blueprint):
     def response(self, status_code: int, schema: object = None, **options: Any) -> ResponseDecorator:
         return cast(ResponseDecorator, super().response(status_code, schema, **options))  # type: ignore[no-untyped-call]
 
-    def alt_response(self, status_code: int, **options: Any) -> Callable[[View], View]:
+    def alt_response(self, status_code: int, **options: Any) -> Callable[[View], View]:  # type: ignore[override]
         return cast(Callable[[View], View], super().alt_response(status_code, **options))  # type: ignore[no-untyped-call]

@@ -13,7 +13,7 @@ def document_download(*content_types: str) -> Callable[[View], View]:
     """Declare in the OpenAPI document that a route answers with a file of one of content_types."""
     content = {content_type: {"schema": {"type": "string", "format": "binary"}} for content_type in content_types}
     responses = {"200": {"description": "The file", "content": content}}
-    return cast(Callable[[View], View], ApiBlueprint.doc(responses=responses))
+    return cast(Callable[[View], View], ApiBlueprint.doc(responses=responses))  # type: ignore[no-untyped-call]
 
 
 def send_download(content: bytes, *, content_type: str, file_name: str) -> Response:
