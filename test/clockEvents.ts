@@ -53,7 +53,7 @@ export async function renderHomeWithShift(
     LOCAL_DESCRIPTOR_KEY,
     JSON.stringify(descriptors['person-1']),
   );
-  await screen.findByText(shift.event.name);
+  await screen.findByRole('button', { name: /^Clock (in|out)$/ });
   return {
     ...app,
     getSentEvents: () =>
