@@ -10,6 +10,8 @@ const WASM_DIRECTORY_URL = '/litert/';
 
 /** Runs the app's model files in Chromium. */
 export const browserFaceModelRuntime = createFaceModelRuntime(async () => {
+  // Emscripten's default writes LiteRT's informational log to console.error.
+  Object.assign(globalThis, { Module: { printErr: console.debug } });
   await loadLiteRt(WASM_DIRECTORY_URL);
   return loadBundledModels(loadLitertModel);
 });
