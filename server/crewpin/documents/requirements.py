@@ -1,0 +1,107 @@
+"""The certifications that a position requires, and whether they last until the end of a shift."""
+
+from collections.abc import Iterable
+from datetime import date, datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Date, SQLColumnExpression, cast, delete, exists, func, select
+from sqlalchemy.dialects.postgresql import distinct_on, insert
+from sqlalchemy.orm import aliased
+
+from crewpin.core.database import db
+from crewpin.core.pagination import AnySelect
+from crewpin.documents.certifications import SELECT_CERTIFICATIONS
+from crewpin.documents.models import Certification, RequiredCertification, ReviewStatus
+from crewpin.scheduling.enums import ShiftStatus
+from crewpin.scheduling.models import Event, Shift, Venue
+from crewpin.users.models import AgencySettings
+
+
+def list_required_names(position_id: UUID | None = None) -> list[str]:
+    """List the names that the position requires or, without position_id, that any position does."""
+    query = select(func.min(RequiredCertification.name)).group_by(RequiredCertification.folded_name)
+    if position_id:
+        query = query.where(RequiredCertification.position_id == position_id)
+    return list(db.session.scalars(query.order_by(RequiredCertification.folded_name)))
+
+
+def set_required_names(position_id: UUID, names: Iterable[str]) -> None:
+    db.session.execute(delete(RequiredCertification).where(RequiredCertification.position_id == position_id))
+    for name in names:
+        db.session.execute(insert(RequiredCertification).values(position_id=position_id, name=name).on_conflict_do_nothing())
+
+
+def build_lacks_certification(
+    *,
+    user_id: SQLColumnExpression[UUID] | SQLColumnExpression[UUID | None],
+    position_id: SQLColumnExpression[UUID | None],
+    shift_end: SQLColumnExpression[datetime],
+) -> ColumnElement[bool]:
+    """True if the position requires a certification that the user does not hold, verified, until shift_end."""
+    holds_certification = exists().where(
+        Certification.user_id == user_id,
+        Certification.folded_name == RequiredCertification.folded_name,
+        Certification.review_status == ReviewStatus.VERIFIED,
+        Certification.expires_at >= _build_last_day(shift_end),
+    )
+    return (
+        exists()
+        .where(RequiredCertification.position_id == position_id, ~holds_certification.correlate_except(Certification))
+        .correlate_except(RequiredCertification)
+    )
+
+
+def build_is_current() -> ColumnElement[bool]:
+    """Match a certification that is not rejected, and that its owner has not renewed by adding a later one."""
+    renewal = aliased(Certification)
+    is_renewed = exists().where(
+        renewal.user_id == Certification.user_id,
+        renewal.folded_name == Certification.folded_name,
+        renewal.expires_at > Certification.expires_at,
+        renewal.review_status != ReviewStatus.REJECTED,
+    )
+    return (Certification.review_status != ReviewStatus.REJECTED) & ~is_renewed
+
+
+def select_lapsing_certifications(now: datetime) -> AnySelect:
+    """Select each certification that expires before a booked shift ends, with the first such shift.
+
+    A shift whose position requires the certification is preferred to an earlier one that does not.
+    """
+    is_required = exists().where(
+        RequiredCertification.position_id == Shift.position_id,
+        RequiredCertification.folded_name == Certification.folded_name,
+    ).label("is_required")
+    lapses = (
+        select(Certification.id, Shift.id.label("shift_id"), Shift.event_id, Shift.start, is_required)
+        .ext(distinct_on(Certification.id))
+        .join_from(Certification, Shift, Shift.user_id == Certification.user_id)
+        .where(
+            Shift.status.in_([ShiftStatus.ASSIGNED, ShiftStatus.IN_PROGRESS]),
+            Shift.end > now,
+            Certification.expires_at < _build_last_day(Shift.end),
+            build_is_current(),
+        )
+        .order_by(Certification.id, is_required.desc(), Shift.start)
+        .subquery()
+    )
+    return (
+        SELECT_CERTIFICATIONS.add_columns(
+            lapses.c.shift_id,
+            lapses.c.start.label("shift_start"),
+            lapses.c.is_required,
+            lapses.c.event_id,
+            Event.name.label("event_name"),
+            Venue.time_zone,
+        )
+        .join(lapses, lapses.c.id == Certification.id)
+        .join(Event, Event.id == lapses.c.event_id)
+        .join(Venue, Venue.id == Event.venue_id)
+        .order_by(lapses.c.start, Certification.id)
+    )
+
+
+def _build_last_day(shift_end: SQLColumnExpression[datetime]) -> ColumnElement[date]:
+    """The agency-local date of a shift's last moment. One that ends at midnight does not reach the next day."""
+    time_zone = select(AgencySettings.time_zone).correlate(None).scalar_subquery()
+    return cast(func.timezone(time_zone, shift_end - timedelta(microseconds=1)), Date)

@@ -1,0 +1,69 @@
+"""Demo uploads, drawn in code."""
+
+import io
+from datetime import datetime
+from uuid import UUID
+
+from PIL import Image, ImageDraw, ImageFont
+from reportlab.lib.pagesizes import A4
+from reportlab.pdfgen.canvas import Canvas
+
+from crewpin.core.database import db
+from crewpin.files.uploads import store_upload
+from crewpin.payroll.payslip import BOLD_FONT, FONT_DIRECTORY, REGULAR_FONT
+from crewpin.users.models import User
+
+
+def add_file(owner: User, file_name: str, content: bytes, *, now: datetime) -> UUID:
+    """Store a file that has one reference."""
+    stored_file = store_upload(io.BytesIO(content), file_name=file_name, owner_id=owner.id, now=now)
+    stored_file.reference_count = 1
+    db.session.flush()
+    return stored_file.id
+
+
+def draw_certificate_pdf(title: str, holder_name: str) -> bytes:
+    output = io.BytesIO()
+    canvas = Canvas(output, pagesize=A4)
+    width, height = A4
+    canvas.roundRect(40, 40, width - 80, height - 80, 12)
+    for text, size, y in [(title, 26, 560), (holder_name, 18, 510), ("Sample document", 11, 470)]:
+        canvas.setFont(REGULAR_FONT, size)
+        canvas.drawCentredString(width / 2, y, text)
+    canvas.save()
+    return output.getvalue()
+
+
+def draw_card_photo(title: str, holder_name: str, detail: str) -> bytes:
+    image = Image.new("RGB", (1000, 680), "#D6D3D1")
+    draw = ImageDraw.Draw(image)
+    draw.rounded_rectangle((60, 60, 940, 620), 32, fill="#FFFFFF")
+    draw.rounded_rectangle((60, 60, 940, 200), 32, fill="#1E3A8A", corners=(True, True, False, False))
+    draw.rounded_rectangle((110, 260, 340, 560), 16, fill="#E0E7FF")
+    draw.ellipse((170, 310, 280, 420), fill="#818CF8")
+    draw.pieslice((130, 440, 320, 680), 180, 360, fill="#818CF8")
+    draw.text((110, 100), title, fill="#FFFFFF", font=_load_font(BOLD_FONT, 52))
+    draw.text((390, 290), holder_name, fill="#111827", font=_load_font(BOLD_FONT, 46))
+    draw.text((390, 370), detail, fill="#374151", font=_load_font(REGULAR_FONT, 32))
+    draw.text((390, 510), "Sample document", fill="#6B7280", font=_load_font(REGULAR_FONT, 26))
+    return _encode_jpeg(image)
+
+
+def draw_wet_floor_photo() -> bytes:
+    image = Image.new("RGB", (1000, 750), "#A8A29E")
+    draw = ImageDraw.Draw(image)
+    draw.rectangle((0, 0, 1000, 320), fill="#44403C")
+    draw.ellipse((380, 520, 920, 690), fill="#93C5FD")
+    draw.polygon([(230, 200), (370, 200), (440, 620), (160, 620)], fill="#FACC15")
+    draw.text((300, 420), "WET\nFLOOR", fill="#111827", font=_load_font(BOLD_FONT, 52), anchor="mm", align="center")
+    return _encode_jpeg(image)
+
+
+def _load_font(name: str, size: int) -> ImageFont.FreeTypeFont:
+    return ImageFont.truetype(FONT_DIRECTORY / f"{name}.ttf", size)
+
+
+def _encode_jpeg(image: Image.Image) -> bytes:
+    output = io.BytesIO()
+    image.save(output, "JPEG", quality=90)
+    return output.getvalue()
