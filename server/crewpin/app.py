@@ -37,6 +37,12 @@ from crewpin.core.schemas import ErrorSchema
 from crewpin.core.serialization import OrjsonProvider, encode_json
 from crewpin.dashboard import routes as dashboard_routes
 from crewpin.diagnostics import routes as diagnostics_routes
+from crewpin.documents import certification_routes, document_routes
+from crewpin.documents.items import can_review_file
+from crewpin.files import routes as file_routes
+from crewpin.files.access import init_file_access
+from crewpin.incidents import routes as incident_routes
+from crewpin.incidents.queries import can_view_photo
 from crewpin.jobs import run_jobs
 from crewpin.messaging import routes as messaging_routes
 from crewpin.notifications import routes as notification_routes
@@ -44,9 +50,10 @@ from crewpin.payroll import routes as payroll_routes
 from crewpin.roster import routes as roster_routes
 from crewpin.scheduling import availability_routes, position_routes, venue_routes
 from crewpin.sockets.routes import init_sockets, ticket_blueprint
-from crewpin.staffing import event_routes, planning_routes, worker_routes
+from crewpin.staffing import event_routes, planning_routes, requirement_routes, worker_routes
 from crewpin.timesheets import routes as timesheet_routes
 from crewpin.tracking import routes as tracking_routes
+from crewpin.training import assignment_routes, module_routes
 from crewpin.users import routes as profile_routes
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
@@ -79,6 +86,13 @@ BLUEPRINTS: list[ApiBlueprint] = [
     planning_routes.blueprint,
     roster_routes.blueprint,
     dashboard_routes.blueprint,
+    file_routes.blueprint,
+    certification_routes.blueprint,
+    document_routes.blueprint,
+    module_routes.blueprint,
+    assignment_routes.blueprint,
+    requirement_routes.blueprint,
+    incident_routes.blueprint,
 ]
 
 
@@ -102,6 +116,7 @@ def create_app(config: Config, dependencies: Dependencies) -> Flask:
     Mail(app)
     init_deferred_calls(app)
     app.before_request(yield_to_waiting_requests)
+    init_file_access(app, [can_review_file, can_view_photo])
     app.before_request(enforce_access_policy)
     app.after_request(add_response_headers)
     register_api(app)

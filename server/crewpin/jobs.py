@@ -12,10 +12,14 @@ from crewpin.core.jobs import Job, run_jobs_until_stopped
 from crewpin.core.rate_limits import delete_expired_rate_limit_hits
 from crewpin.core.realtime import purge_publications
 from crewpin.diagnostics.service import delete_expired_error_reports
+from crewpin.documents.jobs import send_expiry_reminders
+from crewpin.files.references import purge_files
 from crewpin.notifications.inbox import purge_notifications
 from crewpin.sockets.tickets import purge_socket_tickets
+from crewpin.staffing.requirements import warn_of_lapsed_requirements
 from crewpin.timesheets.jobs import send_timesheet_reminders
 from crewpin.tracking.history import purge_travel_points
+from crewpin.training.jobs import send_training_reminders
 
 JOBS = [
     Job(attendance_jobs.close_overdue_shifts, interval=attendance_jobs.JOB_INTERVAL),
@@ -31,6 +35,10 @@ JOBS = [
     Job(purge_travel_points, interval=timedelta(hours=1)),
     Job(purge_notifications, interval=timedelta(hours=1)),
     Job(send_timesheet_reminders, interval=timedelta(minutes=10)),
+    Job(purge_files, interval=timedelta(hours=1)),
+    Job(send_expiry_reminders, interval=timedelta(hours=1)),
+    Job(send_training_reminders, interval=timedelta(hours=1)),
+    Job(warn_of_lapsed_requirements, interval=timedelta(hours=1)),
 ]
 
 

@@ -18,9 +18,13 @@ from crewpin.core.access import ActingUser
 from crewpin.core.audit import AuditEntry
 from crewpin.core.database import db
 from crewpin.diagnostics.service import erase_error_reports
+from crewpin.documents.certifications import erase_certifications
+from crewpin.documents.documents import erase_documents
+from crewpin.files.references import erase_files
 from crewpin.messaging.service import erase_messages
 from crewpin.notifications.inbox import erase_notifications
 from crewpin.tracking.history import erase_travel_points
+from crewpin.training.assignments import erase_training
 from crewpin.users.models import User
 from crewpin.users.sessions import revoke_user_sessions
 
@@ -33,6 +37,10 @@ ERASERS: list[Callable[[UUID], None]] = [
     erase_notifications,
     erase_travel_points,
     erase_work_preferences,
+    erase_certifications,
+    erase_documents,
+    erase_files,
+    erase_training,
 ]
 
 

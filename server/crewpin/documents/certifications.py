@@ -68,7 +68,9 @@ def create_certification(
 ) -> UUID:
     items.check_owner(user_id, user=user)
     items.attach_file(file_id, owner_id=user.id)
-    certification = Certification(user_id=user.id, name=name, file_id=file_id, issued_at=issued_at, expires_at=expires_at)
+    certification = Certification(
+        user_id=user.id, name=name, file_id=file_id, issued_at=issued_at, expires_at=expires_at
+    )
     with translate_constraint_errors(CONSTRAINT_ERRORS):
         db.session.add(certification)
     _request_review(certification, user=user, now=now)

@@ -1,5 +1,4 @@
 from datetime import date, datetime, timedelta
-from uuid import UUID
 
 from sqlalchemy import literal, select
 
@@ -18,7 +17,11 @@ def send_expiry_reminders(now: datetime) -> None:
     today = get_agency_date(now)
     last_day = today + timedelta(days=max(REMINDER_DAY_COUNTS))
     certifications = select(
-        literal("certificationId"), Certification.id, Certification.user_id, Certification.name, Certification.expires_at
+        literal("certificationId"),
+        Certification.id,
+        Certification.user_id,
+        Certification.name,
+        Certification.expires_at,
     ).where(Certification.expires_at.between(today, last_day), build_is_current())
     documents = select(literal("documentId"), Document.id, Document.user_id, Document.type, Document.expires_at).where(
         Document.expires_at.between(today, last_day)

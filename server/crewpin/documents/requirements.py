@@ -28,7 +28,9 @@ def list_required_names(position_id: UUID | None = None) -> list[str]:
 def set_required_names(position_id: UUID, names: Iterable[str]) -> None:
     db.session.execute(delete(RequiredCertification).where(RequiredCertification.position_id == position_id))
     for name in names:
-        db.session.execute(insert(RequiredCertification).values(position_id=position_id, name=name).on_conflict_do_nothing())
+        db.session.execute(
+            insert(RequiredCertification).values(position_id=position_id, name=name).on_conflict_do_nothing()
+        )
 
 
 def build_lacks_certification(
@@ -68,10 +70,14 @@ def select_lapsing_certifications(now: datetime) -> AnySelect:
 
     A shift whose position requires the certification is preferred to an earlier one that does not.
     """
-    is_required = exists().where(
-        RequiredCertification.position_id == Shift.position_id,
-        RequiredCertification.folded_name == Certification.folded_name,
-    ).label("is_required")
+    is_required = (
+        exists()
+        .where(
+            RequiredCertification.position_id == Shift.position_id,
+            RequiredCertification.folded_name == Certification.folded_name,
+        )
+        .label("is_required")
+    )
     lapses = (
         select(Certification.id, Shift.id.label("shift_id"), Shift.event_id, Shift.start, is_required)
         .ext(distinct_on(Certification.id))

@@ -42,7 +42,9 @@ def release_file(file_id: UUID) -> None:
 
 def erase_files(user_id: UUID) -> None:
     """Delete everything that the user uploaded. Their certifications and documents must be erased first."""
-    db.session.execute(update(StoredFile).where(StoredFile.owner_id == user_id).values(is_deleted=True, reference_count=0))
+    db.session.execute(
+        update(StoredFile).where(StoredFile.owner_id == user_id).values(is_deleted=True, reference_count=0)
+    )
     defer_call(remove_deleted_files)
 
 
@@ -56,7 +58,9 @@ def purge_files(now: datetime) -> None:
     """Remove uploads that nothing came to refer to, and finish interrupted writes and removals."""
     cutoff = now - UNREFERENCED_RETENTION
     db.session.execute(
-        update(StoredFile).where(StoredFile.reference_count == 0, StoredFile.created_at <= cutoff).values(is_deleted=True)
+        update(StoredFile)
+        .where(StoredFile.reference_count == 0, StoredFile.created_at <= cutoff)
+        .values(is_deleted=True)
     )
     remove_deleted_files()
     storage.remove_partial_files(get_config().file_storage_directory, modified_before=cutoff)

@@ -88,7 +88,11 @@ def reopen_incident(incident_id: UUID, *, user: ActingUser) -> None:
 
 
 def _lock_incident(incident_id: UUID, *, expected_status: IncidentStatus, user: ActingUser) -> Incident:
-    query = select(Incident, build_can_resolve(user)).join(Event).where(Incident.id == incident_id, build_visible_scope(user))
+    query = (
+        select(Incident, build_can_resolve(user))
+        .join(Event)
+        .where(Incident.id == incident_id, build_visible_scope(user))
+    )
     row = db.session.execute(query.with_for_update(of=Incident)).first()
     if row is None:
         raise errors.IncidentNotFoundError(f"incident_id={incident_id} user_id={user.id}")
@@ -96,14 +100,18 @@ def _lock_incident(incident_id: UUID, *, expected_status: IncidentStatus, user: 
     if not can_resolve:
         raise errors.IncidentNotResolvableError(f"incident_id={incident_id} user_id={user.id}")
     if incident.status is not expected_status:
-        raise errors.IncidentStatusError(f"status={incident.status}", message=f"This incident is already {incident.status}.")
+        raise errors.IncidentStatusError(
+            f"status={incident.status}", message=f"This incident is already {incident.status}."
+        )
     return incident
 
 
 def _is_on_event(user_id: UUID, *, event_id: UUID) -> bool:
     is_on_event = or_(
         exists().where(Shift.event_id == event_id, Shift.user_id == user_id),
-        exists().where(Shift.event_id == event_id, FormerAssignee.shift_id == Shift.id, FormerAssignee.user_id == user_id),
+        exists().where(
+            Shift.event_id == event_id, FormerAssignee.shift_id == Shift.id, FormerAssignee.user_id == user_id
+        ),
         exists().where(EventManager.event_id == event_id, EventManager.user_id == user_id),
     )
     return db.session.scalars(select(is_on_event)).one()
@@ -114,7 +122,8 @@ def _attach_photos(incident: Incident, file_ids: Sequence[UUID]) -> None:
     if any(stored_file.content_type is ContentType.PDF for stored_file in stored_files):
         raise errors.NotAPhotoError(f"incident_id={incident.id}")
     db.session.add_all(
-        IncidentPhoto(incident_id=incident.id, photo_index=index, file_id=file_id) for index, file_id in enumerate(file_ids)
+        IncidentPhoto(incident_id=incident.id, photo_index=index, file_id=file_id)
+        for index, file_id in enumerate(file_ids)
     )
 
 

@@ -10,9 +10,11 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, SQLColumnExpression, Uuid, and_, case, exists, func, literal, not_, or_
 from sqlalchemy.orm import aliased
 
+from crewpin.documents.requirements import build_lacks_certification
 from crewpin.scheduling.enums import ShiftStatus
 from crewpin.scheduling.models import Position, PositionMember, Shift, UnavailableDate
 from crewpin.staffing.enums import IneligibilityReason
+from crewpin.training.requirements import build_lacks_training
 
 FailedChecks = dict[IneligibilityReason, ColumnElement[bool]]
 
@@ -20,6 +22,8 @@ CLAIM_REFUSALS = {
     IneligibilityReason.ALREADY_BOOKED: "You already have a shift at this time.",
     IneligibilityReason.UNAVAILABLE: "You've marked this day as unavailable.",
     IneligibilityReason.NOT_IN_POSITION: "You aren't set up to work this position.",
+    IneligibilityReason.CERTIFICATION_MISSING: "This shift needs a verified certification that lasts until it ends.",
+    IneligibilityReason.TRAINING_INCOMPLETE: "This shift needs training that you haven't completed.",
 }
 
 
@@ -65,6 +69,19 @@ def build_requirement_checks(booking: Booking) -> FailedChecks:
         IneligibilityReason.UNAVAILABLE: is_unavailable.correlate_except(UnavailableDate),
         IneligibilityReason.NOT_IN_POSITION: and_(
             is_restricted.correlate_except(Position), not_(is_member.correlate_except(PositionMember))
+        ),
+        **build_qualification_checks(booking),
+    }
+
+
+def build_qualification_checks(booking: Booking) -> FailedChecks:
+    """The position's required certifications, as of the end of the shift, and its required training."""
+    return {
+        IneligibilityReason.CERTIFICATION_MISSING: build_lacks_certification(
+            user_id=booking.user_id, position_id=booking.position_id, shift_end=booking.end
+        ),
+        IneligibilityReason.TRAINING_INCOMPLETE: build_lacks_training(
+            user_id=booking.user_id, position_id=booking.position_id
         ),
     }
 

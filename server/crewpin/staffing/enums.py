@@ -5,6 +5,8 @@ class IneligibilityReason(StrEnum):
     ALREADY_BOOKED = "already_booked"
     UNAVAILABLE = "unavailable"
     NOT_IN_POSITION = "not_in_position"
+    CERTIFICATION_MISSING = "certification_missing"
+    TRAINING_INCOMPLETE = "training_incomplete"
 
 
 class ReadinessGap(StrEnum):

@@ -32,7 +32,9 @@ def assign_module(
     Someone who already has the module keeps their assignment as it is.
     """
     is_chosen = or_(match_any_id(User.id, user_ids), _build_can_work(position_ids))
-    new_rows = SELECT_TRAINEE_IDS.where(is_chosen).add_columns(func.gen_random_uuid(), literal(module.id), literal(due_date))
+    new_rows = SELECT_TRAINEE_IDS.where(is_chosen).add_columns(
+        func.gen_random_uuid(), literal(module.id), literal(due_date)
+    )
     created_rows = db.session.execute(
         insert(TrainingAssignment)
         .from_select(["user_id", "id", "module_id", "due_date"], new_rows)

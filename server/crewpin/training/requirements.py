@@ -19,7 +19,9 @@ def list_required_modules(position_id: UUID) -> Sequence[TrainingModule]:
 def set_required_modules(position_id: UUID, module_ids: Iterable[UUID]) -> None:
     db.session.execute(delete(RequiredModule).where(RequiredModule.position_id == position_id))
     with translate_constraint_errors({"fk_required_modules_module_id": UnknownModuleError}):
-        db.session.add_all(RequiredModule(position_id=position_id, module_id=module_id) for module_id in set(module_ids))
+        db.session.add_all(
+            RequiredModule(position_id=position_id, module_id=module_id) for module_id in set(module_ids)
+        )
 
 
 def build_lacks_training(

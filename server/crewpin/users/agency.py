@@ -1,3 +1,6 @@
+from datetime import date, datetime
+from zoneinfo import ZoneInfo
+
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
@@ -15,6 +18,10 @@ def get_agency_settings() -> AgencySettings:
 def find_agency_settings() -> AgencySettings | None:
     """Return None until `flask create-admin` has run."""
     return db.session.scalar(_SELECT_SETTINGS)
+
+
+def get_agency_date(now: datetime) -> date:
+    return now.astimezone(ZoneInfo(get_agency_settings().time_zone)).date()
 
 
 def create_agency(*, name: str, time_zone: str, currency: str, phone_region: str) -> AgencySettings:

@@ -26,7 +26,9 @@ def seed_documents(context: DemoContext) -> None:
     lapsing_user_id = db.session.scalar(
         select(Shift.user_id)
         .join(Event)
-        .where(Event.name == "Cup Final", Shift.role == "Bartender", Shift.user_id.in_(user.id for user in context.crew))
+        .where(
+            Event.name == "Cup Final", Shift.role == "Bartender", Shift.user_id.in_(user.id for user in context.crew)
+        )
         .limit(1)
     )
     for user in context.crew:

@@ -16,7 +16,7 @@ def seed_incidents(context: DemoContext) -> None:
         reporter_id=context.manager.id,
         subject_user_id=context.crew[3].id,
         severity=IncidentSeverity.HIGH,
-        description="Slipped on a leak by loading bay 2 and hurt a wrist. Seen by the first aider, and the area is coned off.",
+        description="Slipped on a leak by loading bay 2 and hurt a wrist. The first aider has seen it.",
     )
     file_id = add_file(context.manager, "loading-bay.jpg", draw_wet_floor_photo(), now=slip.created_at)
     db.session.add(IncidentPhoto(incident_id=slip.id, photo_index=0, file_id=file_id))

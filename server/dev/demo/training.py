@@ -63,7 +63,9 @@ def seed_training(context: DemoContext) -> None:
     set_required_modules(supervisor_id, [modules["Fire safety and evacuation"].id])
 
 
-def _add_assignment(context: DemoContext, module: TrainingModule, user: User, *, due_date: date, score: int | None) -> None:
+def _add_assignment(
+    context: DemoContext, module: TrainingModule, user: User, *, due_date: date, score: int | None
+) -> None:
     assignment = TrainingAssignment(user_id=user.id, module_id=module.id, due_date=due_date)
     if score is not None:
         days_since_due = max(0, (context.now.date() - due_date).days)

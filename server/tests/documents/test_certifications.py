@@ -42,7 +42,11 @@ def post_certification(client, **values):
 def test_uploaded_certification_has_the_status_of_its_remaining_days(client, day_count, expected_status):
     response = post_certification(client, issuedAt="2026-01-01", expiresAt=str(TODAY + timedelta(days=day_count)))
 
-    assert (response.status_code, response.json["status"], response.json["daysLeft"]) == (201, expected_status, day_count)
+    assert (response.status_code, response.json["status"], response.json["daysLeft"]) == (
+        201,
+        expected_status,
+        day_count,
+    )
 
 
 @pytest.mark.parametrize(("utc_hour", "expected_status"), [(4, "expiring"), (5, "expired")])
@@ -121,7 +125,11 @@ def test_verifying_a_version_that_has_changed_says_so(client, reviewer_client, c
 
 @pytest.mark.parametrize(
     ("values", "expected_status"),
-    [({"name": "First aid"}, "pending"), ({"expiresAt": "2035-01-01"}, "pending"), ({"expiresAt": "2028-01-01"}, "verified")],
+    [
+        ({"name": "First aid"}, "pending"),
+        ({"expiresAt": "2035-01-01"}, "pending"),
+        ({"expiresAt": "2028-01-01"}, "verified"),
+    ],
 )
 def test_only_a_real_change_needs_a_new_review(client, create_certification, owner, values, expected_status):
     response = client.patch(f"/certifications/{create_certification(owner).id}", json=values)

@@ -28,6 +28,8 @@ def create_training_assignment(create_training_module):
     def create(user, *, module=None, score=None, due_date=date(2027, 3, 10)):
         module_id = (module or create_training_module()).id
         status = "assigned" if score is None else "completed"
-        return save(TrainingAssignment(user_id=user.id, module_id=module_id, due_date=due_date, status=status, score=score))
+        return save(
+            TrainingAssignment(user_id=user.id, module_id=module_id, due_date=due_date, status=status, score=score)
+        )
 
     return create

@@ -95,7 +95,12 @@ def test_completed_deletion_removes_the_files_of_that_person_only(
     upload_pdf(leaver)
     add_document(leaver, upload_pdf(leaver))
     leaver.post("/certifications", json={"name": "Licence", "fileRef": upload_pdf(leaver), "expiresAt": "2028-01-01"})
-    report = {"eventId": managed_event.id, "severity": "low", "description": "Spill", "photoRefs": [upload_photo(leaver)]}
+    report = {
+        "eventId": managed_event.id,
+        "severity": "low",
+        "description": "Spill",
+        "photoRefs": [upload_photo(leaver)],
+    }
     leaver.post("/incidents", json=report)
     request_id = leaver.post("/deletion-requests").json["id"]
 

@@ -112,12 +112,18 @@ def test_other_managers_and_clients_see_nothing(client, report, create_client, c
         assert (outsider.get("/incidents").json["items"], outsider.get(f"/files/{photo_id}").status_code) == ([], 404)
 
 
-def test_resolving_records_the_resolution_and_tells_the_reporter(report, create_client, create_admin, manager, get_notifications):
+def test_resolving_records_the_resolution_and_tells_the_reporter(
+    report, create_client, create_admin, manager, get_notifications
+):
     path = f"/incidents/{report().json['id']}/resolve"
 
     incident = create_client(create_admin(name="Alex")).post(path, json={"resolution": "Cleared up"}).json
 
-    assert (incident["status"], incident["resolution"], incident["resolvedByName"]) == ("resolved", "Cleared up", "Alex")
+    assert (incident["status"], incident["resolution"], incident["resolvedByName"]) == (
+        "resolved",
+        "Cleared up",
+        "Alex",
+    )
     assert [notification.title for notification in get_notifications(manager)] == ["Incident resolved"]
 
 

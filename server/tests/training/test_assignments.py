@@ -106,7 +106,11 @@ def test_summary_counts_own_training(client, create_training_assignment, create_
     create_training_assignment(trainee)
     create_training_assignment(create_user())
 
-    assert client.get("/training-assignments/summary").json == {"assignedCount": 2, "completedCount": 1, "overdueCount": 0}
+    assert client.get("/training-assignments/summary").json == {
+        "assignedCount": 2,
+        "completedCount": 1,
+        "overdueCount": 0,
+    }
 
 
 @pytest.mark.parametrize(("day_count", "score", "expected_count"), [(4, None, 0), (3, None, 1), (3, 100, 0)])

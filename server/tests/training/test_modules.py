@@ -17,7 +17,9 @@ def client(create_client, create_user):
 @pytest.fixture
 def assign(client, create_training_module):
     module = create_training_module()
-    return lambda **targets: client.post(f"/training-modules/{module.id}/assign", json={"dueDate": "2027-03-10", **targets})
+    return lambda **targets: client.post(
+        f"/training-modules/{module.id}/assign", json={"dueDate": "2027-03-10", **targets}
+    )
 
 
 def list_trainee_ids():
@@ -37,7 +39,9 @@ def test_content_url_must_be_https(client, url):
 
 @pytest.mark.parametrize("correct_index", [-1, 2])
 def test_correct_answer_must_be_one_of_the_options(client, correct_index):
-    response = client.post("/training-modules", json={**MODULE, "questions": [{**QUESTION, "correctIndex": correct_index}]})
+    response = client.post(
+        "/training-modules", json={**MODULE, "questions": [{**QUESTION, "correctIndex": correct_index}]}
+    )
 
     assert list(response.json["fields"]) == ["questions.0.correctIndex"]
 
@@ -67,7 +71,9 @@ def test_assigning_to_a_restricted_position_reaches_its_members(assign, create_p
     assert list_trainee_ids() == {member.id}
 
 
-def test_assigning_to_an_open_position_reaches_every_active_worker(assign, create_position, create_user, create_client_user):
+def test_assigning_to_an_open_position_reaches_every_active_worker(
+    assign, create_position, create_user, create_client_user
+):
     worker = create_user()
     create_user(status="deactivated")
     create_client_user()
@@ -95,7 +101,9 @@ def test_assignment_can_be_created_from_a_title_and_a_url(client, create_user):
 
     responses = [client.post("/training-assignments", json={**body, "userId": create_user().id}) for _ in range(2)]
 
-    assert [(each.status_code, each.json["status"], each.json["score"]) for each in responses] == [(201, "assigned", None)] * 2
+    assert [(each.status_code, each.json["status"], each.json["score"]) for each in responses] == [
+        (201, "assigned", None)
+    ] * 2
     assert count_rows(TrainingModule) == 1
 
 
@@ -117,7 +125,9 @@ def test_module_can_be_deleted_until_someone_completes_it(
 
 
 @pytest.mark.parametrize(("score", "expected_status_code"), [(None, 204), (100, 409)])
-def test_only_an_open_assignment_can_be_removed(client, create_training_assignment, create_user, score, expected_status_code):
+def test_only_an_open_assignment_can_be_removed(
+    client, create_training_assignment, create_user, score, expected_status_code
+):
     assignment = create_training_assignment(create_user(), score=score)
 
     assert client.delete(f"/training-assignments/{assignment.id}").status_code == expected_status_code
