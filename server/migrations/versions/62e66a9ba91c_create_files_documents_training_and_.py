@@ -5,7 +5,7 @@ from alembic import op
 from sqlalchemy.dialects import postgresql
 
 revision = "62e66a9ba91c"
-down_revision = "90f22b552fc8"
+down_revision = "39aa18ed365b"
 
 
 def upgrade() -> None:

@@ -32,6 +32,11 @@ export const addTagTypes = [
   "PayRuns",
   "PayPeriods",
   "Positions",
+  "Files",
+  "Certifications",
+  "Documents",
+  "Training",
+  "Incidents",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -1476,6 +1481,375 @@ const injectedRtkApi = api
         }),
         providesTags: ["Dashboard"],
       }),
+      uploadFile: build.mutation<UploadFileApiResponse, UploadFileApiArg>({
+        query: (queryArg) => ({
+          url: `/files`,
+          method: "POST",
+          body: queryArg.fileUpload,
+        }),
+        invalidatesTags: ["Files"],
+      }),
+      downloadFile: build.query<DownloadFileApiResponse, DownloadFileApiArg>({
+        query: (queryArg) => ({ url: `/files/${queryArg.fileId}` }),
+        providesTags: ["Files"],
+      }),
+      listCertifications: build.query<
+        ListCertificationsApiResponse,
+        ListCertificationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/certifications`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            userId: queryArg.userId,
+            reviewStatus: queryArg.reviewStatus,
+          },
+        }),
+        providesTags: ["Certifications"],
+      }),
+      createCertification: build.mutation<
+        CreateCertificationApiResponse,
+        CreateCertificationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/certifications`,
+          method: "POST",
+          body: queryArg.certificationCreate,
+        }),
+        invalidatesTags: ["Certifications"],
+      }),
+      listLapsingCertifications: build.query<
+        ListLapsingCertificationsApiResponse,
+        ListLapsingCertificationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/certifications/lapsing`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Certifications"],
+      }),
+      listCertificationNames: build.query<
+        ListCertificationNamesApiResponse,
+        ListCertificationNamesApiArg
+      >({
+        query: () => ({ url: `/certifications/names` }),
+        providesTags: ["Certifications"],
+      }),
+      getCertification: build.query<
+        GetCertificationApiResponse,
+        GetCertificationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/certifications/${queryArg.certificationId}`,
+        }),
+        providesTags: ["Certifications"],
+      }),
+      updateCertification: build.mutation<
+        UpdateCertificationApiResponse,
+        UpdateCertificationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/certifications/${queryArg.certificationId}`,
+          method: "PATCH",
+          body: queryArg.certificationUpdate,
+        }),
+        invalidatesTags: ["Certifications"],
+      }),
+      deleteCertification: build.mutation<
+        DeleteCertificationApiResponse,
+        DeleteCertificationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/certifications/${queryArg.certificationId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Certifications"],
+      }),
+      verifyCertification: build.mutation<
+        VerifyCertificationApiResponse,
+        VerifyCertificationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/certifications/${queryArg.certificationId}/verify`,
+          method: "POST",
+          body: queryArg.certificationVerification,
+        }),
+        invalidatesTags: ["Certifications"],
+      }),
+      rejectCertification: build.mutation<
+        RejectCertificationApiResponse,
+        RejectCertificationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/certifications/${queryArg.certificationId}/reject`,
+          method: "POST",
+          body: queryArg.certificationRejection,
+        }),
+        invalidatesTags: ["Certifications"],
+      }),
+      listDocuments: build.query<ListDocumentsApiResponse, ListDocumentsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/documents`,
+            params: {
+              limit: queryArg.limit,
+              cursor: queryArg.cursor,
+              userId: queryArg.userId,
+            },
+          }),
+          providesTags: ["Documents"],
+        },
+      ),
+      createDocument: build.mutation<
+        CreateDocumentApiResponse,
+        CreateDocumentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/documents`,
+          method: "POST",
+          body: queryArg.documentCreate,
+        }),
+        invalidatesTags: ["Documents"],
+      }),
+      getDocument: build.query<GetDocumentApiResponse, GetDocumentApiArg>({
+        query: (queryArg) => ({ url: `/documents/${queryArg.documentId}` }),
+        providesTags: ["Documents"],
+      }),
+      updateDocument: build.mutation<
+        UpdateDocumentApiResponse,
+        UpdateDocumentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/documents/${queryArg.documentId}`,
+          method: "PATCH",
+          body: queryArg.documentUpdate,
+        }),
+        invalidatesTags: ["Documents"],
+      }),
+      deleteDocument: build.mutation<
+        DeleteDocumentApiResponse,
+        DeleteDocumentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/documents/${queryArg.documentId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Documents"],
+      }),
+      listTrainingModules: build.query<
+        ListTrainingModulesApiResponse,
+        ListTrainingModulesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/training-modules`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Training"],
+      }),
+      createTrainingModule: build.mutation<
+        CreateTrainingModuleApiResponse,
+        CreateTrainingModuleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/training-modules`,
+          method: "POST",
+          body: queryArg.trainingModuleCreate,
+        }),
+        invalidatesTags: ["Training"],
+      }),
+      getTrainingModule: build.query<
+        GetTrainingModuleApiResponse,
+        GetTrainingModuleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/training-modules/${queryArg.moduleId}`,
+        }),
+        providesTags: ["Training"],
+      }),
+      updateTrainingModule: build.mutation<
+        UpdateTrainingModuleApiResponse,
+        UpdateTrainingModuleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/training-modules/${queryArg.moduleId}`,
+          method: "PATCH",
+          body: queryArg.trainingModuleUpdate,
+        }),
+        invalidatesTags: ["Training"],
+      }),
+      deleteTrainingModule: build.mutation<
+        DeleteTrainingModuleApiResponse,
+        DeleteTrainingModuleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/training-modules/${queryArg.moduleId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Training"],
+      }),
+      assignTrainingModule: build.mutation<
+        AssignTrainingModuleApiResponse,
+        AssignTrainingModuleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/training-modules/${queryArg.moduleId}/assign`,
+          method: "POST",
+          body: queryArg.moduleAssignment,
+        }),
+        invalidatesTags: ["Training"],
+      }),
+      listTrainingAssignments: build.query<
+        ListTrainingAssignmentsApiResponse,
+        ListTrainingAssignmentsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/training-assignments`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            userId: queryArg.userId,
+            moduleId: queryArg.moduleId,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ["Training"],
+      }),
+      createTrainingAssignment: build.mutation<
+        CreateTrainingAssignmentApiResponse,
+        CreateTrainingAssignmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/training-assignments`,
+          method: "POST",
+          body: queryArg.trainingAssignmentCreate,
+        }),
+        invalidatesTags: ["Training"],
+      }),
+      getTrainingSummary: build.query<
+        GetTrainingSummaryApiResponse,
+        GetTrainingSummaryApiArg
+      >({
+        query: () => ({ url: `/training-assignments/summary` }),
+        providesTags: ["Training"],
+      }),
+      getTrainingAssignment: build.query<
+        GetTrainingAssignmentApiResponse,
+        GetTrainingAssignmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/training-assignments/${queryArg.assignmentId}`,
+        }),
+        providesTags: ["Training"],
+      }),
+      updateTrainingAssignment: build.mutation<
+        UpdateTrainingAssignmentApiResponse,
+        UpdateTrainingAssignmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/training-assignments/${queryArg.assignmentId}`,
+          method: "PATCH",
+          body: queryArg.trainingDueDate,
+        }),
+        invalidatesTags: ["Training"],
+      }),
+      deleteTrainingAssignment: build.mutation<
+        DeleteTrainingAssignmentApiResponse,
+        DeleteTrainingAssignmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/training-assignments/${queryArg.assignmentId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Training"],
+      }),
+      completeTrainingAssignment: build.mutation<
+        CompleteTrainingAssignmentApiResponse,
+        CompleteTrainingAssignmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/training-assignments/${queryArg.assignmentId}/complete`,
+          method: "POST",
+          body: queryArg.trainingAttempt,
+        }),
+        invalidatesTags: ["Training"],
+      }),
+      getPositionRequirements: build.query<
+        GetPositionRequirementsApiResponse,
+        GetPositionRequirementsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/positions/${queryArg.positionId}/requirements`,
+        }),
+        providesTags: ["Positions"],
+      }),
+      setPositionRequirements: build.mutation<
+        SetPositionRequirementsApiResponse,
+        SetPositionRequirementsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/positions/${queryArg.positionId}/requirements`,
+          method: "PUT",
+          body: queryArg.positionRequirementsUpdate,
+        }),
+        invalidatesTags: ["Positions"],
+      }),
+      listIncidents: build.query<ListIncidentsApiResponse, ListIncidentsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/incidents`,
+            params: {
+              limit: queryArg.limit,
+              cursor: queryArg.cursor,
+              eventId: queryArg.eventId,
+              status: queryArg.status,
+            },
+          }),
+          providesTags: ["Incidents"],
+        },
+      ),
+      createIncident: build.mutation<
+        CreateIncidentApiResponse,
+        CreateIncidentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/incidents`,
+          method: "POST",
+          body: queryArg.incidentCreate,
+        }),
+        invalidatesTags: ["Incidents"],
+      }),
+      getIncident: build.query<GetIncidentApiResponse, GetIncidentApiArg>({
+        query: (queryArg) => ({ url: `/incidents/${queryArg.incidentId}` }),
+        providesTags: ["Incidents"],
+      }),
+      resolveIncident: build.mutation<
+        ResolveIncidentApiResponse,
+        ResolveIncidentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/incidents/${queryArg.incidentId}/resolve`,
+          method: "POST",
+          body: queryArg.incidentResolution,
+        }),
+        invalidatesTags: ["Incidents"],
+      }),
+      reopenIncident: build.mutation<
+        ReopenIncidentApiResponse,
+        ReopenIncidentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/incidents/${queryArg.incidentId}/reopen`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Incidents"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -2188,6 +2562,187 @@ export type ListUnfilledShiftsApiResponse =
 export type ListUnfilledShiftsApiArg = {
   limit?: number;
   cursor?: string;
+};
+export type UploadFileApiResponse = /** status 201 Created */ StoredFile;
+export type UploadFileApiArg = {
+  fileUpload: FileUpload;
+};
+export type DownloadFileApiResponse = /** status 200 The file */ Blob;
+export type DownloadFileApiArg = {
+  fileId: string;
+};
+export type ListCertificationsApiResponse =
+  /** status 200 OK */ CertificationPage;
+export type ListCertificationsApiArg = {
+  limit?: number;
+  cursor?: string;
+  userId?: string;
+  reviewStatus?: "pending" | "verified" | "rejected";
+};
+export type CreateCertificationApiResponse =
+  /** status 201 Created */ Certification;
+export type CreateCertificationApiArg = {
+  certificationCreate: CertificationCreate;
+};
+export type ListLapsingCertificationsApiResponse =
+  /** status 200 OK */ LapsingCertificationPage;
+export type ListLapsingCertificationsApiArg = {
+  limit?: number;
+  cursor?: string;
+};
+export type ListCertificationNamesApiResponse =
+  /** status 200 OK */ CertificationNames;
+export type ListCertificationNamesApiArg = void;
+export type GetCertificationApiResponse = /** status 200 OK */ Certification;
+export type GetCertificationApiArg = {
+  certificationId: string;
+};
+export type UpdateCertificationApiResponse = /** status 200 OK */ Certification;
+export type UpdateCertificationApiArg = {
+  certificationId: string;
+  certificationUpdate: CertificationUpdate;
+};
+export type DeleteCertificationApiResponse = unknown;
+export type DeleteCertificationApiArg = {
+  certificationId: string;
+};
+export type VerifyCertificationApiResponse = /** status 200 OK */ Certification;
+export type VerifyCertificationApiArg = {
+  certificationId: string;
+  certificationVerification: CertificationVerification;
+};
+export type RejectCertificationApiResponse = /** status 200 OK */ Certification;
+export type RejectCertificationApiArg = {
+  certificationId: string;
+  certificationRejection: CertificationRejection;
+};
+export type ListDocumentsApiResponse = /** status 200 OK */ DocumentPage;
+export type ListDocumentsApiArg = {
+  limit?: number;
+  cursor?: string;
+  userId?: string;
+};
+export type CreateDocumentApiResponse = /** status 201 Created */ Document;
+export type CreateDocumentApiArg = {
+  documentCreate: DocumentCreate;
+};
+export type GetDocumentApiResponse = /** status 200 OK */ Document;
+export type GetDocumentApiArg = {
+  documentId: string;
+};
+export type UpdateDocumentApiResponse = /** status 200 OK */ Document;
+export type UpdateDocumentApiArg = {
+  documentId: string;
+  documentUpdate: DocumentUpdate;
+};
+export type DeleteDocumentApiResponse = unknown;
+export type DeleteDocumentApiArg = {
+  documentId: string;
+};
+export type ListTrainingModulesApiResponse =
+  /** status 200 OK */ TrainingModulePage;
+export type ListTrainingModulesApiArg = {
+  limit?: number;
+  cursor?: string;
+};
+export type CreateTrainingModuleApiResponse =
+  /** status 201 Created */ TrainingModuleDetail;
+export type CreateTrainingModuleApiArg = {
+  trainingModuleCreate: TrainingModuleCreate;
+};
+export type GetTrainingModuleApiResponse =
+  /** status 200 OK */ TrainingModuleDetail;
+export type GetTrainingModuleApiArg = {
+  moduleId: string;
+};
+export type UpdateTrainingModuleApiResponse =
+  /** status 200 OK */ TrainingModuleDetail;
+export type UpdateTrainingModuleApiArg = {
+  moduleId: string;
+  trainingModuleUpdate: TrainingModuleUpdate;
+};
+export type DeleteTrainingModuleApiResponse = unknown;
+export type DeleteTrainingModuleApiArg = {
+  moduleId: string;
+};
+export type AssignTrainingModuleApiResponse =
+  /** status 200 OK */ ModuleAssignmentResult;
+export type AssignTrainingModuleApiArg = {
+  moduleId: string;
+  moduleAssignment: ModuleAssignment;
+};
+export type ListTrainingAssignmentsApiResponse =
+  /** status 200 OK */ TrainingAssignmentPage;
+export type ListTrainingAssignmentsApiArg = {
+  limit?: number;
+  cursor?: string;
+  userId?: string;
+  moduleId?: string;
+  status?: "assigned" | "completed";
+};
+export type CreateTrainingAssignmentApiResponse =
+  /** status 201 Created */ TrainingAssignmentDetail;
+export type CreateTrainingAssignmentApiArg = {
+  trainingAssignmentCreate: TrainingAssignmentCreate;
+};
+export type GetTrainingSummaryApiResponse =
+  /** status 200 OK */ TrainingProgress;
+export type GetTrainingSummaryApiArg = void;
+export type GetTrainingAssignmentApiResponse =
+  /** status 200 OK */ TrainingAssignmentDetail;
+export type GetTrainingAssignmentApiArg = {
+  assignmentId: string;
+};
+export type UpdateTrainingAssignmentApiResponse =
+  /** status 200 OK */ TrainingAssignmentDetail;
+export type UpdateTrainingAssignmentApiArg = {
+  assignmentId: string;
+  trainingDueDate: TrainingDueDate;
+};
+export type DeleteTrainingAssignmentApiResponse = unknown;
+export type DeleteTrainingAssignmentApiArg = {
+  assignmentId: string;
+};
+export type CompleteTrainingAssignmentApiResponse =
+  /** status 200 OK */ TrainingAssignmentDetail;
+export type CompleteTrainingAssignmentApiArg = {
+  assignmentId: string;
+  trainingAttempt: TrainingAttempt;
+};
+export type GetPositionRequirementsApiResponse =
+  /** status 200 OK */ PositionRequirements;
+export type GetPositionRequirementsApiArg = {
+  positionId: string;
+};
+export type SetPositionRequirementsApiResponse =
+  /** status 200 OK */ PositionRequirements;
+export type SetPositionRequirementsApiArg = {
+  positionId: string;
+  positionRequirementsUpdate: PositionRequirementsUpdate;
+};
+export type ListIncidentsApiResponse = /** status 200 OK */ IncidentPage;
+export type ListIncidentsApiArg = {
+  limit?: number;
+  cursor?: string;
+  eventId?: string;
+  status?: "open" | "resolved";
+};
+export type CreateIncidentApiResponse = /** status 201 Created */ Incident;
+export type CreateIncidentApiArg = {
+  incidentCreate: IncidentCreate;
+};
+export type GetIncidentApiResponse = /** status 200 OK */ Incident;
+export type GetIncidentApiArg = {
+  incidentId: string;
+};
+export type ResolveIncidentApiResponse = /** status 200 OK */ Incident;
+export type ResolveIncidentApiArg = {
+  incidentId: string;
+  incidentResolution: IncidentResolution;
+};
+export type ReopenIncidentApiResponse = /** status 200 OK */ Incident;
+export type ReopenIncidentApiArg = {
+  incidentId: string;
 };
 export type Health = {
   status: string;
@@ -3691,7 +4246,13 @@ export type Candidate = {
   name: string;
   /** Booked from Monday to Sunday of the shift's week. */
   weekHours: number;
-  reason: "already_booked" | "unavailable" | "not_in_position" | null;
+  reason:
+    | "already_booked"
+    | "unavailable"
+    | "not_in_position"
+    | "certification_missing"
+    | "training_incomplete"
+    | null;
   hasSignedIn: boolean;
 };
 export type CandidatePage = {
@@ -3721,7 +4282,13 @@ export type ReadinessItem = {
   userName: string | null;
   phone: string | null;
   gap: "unfilled" | "ineligible" | "never_signed_in" | "unconfirmed";
-  reason: "already_booked" | "unavailable" | "not_in_position" | null;
+  reason:
+    | "already_booked"
+    | "unavailable"
+    | "not_in_position"
+    | "certification_missing"
+    | "training_incomplete"
+    | null;
 };
 export type ReadinessItemPage = {
   items: ReadinessItem[];
@@ -3832,6 +4399,297 @@ export type UnfilledShift = {
 export type UnfilledShiftPage = {
   items: UnfilledShift[];
   nextCursor: string | null;
+};
+export type StoredFile = {
+  /** The fileRef. */
+  id: string;
+  name: string;
+  contentType: "image/jpeg" | "image/png" | "image/webp" | "application/pdf";
+  sizeBytes: number;
+};
+export type FileUpload = {
+  file: Blob;
+};
+export type Certification = {
+  id: string;
+  userId: string;
+  fileRef: string;
+  fileName: string;
+  contentType: "image/jpeg" | "image/png" | "image/webp" | "application/pdf";
+  sizeBytes: number;
+  userName: string;
+  name: string;
+  issuedAt: string | null;
+  expiresAt: string;
+  status: "valid" | "expiring" | "expired";
+  /** 0 on the expiry date, negative after it. */
+  daysLeft: number;
+  version: number;
+  reviewStatus: "pending" | "verified" | "rejected";
+  reviewedAt: string | null;
+  rejectReason: string | null;
+};
+export type CertificationPage = {
+  items: Certification[];
+  nextCursor: string | null;
+};
+export type CertificationCreate = {
+  name: string;
+  fileRef: string;
+  issuedAt?: string | null;
+  expiresAt: string;
+  /** If given, it must be the caller's id. */
+  userId?: string;
+};
+export type LapsingCertification = {
+  id: string;
+  userId: string;
+  fileRef: string;
+  fileName: string;
+  contentType: "image/jpeg" | "image/png" | "image/webp" | "application/pdf";
+  sizeBytes: number;
+  userName: string;
+  name: string;
+  issuedAt: string | null;
+  expiresAt: string;
+  status: "valid" | "expiring" | "expired";
+  /** 0 on the expiry date, negative after it. */
+  daysLeft: number;
+  version: number;
+  reviewStatus: "pending" | "verified" | "rejected";
+  reviewedAt: string | null;
+  rejectReason: string | null;
+  shiftId: string;
+  shiftStart: string;
+  eventId: string;
+  eventName: string;
+  timeZone: string;
+  /** Whether the shift's position requires it. */
+  isRequired: boolean;
+};
+export type LapsingCertificationPage = {
+  items: LapsingCertification[];
+  nextCursor: string | null;
+};
+export type CertificationNames = {
+  items: string[];
+};
+export type CertificationUpdate = {
+  name?: string;
+  fileRef?: string;
+  issuedAt?: string | null;
+  expiresAt?: string;
+};
+export type CertificationVerification = {
+  /** The version that the reviewer saw. Another one gives 409. */
+  version?: number;
+};
+export type CertificationRejection = {
+  /** The version that the reviewer saw. Another one gives 409. */
+  version?: number;
+  reason: string;
+};
+export type Document = {
+  id: string;
+  userId: string;
+  fileRef: string;
+  fileName: string;
+  contentType: "image/jpeg" | "image/png" | "image/webp" | "application/pdf";
+  sizeBytes: number;
+  type: string;
+  uploadedAt: string;
+  expiresAt: string | null;
+  status: "valid" | "expiring" | "expired" | null;
+  daysLeft: number | null;
+};
+export type DocumentPage = {
+  items: Document[];
+  nextCursor: string | null;
+};
+export type DocumentCreate = {
+  type: string;
+  fileRef: string;
+  expiresAt?: string | null;
+  /** If given, it must be the caller's id. */
+  userId?: string;
+};
+export type DocumentUpdate = {
+  type?: string;
+  fileRef?: string;
+  expiresAt?: string | null;
+};
+export type TrainingModule = {
+  /** Includes completed assignments. */
+  assignedCount: number;
+  completedCount: number;
+  overdueCount: number;
+  id: string;
+  title: string;
+  contentUrl: string;
+  passMark: number;
+  questionCount: number;
+};
+export type TrainingModulePage = {
+  items: TrainingModule[];
+  nextCursor: string | null;
+};
+export type AnsweredTrainingQuestion = {
+  text: string;
+  options: string[];
+  correctIndex: number;
+};
+export type TrainingModuleDetail = {
+  /** Includes completed assignments. */
+  assignedCount: number;
+  completedCount: number;
+  overdueCount: number;
+  id: string;
+  title: string;
+  contentUrl: string;
+  passMark: number;
+  questionCount: number;
+  questions: AnsweredTrainingQuestion[];
+};
+export type TrainingQuestionInput = {
+  text: string;
+  options: string[];
+  correctIndex: number;
+};
+export type TrainingModuleCreate = {
+  title: string;
+  contentUrl: string;
+  passMark?: number;
+  questions?: TrainingQuestionInput[];
+};
+export type TrainingModuleUpdate = {
+  title?: string;
+  contentUrl?: string;
+  passMark?: number;
+  questions?: TrainingQuestionInput[];
+};
+export type ModuleAssignmentResult = {
+  createdCount: number;
+};
+export type ModuleAssignment = {
+  dueDate: string;
+  userIds?: string[];
+  positionIds?: string[];
+};
+export type TrainingAssignment = {
+  id: string;
+  userId: string;
+  userName: string;
+  moduleId: string;
+  moduleTitle: string;
+  contentUrl: string;
+  passMark: number;
+  questionCount: number;
+  dueDate: string;
+  isOverdue: boolean;
+  status: "assigned" | "completed";
+  /** The passing score, 0 to 100. */
+  score: number | null;
+  /** Also of a failed attempt. */
+  lastScore: number | null;
+  attemptCount: number;
+  completedAt: string | null;
+};
+export type TrainingAssignmentPage = {
+  items: TrainingAssignment[];
+  nextCursor: string | null;
+};
+export type TrainingQuestion = {
+  text: string;
+  options: string[];
+};
+export type TrainingAssignmentDetail = {
+  id: string;
+  userId: string;
+  userName: string;
+  moduleId: string;
+  moduleTitle: string;
+  contentUrl: string;
+  passMark: number;
+  questionCount: number;
+  dueDate: string;
+  isOverdue: boolean;
+  status: "assigned" | "completed";
+  /** The passing score, 0 to 100. */
+  score: number | null;
+  /** Also of a failed attempt. */
+  lastScore: number | null;
+  attemptCount: number;
+  completedAt: string | null;
+  moduleVersion: number;
+  questions: TrainingQuestion[];
+};
+export type TrainingAssignmentCreate = {
+  dueDate: string;
+  userId: string;
+  moduleTitle: string;
+  contentUrl: string;
+};
+export type TrainingProgress = {
+  /** Includes completed assignments. */
+  assignedCount: number;
+  completedCount: number;
+  overdueCount: number;
+};
+export type TrainingDueDate = {
+  dueDate: string;
+};
+export type TrainingAttempt = {
+  /** An option index for each question. */
+  answers?: number[];
+  /** The version that was answered. Another one gives 409. */
+  moduleVersion?: number;
+};
+export type RequiredModule = {
+  id: string;
+  title: string;
+};
+export type PositionRequirements = {
+  certificationNames: string[];
+  modules: RequiredModule[];
+};
+export type PositionRequirementsUpdate = {
+  certificationNames: string[];
+  moduleIds: string[];
+};
+export type Incident = {
+  id: string;
+  eventId: string;
+  eventName: string;
+  timeZone: string;
+  reporterId: string;
+  reporterName: string;
+  subjectUserId: string | null;
+  subjectUserName: string | null;
+  severity: "low" | "medium" | "high";
+  description: string;
+  photoRefs: string[];
+  createdAt: string;
+  status: "open" | "resolved";
+  resolution: string | null;
+  resolvedByName: string | null;
+  resolvedAt: string | null;
+  canResolve: boolean;
+};
+export type IncidentPage = {
+  items: Incident[];
+  nextCursor: string | null;
+};
+export type IncidentCreate = {
+  /** Set by the client to make a retry safe. */
+  id?: string;
+  eventId: string;
+  subjectUserId?: string | null;
+  severity: "low" | "medium" | "high";
+  description: string;
+  photoRefs?: string[];
+};
+export type IncidentResolution = {
+  resolution?: string;
 };
 export const {
   useGetHealthQuery,
@@ -4047,4 +4905,55 @@ export const {
   useLazyListClockedInShiftsQuery,
   useListUnfilledShiftsQuery,
   useLazyListUnfilledShiftsQuery,
+  useUploadFileMutation,
+  useDownloadFileQuery,
+  useLazyDownloadFileQuery,
+  useListCertificationsQuery,
+  useLazyListCertificationsQuery,
+  useCreateCertificationMutation,
+  useListLapsingCertificationsQuery,
+  useLazyListLapsingCertificationsQuery,
+  useListCertificationNamesQuery,
+  useLazyListCertificationNamesQuery,
+  useGetCertificationQuery,
+  useLazyGetCertificationQuery,
+  useUpdateCertificationMutation,
+  useDeleteCertificationMutation,
+  useVerifyCertificationMutation,
+  useRejectCertificationMutation,
+  useListDocumentsQuery,
+  useLazyListDocumentsQuery,
+  useCreateDocumentMutation,
+  useGetDocumentQuery,
+  useLazyGetDocumentQuery,
+  useUpdateDocumentMutation,
+  useDeleteDocumentMutation,
+  useListTrainingModulesQuery,
+  useLazyListTrainingModulesQuery,
+  useCreateTrainingModuleMutation,
+  useGetTrainingModuleQuery,
+  useLazyGetTrainingModuleQuery,
+  useUpdateTrainingModuleMutation,
+  useDeleteTrainingModuleMutation,
+  useAssignTrainingModuleMutation,
+  useListTrainingAssignmentsQuery,
+  useLazyListTrainingAssignmentsQuery,
+  useCreateTrainingAssignmentMutation,
+  useGetTrainingSummaryQuery,
+  useLazyGetTrainingSummaryQuery,
+  useGetTrainingAssignmentQuery,
+  useLazyGetTrainingAssignmentQuery,
+  useUpdateTrainingAssignmentMutation,
+  useDeleteTrainingAssignmentMutation,
+  useCompleteTrainingAssignmentMutation,
+  useGetPositionRequirementsQuery,
+  useLazyGetPositionRequirementsQuery,
+  useSetPositionRequirementsMutation,
+  useListIncidentsQuery,
+  useLazyListIncidentsQuery,
+  useCreateIncidentMutation,
+  useGetIncidentQuery,
+  useLazyGetIncidentQuery,
+  useResolveIncidentMutation,
+  useReopenIncidentMutation,
 } = injectedRtkApi;
