@@ -8,6 +8,8 @@ from crewpin.scheduling.enums import ClockEventStatus, ShiftStatus
 
 CLOCK_IN_LEAD = timedelta(minutes=30)
 MAX_CLOCK_SKEW_S = 120
+# The limit of a PostgreSQL integer, about 68 years. A phone whose clock was reset can be decades off.
+MAX_STORED_SKEW_S = 2**31 - 1
 AUTO_CLOSE_DELAY = timedelta(hours=4)
 
 
@@ -43,7 +45,9 @@ def compute_clock_skew_s(*, at: datetime, sent_at: datetime | None, now: datetim
     """
     device_time = max(at, sent_at or now)
     skew_s = round((device_time - now).total_seconds())
-    return skew_s if abs(skew_s) > MAX_CLOCK_SKEW_S else None
+    if abs(skew_s) <= MAX_CLOCK_SKEW_S:
+        return None
+    return max(-MAX_STORED_SKEW_S, min(skew_s, MAX_STORED_SKEW_S))
 
 
 def decide_clock_in(checks: ClockInChecks) -> ClockInDecision:

@@ -5,6 +5,7 @@ from flask import Response
 from crewpin.core.access import require_permission
 from crewpin.core.blueprint import ApiBlueprint
 from crewpin.core.database import JsonObject, db
+from crewpin.core.dependencies import get_now
 from crewpin.core.pagination import build_page_schema, paginate
 from crewpin.core.permissions import Permission
 from crewpin.scheduling import venues
@@ -44,7 +45,7 @@ def create_venue(values: JsonObject) -> Venue:
 @blueprint.arguments(VenueUpdateSchema)
 @blueprint.response(200, VenueSchema)
 def update_venue(values: JsonObject, venue_id: UUID) -> Venue:
-    venue = venues.update_venue(venue_id, values)
+    venue = venues.update_venue(venue_id, values, now=get_now())
     db.session.commit()
     return venue
 

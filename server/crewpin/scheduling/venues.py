@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import exists, func, select, update
@@ -5,6 +6,7 @@ from sqlalchemy import exists, func, select, update
 from crewpin.core.database import JsonObject, db
 from crewpin.core.errors import InvalidInputError
 from crewpin.core.pagination import AnySelect
+from crewpin.scheduling.changes import publish_event_change
 from crewpin.scheduling.errors import VenueInUseError, VenueNotFoundError
 from crewpin.scheduling.models import Event, Shift, Venue
 from crewpin.scheduling.shift_queries import VENUE_COLUMNS
@@ -42,14 +44,27 @@ def create_venue(values: JsonObject) -> Venue:
     return venue
 
 
-def update_venue(venue_id: UUID, values: JsonObject) -> Venue:
+def update_venue(venue_id: UUID, values: JsonObject, *, now: datetime) -> Venue:
     venue = get_venue(venue_id)
     check_coordinates(values.get("lat", venue.lat), values.get("lng", venue.lng))
     if values.get("time_zone", venue.time_zone) != venue.time_zone:
         _recompute_work_dates(venue_id, values["time_zone"])
     for name, value in values.items():
         setattr(venue, name, value)
+    _publish_venue_change(venue_id, now=now)
     return venue
+
+
+def _publish_venue_change(venue_id: UUID, *, now: datetime) -> None:
+    """Phones cache the geofence with each upcoming shift, and check it when they are offline."""
+    query = (
+        select(Event.id, func.array_agg(Shift.user_id.distinct()))
+        .outerjoin(Shift)
+        .where(Event.venue_id == venue_id, Event.end >= now)
+        .group_by(Event.id)
+    )
+    for event_id, worker_ids in db.session.execute(query).all():
+        publish_event_change(event_id, worker_ids)
 
 
 def _recompute_work_dates(venue_id: UUID, time_zone: str) -> None:

@@ -15,7 +15,7 @@ from crewpin.notifications.service import Notice, send_notices
 from crewpin.scheduling.assignment import SELECT_WORKER_IDS, lock_assignees, refuse_overlaps, set_assignee
 from crewpin.scheduling.changes import publish_event_change
 from crewpin.scheduling.enums import ShiftStatus
-from crewpin.scheduling.errors import ShiftEndedError, ShiftNotFoundError
+from crewpin.scheduling.errors import ShiftCancelledError, ShiftEndedError, ShiftNotFoundError
 from crewpin.scheduling.models import Shift
 from crewpin.scheduling.notices import load_event_labels, notify_event_contacts
 from crewpin.scheduling.scope import build_event_scope
@@ -71,7 +71,9 @@ def claim_shift(shift_id: UUID, *, user: ActingUser, accepts_any_slot: bool, now
     requested = db.session.scalar(query.with_for_update(key_share=True))
     if requested is None:
         raise ShiftNotFoundError(f"shift_id={shift_id} user_id={user.id}")
-    if requested.user_id == user.id and requested.status is not ShiftStatus.CANCELLED:
+    if requested.status is ShiftStatus.CANCELLED:
+        raise ShiftCancelledError(f"shift_id={shift_id}")
+    if requested.user_id == user.id:
         return requested
     if now > requested.end:
         raise ShiftEndedError(f"shift_id={shift_id} end={requested.end} now={now}")

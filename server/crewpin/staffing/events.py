@@ -1,5 +1,6 @@
 """Creating, editing, cancelling and duplicating events."""
 
+from collections import defaultdict
 from collections.abc import Collection, Sequence
 from datetime import date, datetime, timedelta
 from uuid import UUID, uuid4
@@ -105,10 +106,13 @@ def _lock_unfinished_shifts(event_id: UUID) -> Sequence[Shift]:
 def _move_shifts(shifts: Sequence[Shift], offset: timedelta, *, time_zone: str) -> list[Shift]:
     """Move the shifts that nobody has clocked in to, and return them."""
     movable_shifts = [shift for shift in shifts if shift.status is not ShiftStatus.IN_PROGRESS]
+    shifts_by_start = defaultdict(list)
+    for shift in movable_shifts:
+        shifts_by_start[shift.start].append(shift)
     # The leading shifts move first, so that a person's back-to-back shifts never overlap on the way.
-    for start in sorted({shift.start for shift in movable_shifts}, reverse=offset > timedelta(0)):
+    for start in sorted(shifts_by_start, reverse=offset > timedelta(0)):
         with refuse_overlaps():
-            for shift in [shift for shift in movable_shifts if shift.start == start]:
+            for shift in shifts_by_start[start]:
                 apply_shift_changes(shift, _move_period(shift, offset, time_zone, field="start"), time_zone=time_zone)
     return movable_shifts
 

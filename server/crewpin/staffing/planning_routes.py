@@ -11,7 +11,7 @@ from crewpin.core.database import JsonObject, db
 from crewpin.core.dependencies import get_now
 from crewpin.core.pagination import Page, build_page_schema, paginate
 from crewpin.core.permissions import Permission
-from crewpin.scheduling.scope import lock_active_event, lock_event_shifts, lock_shift_in_scope
+from crewpin.scheduling.scope import lock_shift_in_scope
 from crewpin.scheduling.shift_queries import load_shift, load_shifts
 from crewpin.scheduling.shift_schemas import ShiftListSchema, ShiftSchema
 from crewpin.staffing import candidates, filling, readiness, shift_changes, shift_creation
@@ -69,11 +69,9 @@ def replace_assignee(values: JsonObject, shift_id: UUID) -> Response:
 @blueprint.arguments(schemas.ShiftBatchUpdateSchema)
 @blueprint.response(204)
 def update_shifts(values: JsonObject, event_id: UUID) -> None:
-    """Change several shifts alike: edit a line, or open its shifts for claiming."""
-    actor = get_acting_user()
-    lock_active_event(event_id, user=actor)
-    shifts = lock_event_shifts(event_id, values.pop("shift_ids"))
-    shift_changes.update_shift_terms(shifts, values, actor=actor, now=get_now())
+    """Change those of the shifts that are not finished: edit a line, or open it for claiming."""
+    shift_ids = values.pop("shift_ids")
+    shift_changes.update_line(event_id, shift_ids, values, actor=get_acting_user(), now=get_now())
     db.session.commit()
 
 
@@ -82,9 +80,8 @@ def update_shifts(values: JsonObject, event_id: UUID) -> None:
 @blueprint.arguments(schemas.ShiftBatchSchema)
 @blueprint.response(204)
 def cancel_shifts(values: JsonObject, event_id: UUID) -> None:
-    actor = get_acting_user()
-    lock_active_event(event_id, user=actor)
-    shift_changes.cancel_shifts(lock_event_shifts(event_id, values["shift_ids"]), actor=actor, now=get_now())
+    """Cancel those of the shifts that are not finished."""
+    shift_changes.cancel_line(event_id, values["shift_ids"], actor=get_acting_user(), now=get_now())
     db.session.commit()
 
 

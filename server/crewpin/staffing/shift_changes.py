@@ -1,6 +1,6 @@
-"""Editing, assigning and cancelling shifts. Each function takes locked shifts of one event."""
+"""Editing, assigning and cancelling shifts."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from datetime import datetime
 from uuid import UUID
 
@@ -16,7 +16,7 @@ from crewpin.scheduling.errors import ShiftCancelledError, ShiftStartedError
 from crewpin.scheduling.local_time import compute_work_date
 from crewpin.scheduling.models import Shift
 from crewpin.scheduling.notices import EventLabel, load_event_labels, notify_assignees
-from crewpin.scheduling.scope import lock_shift_in_scope
+from crewpin.scheduling.scope import lock_active_event, lock_event_shifts, lock_shift_in_scope
 from crewpin.staffing.claims import announce_claimable_shifts
 from crewpin.staffing.errors import ShiftFinishedError
 from crewpin.staffing.shift_creation import check_position_exists
@@ -33,12 +33,30 @@ def update_shift(shift_id: UUID, values: JsonObject, *, actor: ActingUser, now: 
     # The shift is empty while its terms change, so the new times are checked only against the new assignee.
     if is_reassigned:
         assign_shifts({shift: None}, now=now)
-    update_shift_terms([shift], terms, actor=actor, now=now)
+    _update_terms([shift], terms, actor=actor, now=now)
     if is_reassigned:
         assign_shifts({shift: values["user_id"]}, now=now)
 
 
-def update_shift_terms(shifts: Sequence[Shift], terms: JsonObject, *, actor: ActingUser, now: datetime) -> None:
+def update_line(
+    event_id: UUID, shift_ids: Collection[UUID], terms: JsonObject, *, actor: ActingUser, now: datetime
+) -> None:
+    _update_terms(_lock_unfinished_line(event_id, shift_ids, actor=actor), terms, actor=actor, now=now)
+
+
+def cancel_line(event_id: UUID, shift_ids: Collection[UUID], *, actor: ActingUser, now: datetime) -> None:
+    cancel_shifts(_lock_unfinished_line(event_id, shift_ids, actor=actor), actor=actor, now=now)
+
+
+def _lock_unfinished_line(event_id: UUID, shift_ids: Collection[UUID], *, actor: ActingUser) -> list[Shift]:
+    lock_active_event(event_id, user=actor)
+    shifts = [shift for shift in lock_event_shifts(event_id, shift_ids) if shift.status is not ShiftStatus.COMPLETED]
+    if not shifts:
+        raise ShiftFinishedError(f"event_id={event_id} shift_count={len(shift_ids)}")
+    return shifts
+
+
+def _update_terms(shifts: Sequence[Shift], terms: JsonObject, *, actor: ActingUser, now: datetime) -> None:
     event_id = shifts[0].event_id
     label = load_event_labels([event_id])[event_id]
     check_position_exists(terms.get("position_id"), field="positionId")
@@ -98,7 +116,7 @@ def apply_shift_changes(shift: Shift, changes: Mapping[str, object], *, time_zon
 
 
 def cancel_shifts(shifts: Sequence[Shift], *, actor: ActingUser, now: datetime) -> None:
-    """A worker who is clocked in is clocked out, flagged, and keeps the hours."""
+    """Cancel locked shifts of one event. A worker who is clocked in is clocked out, flagged, and keeps the hours."""
     live_shifts = [shift for shift in shifts if shift.status is not ShiftStatus.CANCELLED]
     for shift in live_shifts:
         if shift.status is ShiftStatus.COMPLETED:

@@ -1,15 +1,10 @@
 from datetime import datetime, timedelta
 from decimal import Decimal
-from zoneinfo import ZoneInfo
 
 from crewpin.scheduling.enums import ShiftStatus
 from crewpin.timesheets.models import Timesheet
-from tests.factories.scheduling import build_fix
+from tests.factories.scheduling import at_new_york, build_fix
 from tests.support.database import count_rows, load_all
-
-
-def at_new_york(day, hour, minute=0):
-    return datetime(2027, 3, day, hour, minute, tzinfo=ZoneInfo("America/New_York"))
 
 
 def test_clock_out_returns_the_draft_timesheet_with_the_planned_break(create_staffed_event, clock_in, clock_out, clock):

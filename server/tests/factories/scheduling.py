@@ -1,5 +1,6 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 from itertools import count
+from zoneinfo import ZoneInfo
 
 import pytest
 
@@ -16,6 +17,11 @@ SHIFT_LEAD = timedelta(minutes=10)
 SHIFT_DURATION = timedelta(hours=8)
 
 _sequence = count(1)
+
+
+def at_new_york(day, hour, minute=0):
+    """Return a time in March 2027 at the default venue."""
+    return datetime(2027, 3, day, hour, minute, tzinfo=ZoneInfo("America/New_York"))
 
 
 def build_fix(distance_m=40, accuracy_m=20):
