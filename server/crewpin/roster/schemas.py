@@ -5,6 +5,7 @@ from crewpin.attendance.schemas import ClockEventSchema
 from crewpin.core.schemas import Schema
 from crewpin.scheduling.enums import AttendanceState, ClockEventStatus, ShiftStatus
 from crewpin.scheduling.shift_schemas import AttendanceCountsSchema
+from crewpin.tracking.rules import MarkerState
 
 
 class RosterItemSchema(Schema):
@@ -24,6 +25,10 @@ class RosterItemSchema(Schema):
     clock_in_status = fields.Enum(ClockEventStatus, by_value=True, required=True, allow_none=True)
     clock_out_at = fields.DateTime(required=True, allow_none=True)
     is_tracking_unavailable = fields.Boolean(required=True)
+    location_state = fields.Enum(MarkerState, by_value=True, required=True, allow_none=True)
+    location_at = fields.DateTime(
+        required=True, allow_none=True, metadata={"description": "When locationState was true."}
+    )
     flags = fields.List(fields.Enum(ClockEventFlag, by_value=True), required=True)
     rejected_attempt_count = fields.Integer(required=True)
     last_reject_reason = fields.Enum(RejectReason, by_value=True, required=True, allow_none=True)

@@ -22,7 +22,7 @@ _Manager = aliased(User, name="managers")
 
 def build_json_object(*columns: QueryableAttribute[Any]) -> ColumnElement[Any]:
     """Return a JSON object of columns, keyed by the camelCase form of their names."""
-    pairs = [(literal_column(f"'{to_camel_case(column.key)}'"), column) for column in columns]
+    pairs: list[tuple[Any, Any]] = [(literal_column(f"'{to_camel_case(column.key)}'"), column) for column in columns]
     return func.json_build_object(*(argument for pair in pairs for argument in pair), type_=JSON)
 
 

@@ -65,7 +65,7 @@ def add_shift(event: Event, role: str, user: User | None, **values: Any) -> Shif
 def add_clock_event(shift: Shift, event_type: ClockEventType, *, at: datetime, distance_m: int, **values: Any) -> None:
     """Store a clock event distance_m north of the venue and, unless it is rejected, apply it to shift."""
     venue = db.session.scalars(select(Venue).join(Event).where(Event.id == shift.event_id)).one()
-    defaults = {
+    defaults: dict[str, object] = {
         "lat": venue.lat + distance_m / METRES_PER_DEGREE_OF_LATITUDE,
         "lng": venue.lng,
         "accuracy_m": 15,

@@ -4,6 +4,11 @@ import pytest
 
 from crewpin.core.permissions import Permission
 
+
+def build_assignment(ids):
+    return {"shiftId": ids["shift"], "userId": ids["user"]}
+
+
 ROUTES = [
     ("GET", "/events/{event}", None),
     ("GET", "/events/{event}/roster", None),
@@ -17,14 +22,14 @@ ROUTES = [
     ("POST", "/events/{event}/confirmation-reminders", None),
     ("PATCH", "/events/{event}/shifts", lambda ids: {"shiftIds": [ids["shift"]], "claimable": True}),
     ("POST", "/events/{event}/shifts/cancel", lambda ids: {"shiftIds": [ids["shift"]]}),
-    ("POST", "/events/{event}/assignments", lambda ids: {"assignments": [{"shiftId": ids["shift"], "userId": ids["user"]}]}),
-    ("POST", "/events/{event}/walk-ins", lambda ids: {"shiftId": ids["shift"], "userId": ids["user"]}),
+    ("POST", "/events/{event}/assignments", lambda ids: {"assignments": [build_assignment(ids)]}),
+    ("POST", "/events/{event}/walk-ins", build_assignment),
     ("PATCH", "/shifts/{shift}", lambda ids: {"rateCents": 1}),
     ("POST", "/shifts/{shift}/cancel", None),
     ("POST", "/shifts/{shift}/replace", lambda ids: {"userId": ids["user"]}),
     ("POST", "/shifts/{shift}/no-show", None),
     ("DELETE", "/shifts/{shift}/no-show", None),
-]  # fmt: skip
+]
 
 
 @pytest.fixture

@@ -4322,6 +4322,9 @@ export type RosterItem = {
   clockInStatus: "accepted" | "pending_confirmation" | "rejected" | null;
   clockOutAt: string | null;
   isTrackingUnavailable: boolean;
+  locationState: "travelling" | "on_site" | "off_site" | null;
+  /** When locationState was true. */
+  locationAt: string | null;
   flags: (
     | "weak_gps"
     | "mocked_location"
