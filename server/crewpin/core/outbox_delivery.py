@@ -37,15 +37,15 @@ def deliver_next_message(channel: DeliveryChannel) -> bool:
     The row stays locked while it is sent, so no other thread takes it, and a crash releases it.
     """
     row = db.session.execute(
-        select(OutboxMessage, func.now() - OutboxMessage.created_at)
+        select(OutboxMessage, func.now())
         .where(OutboxMessage.channel == channel, OutboxMessage.next_attempt_at <= func.now())
         .order_by(OutboxMessage.next_attempt_at, OutboxMessage.id)
         .limit(1)
         .with_for_update(skip_locked=True)
     ).one_or_none()
     if row is not None:
-        message, age = row
-        _attempt_delivery(message, age=age)
+        message, database_time = row
+        _attempt_delivery(message, age=database_time - message.created_at)
     db.session.commit()
     return row is not None
 

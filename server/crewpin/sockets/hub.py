@@ -99,7 +99,7 @@ class SocketHub:
         publication_ids = [int(payload) for payload in payloads]
         # The LISTEN connection reads them, so that delivery never waits behind requests for a pooled one.
         rows = database.execute("SELECT id, content FROM publications WHERE id = ANY(%s)", [publication_ids])
-        content_by_id = dict(rows.fetchall())
+        content_by_id: dict[int, str] = dict(rows.fetchall())
         for publication_id in publication_ids:
             if publication_id in content_by_id:
                 self._deliver_content(decode_publication(content_by_id[publication_id]))

@@ -66,7 +66,7 @@ def unsubscribe_connection(_error: BaseException | None) -> None:
         get_socket_hub().remove_connection(g.pop("connection"))
 
 
-@sock.route("/ws", bp=socket_blueprint)  # type: ignore[no-untyped-call, untyped-decorator]
+@sock.route("/ws", bp=socket_blueprint)  # type: ignore[untyped-decorator]
 @allow_anonymous
 def serve_socket(websocket: Server) -> None:
     connection: Connection = g.connection

@@ -27,6 +27,8 @@ from crewpin.users.queries import IS_ACTIVE_USER
 
 # The map of all events includes the venues of those that start within this time.
 UPCOMING_VENUE_LEAD = timedelta(hours=12)
+# A shift lasts at most a day, so no tracked one ends later. The bound keeps future bookings out of the index scan.
+MAX_TIME_TO_SHIFT_END = timedelta(days=2)
 
 
 def load_live_map(user: ActingUser, *, event_id: UUID | None, now: datetime) -> JsonObject:
@@ -81,7 +83,7 @@ def _list_tracked_shifts(event_filter: ColumnElement[bool], *, now: datetime) ->
             event_filter,
             IS_ACTIVE_USER,
             Shift.status.in_([ShiftStatus.ASSIGNED, ShiftStatus.IN_PROGRESS, ShiftStatus.COMPLETED]),
-            Shift.end >= now - TRACKING_AFTER_SHIFT_END,
+            Shift.end.between(now - TRACKING_AFTER_SHIFT_END, now + MAX_TIME_TO_SHIFT_END),
             or_(Shift.on_the_way_at.is_not(None), Shift.clock_in_at.is_not(None)),
         )
         .order_by(User.sort_name, Shift.status == ShiftStatus.IN_PROGRESS, Shift.start)
