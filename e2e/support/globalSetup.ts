@@ -45,11 +45,18 @@ export default async function setUpTests(): Promise<() => Promise<void>> {
     stdio: 'ignore',
   });
   process.env.PREVIEW_URL = `http://localhost:${port}`;
-  await waitUntilServing(process.env.PREVIEW_URL);
 
-  return async () => {
+  async function tearDownTests(): Promise<void> {
     await stopProcess(previewServer, 'SIGKILL');
     await dropDatabase(databaseName);
     await rm(stateDirectory, { recursive: true });
-  };
+  }
+
+  try {
+    await waitUntilServing(process.env.PREVIEW_URL);
+  } catch (error) {
+    await tearDownTests();
+    throw error;
+  }
+  return tearDownTests;
 }
