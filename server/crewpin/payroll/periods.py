@@ -109,7 +109,7 @@ def load_statement_lines(period_condition: ColumnElement[bool]) -> list[Statemen
         .where(period_condition)
         .order_by(PayPeriod.user_name, PayPeriod.id, *_LINE_ORDER)
     )
-    return [StatementLine(*row) for row in db.session.execute(query)]
+    return [StatementLine._make(row) for row in db.session.execute(query)]
 
 
 def summarize_pay(user_id: UUID) -> JsonObject:

@@ -8,6 +8,7 @@ from sqlalchemy import exists, select
 from crewpin.core.access import ActingUser
 from crewpin.core.database import db, translate_constraint_errors
 from crewpin.notifications.kinds import NotificationKind
+from crewpin.scheduling.changes import publish_event_change
 from crewpin.scheduling.enums import ShiftStatus
 from crewpin.scheduling.models import FormerAssignee, Shift
 from crewpin.scheduling.scope import lock_shift_in_scope
@@ -115,3 +116,4 @@ def _mark_shift_worked(shift: Shift) -> None:
     shift.no_show_at = None
     if shift.status is ShiftStatus.ASSIGNED:
         shift.status = ShiftStatus.COMPLETED
+    publish_event_change(shift.event_id, [shift.user_id])

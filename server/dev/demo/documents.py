@@ -1,7 +1,6 @@
 """Bartenders need a licence. Nearly everyone has one, and one booked bartender's expires tomorrow."""
 
 from datetime import date, timedelta
-from typing import Any
 
 from sqlalchemy import select
 
@@ -35,8 +34,9 @@ def seed_documents(context: DemoContext) -> None:
         day_count = 1 if user.id == lapsing_user_id else context.random.randint(90, 700)
         _add_certification(context, user, LICENCE, expires_at=today + timedelta(days=day_count))
     for index, user in enumerate(context.crew[:8]):
-        review = {"review_status": ReviewStatus.PENDING, "reviewer_id": None, "reviewed_at": None} if index > 5 else {}
-        _add_certification(context, user, FIRST_AID, expires_at=today + timedelta(days=400 + index * 30), **review)
+        _add_certification(
+            context, user, FIRST_AID, expires_at=today + timedelta(days=400 + index * 30), is_verified=index < 6
+        )
     _seed_staff_login(context, today=today)
 
 
@@ -61,7 +61,13 @@ def _seed_staff_login(context: DemoContext, *, today: date) -> None:
 
 
 def _add_certification(
-    context: DemoContext, user: User, name: str, *, expires_at: date, photo: bytes | None = None, **values: Any
+    context: DemoContext,
+    user: User,
+    name: str,
+    *,
+    expires_at: date,
+    photo: bytes | None = None,
+    is_verified: bool = True,
 ) -> None:
     uploaded_at = context.now - timedelta(days=60)
     file_name = f"{name}.jpg" if photo else f"{name}.pdf"
@@ -72,6 +78,6 @@ def _add_certification(
         file_id=add_file(user, file_name, photo or draw_certificate_pdf(name, user.name), now=uploaded_at),
         issued_at=expires_at - timedelta(days=3 * 365),
         expires_at=expires_at,
-        **{**review, **values},
+        **(review if is_verified else {}),
     )
     db.session.add(certification)
