@@ -119,6 +119,7 @@ export function AvailabilityScreen({
           </ListGroup>
         </>
       )}
+      {/* After a save, savedDates is stale until the refetch ends. */}
       <DiscardGuard isDirty={isDirty && !query.isFetching} />
     </Screen>
   );

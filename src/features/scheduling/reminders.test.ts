@@ -1,4 +1,4 @@
-import { waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeLocalNotifications } from '@dev/fakes/fakeNotifications';
 import { refuse } from '@test/fakeServer';
@@ -81,6 +81,15 @@ test('schedules the reminders once the user allows notifications in the settings
   await waitFor(() =>
     expect(localNotifications.getNotifications()).toHaveLength(1),
   );
+});
+
+test('tapping a reminder opens its shift', async () => {
+  const { localNotifications } = (await renderWithReminder()).device;
+  const [reminder] = localNotifications.getNotifications();
+
+  await act(async () => localNotifications.tapNotification(reminder.data));
+
+  expect(await screen.findByText('Dress code')).toBeOnTheScreen();
 });
 
 test('cancels the reminder of a shift that is cancelled', async () => {

@@ -31,6 +31,28 @@ test('confirming updates the card', async () => {
   expect(await screen.findByText('Confirmed')).toBeOnTheScreen();
 });
 
+test('On my way starts location sharing', async () => {
+  const { server } = await renderHome(buildShift({ startsInMin: 45 }));
+  const trackingEndsAt = '2027-01-15T06:27:00Z';
+  server.on('POST /travel-points', { acceptedCount: 0, trackingEndsAt });
+  server.on('POST /shifts/:id/tracking-status', {});
+  server.on('POST /shifts/:id/on-the-way', () => {
+    const shift = buildShift({
+      startsInMin: 45,
+      onTheWayAt: '2027-01-14T17:42:00Z',
+      trackingEndsAt,
+    });
+    serveShifts([shift], server);
+    return shift;
+  });
+
+  await userEvent.press(
+    await screen.findByRole('button', { name: 'On my way' }),
+  );
+
+  expect(await screen.findByText('Location sharing is on')).toBeOnTheScreen();
+});
+
 test('shows the time and the pay so far during a shift', async () => {
   await renderHome(
     buildShift({
