@@ -13,8 +13,8 @@ from crewpin.core.database import db
 from crewpin.notifications.kinds import NotificationKind
 from crewpin.scheduling.changes import publish_event_change
 from crewpin.scheduling.enums import ClockEventStatus, ShiftStatus
-from crewpin.scheduling.geofence import is_outside_geofence
-from crewpin.scheduling.models import Shift, Venue
+from crewpin.scheduling.geofence import Geofence, is_outside_geofence
+from crewpin.scheduling.models import Shift
 from crewpin.scheduling.notices import notify_assignees
 from crewpin.timesheets.enums import ClockInBlock, TimesheetFlag
 from crewpin.timesheets.recording import create_draft_timesheet, replace_auto_closed_clock_out
@@ -30,10 +30,10 @@ TIMESHEET_FLAGS: dict[str, TimesheetFlag] = {
 }
 
 
-def flag_if_off_site(event: ClockEvent, *, venue: Venue) -> None:
+def flag_if_off_site(event: ClockEvent, *, geofence: Geofence) -> None:
     if event.distance_m is None or event.accuracy_m is None:
         return
-    if is_outside_geofence(distance_m=event.distance_m, accuracy_m=event.accuracy_m, radius_m=venue.radius_m):
+    if is_outside_geofence(distance_m=event.distance_m, accuracy_m=event.accuracy_m, radius_m=geofence.radius_m):
         add_flags(event, ClockEventFlag.OFF_SITE)
 
 

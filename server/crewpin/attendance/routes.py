@@ -11,6 +11,7 @@ from crewpin.core.access import allow_face_lockout, get_acting_user, get_session
 from crewpin.core.blueprint import ApiBlueprint
 from crewpin.core.database import JsonObject, db
 from crewpin.core.dependencies import get_now
+from crewpin.core.errors import ApiError
 from crewpin.core.pagination import PageQuerySchema, build_page_schema, paginate
 from crewpin.core.permissions import Permission
 from crewpin.scheduling.tracking_window import compute_tracking_end
@@ -26,13 +27,24 @@ blueprint = ApiBlueprint("ClockEvents", __name__)
 @blueprint.response(201, schemas.ClockEventResultSchema)
 @blueprint.alt_response(200, schema=schemas.ClockEventResultSchema, description="A repeated id", success=True)
 def create_clock_event(values: JsonObject) -> Response:
-    outcome = service.record_clock_event(
-        Submission(**values), actor=get_acting_user(), session_id=get_session_id(), now=get_now()
-    )
+    outcome = _record_once(Submission(**values))
     response = jsonify(_serialize_outcome(outcome))
     response.status_code = HTTPStatus.OK if outcome.is_repeat else HTTPStatus.CREATED
     db.session.commit()
     return response
+
+
+def _record_once(submission: Submission) -> service.ClockOutcome:
+    """Look for a stored event only after a failure, which saves a query for every new one."""
+    actor = get_acting_user()
+    try:
+        return service.record_clock_event(submission, actor=actor, session_id=get_session_id(), now=get_now())
+    except ApiError:
+        db.session.rollback()
+        stored_outcome = service.find_stored_outcome(submission, actor=actor)
+        if stored_outcome is None:
+            raise
+        return stored_outcome
 
 
 def _serialize_outcome(outcome: service.ClockOutcome) -> JsonObject:

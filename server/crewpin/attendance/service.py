@@ -6,15 +6,16 @@ from uuid import UUID
 
 from crewpin.attendance.clock_in import evaluate_clock_in, start_shift
 from crewpin.attendance.clock_out import finish_shift, flag_if_off_site, replace_auto_close
-from crewpin.attendance.context import ClockContext, check_resubmission, lock_clock_context
+from crewpin.attendance.context import ClockContext, lock_clock_context
 from crewpin.attendance.enums import ClockEventConflict, ClockEventType
 from crewpin.attendance.errors import AlreadyClockedInError, AlreadyClockedOutError, NotClockedInError
 from crewpin.attendance.manager_entries import check_manager_entry, report_manager_entry
 from crewpin.attendance.models import ClockEvent
 from crewpin.attendance.notices import notify_pending_clock_event
 from crewpin.attendance.rules import find_conflict
+from crewpin.attendance.storage import store_clock_event
 from crewpin.attendance.submission import Submission, build_clock_event
-from crewpin.auth.face import record_face_attempt, verify_face
+from crewpin.auth.face import matches_enrolled_face, record_face_attempt
 from crewpin.core.access import ActingUser
 from crewpin.core.database import db
 from crewpin.core.errors import ApiError
@@ -22,7 +23,7 @@ from crewpin.scheduling.changes import publish_event_change
 from crewpin.scheduling.enums import ClockEventStatus, ShiftStatus
 from crewpin.scheduling.errors import ShiftCancelledError, ShiftNotFoundError
 from crewpin.scheduling.models import Shift
-from crewpin.users.sessions import FaceLockedOutError
+from crewpin.users.sessions import MAX_CONSECUTIVE_MISMATCHES, FaceLockedOutError
 
 
 @dataclass(frozen=True)
@@ -34,16 +35,12 @@ class ClockOutcome:
 
 
 def record_clock_event(submission: Submission, *, actor: ActingUser, session_id: UUID, now: datetime) -> ClockOutcome:
-    context = lock_clock_context(submission, actor=actor)
-    # Read under the shift's lock, so that a retry waits for the first request and then finds its row.
-    stored_event = db.session.get(ClockEvent, submission.id)
-    if stored_event is not None:
-        check_resubmission(stored_event, submission, actor=actor)
-        return ClockOutcome(stored_event, context.shift, is_repeat=True)
+    """A repeated id raises an ApiError. The caller then rolls back and calls find_stored_outcome."""
+    context = lock_clock_context(submission, actor=actor, session_id=session_id)
     if actor.is_face_locked_out and not submission.is_review_request:
         raise FaceLockedOutError(f"session_id={session_id} accepts only a review request")
 
-    event = build_clock_event(submission, actor_id=actor.id, venue=context.venue, now=now)
+    event = build_clock_event(submission, actor_id=actor.id, geofence=context.geofence, now=now)
     conflict = _find_conflict(event, context)
     if conflict is not None and not submission.offline:
         raise _build_conflict_error(conflict, context.shift)
@@ -52,14 +49,22 @@ def record_clock_event(submission: Submission, *, actor: ActingUser, session_id:
     if submission.user_id is not None:
         check_manager_entry(event, shift=context.shift, manager=actor, now=now)
     elif event.type is ClockEventType.OUT:
-        flag_if_off_site(event, venue=context.venue)
+        flag_if_off_site(event, geofence=context.geofence)
     else:
-        remaining_face_attempts = _check_face(event, submission, actor=actor, session_id=session_id, now=now)
-        evaluate_clock_in(event, submission, shift=context.shift, venue=context.venue)
+        remaining_face_attempts = _check_face(event, submission, context, actor=actor, session_id=session_id, now=now)
+        evaluate_clock_in(event, submission, shift=context.shift, geofence=context.geofence)
 
     _apply_event(event, context, conflict=conflict, actor=actor, now=now)
     _report_event(event, context.shift, actor=actor, now=now)
     return ClockOutcome(event, context.shift, remaining_face_attempts=remaining_face_attempts)
+
+
+def find_stored_outcome(submission: Submission, *, actor: ActingUser) -> ClockOutcome | None:
+    """Return the event with the submission's id, if actor sent it before for the same shift."""
+    event = db.session.get(ClockEvent, submission.id)
+    if event is None or (event.recorded_by or event.user_id, event.shift_id) != (actor.id, submission.shift_id):
+        return None
+    return ClockOutcome(event, db.session.get_one(Shift, event.shift_id), is_repeat=True)
 
 
 def _find_conflict(event: ClockEvent, context: ClockContext) -> ClockEventConflict | None:
@@ -91,14 +96,24 @@ def _build_conflict_error(conflict: ClockEventConflict, shift: Shift) -> ApiErro
 
 
 def _check_face(
-    event: ClockEvent, submission: Submission, *, actor: ActingUser, session_id: UUID, now: datetime
+    event: ClockEvent,
+    submission: Submission,
+    context: ClockContext,
+    *,
+    actor: ActingUser,
+    session_id: UUID,
+    now: datetime,
 ) -> int | None:
     """Set face_match. Return the session's remaining attempts if this was a live attempt."""
     if submission.descriptor is None or actor.is_face_exempt:
         return None
-    event.face_match = verify_face(actor.id, submission.descriptor)
+    event.face_match = matches_enrolled_face(
+        submission.descriptor, ciphertext=context.encrypted_face_descriptor, user_id=actor.id
+    )
     if submission.offline or submission.is_review_request:
         return None
+    if event.face_match and context.face_mismatch_count == 0:
+        return MAX_CONSECUTIVE_MISMATCHES
     return record_face_attempt(session_id, is_match=event.face_match, now=now)
 
 
@@ -111,13 +126,13 @@ def _apply_event(
             event.status = ClockEventStatus.PENDING_CONFIRMATION
             event.reject_reason = None
             event.conflict = conflict
-    db.session.add(event)
 
     if conflict is not None or event.status is ClockEventStatus.REJECTED:
-        return
-    if event.type is ClockEventType.IN:
+        store_clock_event(event)
+    elif event.type is ClockEventType.IN:
         start_shift(context.shift, event, previous_shift=context.previous_shift, now=now)
     else:
+        store_clock_event(event)
         finish_shift(context.shift, event, actor_id=actor.id, now=now)
 
 

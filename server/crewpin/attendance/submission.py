@@ -8,8 +8,7 @@ from crewpin.attendance.enums import ClockEventFlag, ClockEventType
 from crewpin.attendance.models import ClockEvent
 from crewpin.attendance.rules import compute_clock_skew_s
 from crewpin.scheduling.enums import ClockEventStatus
-from crewpin.scheduling.geofence import compute_distance_m
-from crewpin.scheduling.models import Venue
+from crewpin.scheduling.geofence import Geofence, compute_distance_m
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -36,8 +35,8 @@ class Submission:
         return self.review_reason is not None and self.type is ClockEventType.IN and self.user_id is None
 
 
-def build_clock_event(submission: Submission, *, actor_id: UUID, venue: Venue, now: datetime) -> ClockEvent:
-    """Return an accepted event with its time, distance and delivery flags. It is not yet in the session."""
+def build_clock_event(submission: Submission, *, actor_id: UUID, geofence: Geofence, now: datetime) -> ClockEvent:
+    """Return an accepted event with its time, distance and delivery flags. It is not yet stored."""
     at, clock_skew_s = _resolve_time(submission, now=now)
     is_recorded_by_manager = submission.user_id is not None
     flags = {
@@ -62,7 +61,7 @@ def build_clock_event(submission: Submission, *, actor_id: UUID, venue: Venue, n
     # A fix from a manager's phone says nothing about where the worker is.
     if submission.lat is not None and submission.lng is not None and not is_recorded_by_manager:
         event.lat, event.lng, event.accuracy_m = submission.lat, submission.lng, submission.accuracy_m
-        event.distance_m = round(compute_distance_m(submission.lat, submission.lng, venue.lat, venue.lng), 1)
+        event.distance_m = round(compute_distance_m(submission.lat, submission.lng, geofence.lat, geofence.lng), 1)
     return event
 
 

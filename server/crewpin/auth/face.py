@@ -32,6 +32,11 @@ _RESET_MISMATCH_COUNT = (
 def verify_face(user_id: UUID, descriptor: Sequence[float]) -> bool:
     """Compare descriptor with the user's enrolled one. Return False if they have none."""
     ciphertext = db.session.connection().scalar(_SELECT_DESCRIPTOR, {"user_id": user_id})
+    return matches_enrolled_face(descriptor, ciphertext=ciphertext, user_id=user_id)
+
+
+def matches_enrolled_face(descriptor: Sequence[float], *, ciphertext: bytes | None, user_id: UUID) -> bool:
+    """verify_face for a caller that has already selected the user's encrypted_face_descriptor."""
     if ciphertext is None:
         return False
     enrolled_descriptor = decrypt_descriptor(ciphertext, user_id=user_id, key=get_config().descriptor_key)

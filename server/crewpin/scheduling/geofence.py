@@ -1,11 +1,19 @@
 """Distance from a venue, and the classification of a GPS fix against its radius."""
 
 from math import asin, cos, radians, sin, sqrt
+from typing import NamedTuple
 
 from crewpin.scheduling.enums import ClockEventStatus
 
 EARTH_RADIUS_M = 6_371_008.8
 MAX_RELIABLE_ACCURACY_M = 100
+
+
+class Geofence(NamedTuple):
+    lat: float
+    lng: float
+    radius_m: int
+    weak_gps: bool
 
 
 def compute_distance_m(lat_a: float, lng_a: float, lat_b: float, lng_b: float) -> float:

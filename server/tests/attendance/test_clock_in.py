@@ -205,3 +205,10 @@ def test_clock_in_updates_the_managers_roster(staffed, clock_in, get_frames):
     clock_in(staffed.worker_client, staffed.shift)
 
     assert "Roster" in get_frames(staffed.manager, "data.changed")[0]["data"]["tags"]
+
+
+def test_accepted_clock_in_takes_two_statements_after_authentication(staffed, clock_in, record_queries):
+    with record_queries() as statements:
+        clock_in(staffed.worker_client, staffed.shift)
+
+    assert len(statements) == 3

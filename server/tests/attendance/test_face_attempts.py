@@ -71,3 +71,11 @@ def test_queued_mismatch_is_pending_and_is_not_an_attempt(fail_face_check):
     result = fail_face_check(offline=True)[0].json
 
     assert (result["status"], result["remainingFaceAttempts"]) == ("pending_confirmation", None)
+
+
+def test_retry_of_a_mismatch_is_not_another_attempt(fail_face_check):
+    event_id = fail_face_check()[0].json["id"]
+
+    retry = fail_face_check(id=event_id)[0]
+
+    assert (retry.status_code, fail_face_check()[0].json["remainingFaceAttempts"]) == (200, 1)
