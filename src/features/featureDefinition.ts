@@ -89,6 +89,11 @@ export interface ContactActionEntry extends OrderedEntry {
   component: ComponentType<{ userId: string; name: string }>;
 }
 
+/** A card on an admin's page of a user. The component renders null when it has nothing for the user. */
+export interface UserSectionEntry extends OrderedEntry {
+  component: ComponentType<{ userId: string; name: string }>;
+}
+
 export interface FeatureEntries {
   screens: ScreenEntry;
   tabs: TabEntry;
@@ -99,6 +104,7 @@ export interface FeatureEntries {
   quickActions: QuickActionEntry;
   profileRows: ComponentEntry;
   shiftSections: ShiftSectionEntry;
+  userSections: UserSectionEntry;
   contactActions: ContactActionEntry;
   notificationTargets: NotificationTargetEntry;
   backgroundComponents: BackgroundEntry;

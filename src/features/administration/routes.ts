@@ -1,0 +1,7 @@
+export {};
+
+declare module '@/navigation/routes' {
+  interface RootParamList {
+    User: { userId: string };
+  }
+}
