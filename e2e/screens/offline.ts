@@ -1,6 +1,7 @@
 import type { QueueItem } from '@/services/offlineQueue/queueItems';
 
 import type { Scene, SceneContext } from '../screenChecks/scene';
+import { restartWithQueue } from '../support/offlineQueue';
 
 function buildItems(at: string): QueueItem[] {
   const position = { lat: null, lng: null, accuracyM: null, descriptor: null };
@@ -34,16 +35,7 @@ function buildItems(at: string): QueueItem[] {
 
 async function restartWithUnsentItems({ page, phone, api }: SceneContext) {
   const { id } = await api.get<{ id: string }>('/me');
-  await page.waitForFunction(
-    (userId) => localStorage.getItem('persist:session')?.includes(userId),
-    id,
-  );
-  await phone.setState({ connectivity: 'offline' });
-  await page.evaluate(({ key, json }) => localStorage.setItem(key, json), {
-    key: `offlineQueue.${id}`,
-    json: JSON.stringify(buildItems(new Date().toISOString())),
-  });
-  await page.reload();
+  await restartWithQueue(phone, id, buildItems(new Date().toISOString()));
   await page.getByRole('button', { name: /will send later/ }).click();
 }
 

@@ -33,7 +33,7 @@ async function renderList(ids) {
     useEffect(() => {
       Object.assign(latest, { ...list, setSearch });
       renderedTexts.push(text);
-    });
+    }, [list, text]);
     return <Text>{text}</Text>;
   }
 

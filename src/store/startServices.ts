@@ -98,11 +98,14 @@ export function startServices(
       store.dispatch(invalidateTags(TAGS_BY_QUEUE_ITEM_KIND[kind]));
     }),
   ];
+  persistor.persist();
   void store.dispatch(restoreSession());
   void services.errorReporter.flush();
 
   return () => {
     subscriptions.forEach((unsubscribe) => unsubscribe());
     void persistor.flush();
+    // A late write from this store would overwrite the state of its successor.
+    persistor.pause();
   };
 }

@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { createFakeServer, refuse } from '@test/fakeServer';
 import { renderApp } from '@test/renderApp';
@@ -52,6 +53,19 @@ test('declining consent ends the sign-in', async () => {
 
   expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
   expect(server.getRequests('POST /auth/logout')).toHaveLength(1);
+});
+
+test('Android’s back button leaves the consent screen for Login', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await startFaceStep('enrol');
+  await findText('No photo is kept');
+  const [, pressBack] = addListener.mock.lastCall;
+
+  await act(async () => pressBack());
+
+  expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
+  platform.restore();
 });
 
 test('a restart during the face step returns to Login', async () => {

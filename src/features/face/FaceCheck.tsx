@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PermissionDeniedState, Screen, StackHeader } from '@/components';
 import { useDevice } from '@/device';
@@ -44,6 +45,8 @@ export function FaceCheck({
   const { t } = useTranslation('face');
   const { camera, system } = useDevice();
   const permission = useDevicePermission(camera);
+  // The offline banner takes the top inset, and the status bar then follows the app's theme.
+  const isUnderStatusBar = useSafeAreaInsets().top > 0;
   const [scanIndex, setScanIndex] = useState(0);
   const [isHelpOpen, setIsHelpOpen] = useState(false);
 
@@ -54,7 +57,7 @@ export function FaceCheck({
 
   return (
     <>
-      <StatusBar style="light" />
+      {isUnderStatusBar && <StatusBar style="light" />}
       <ThemeProvider preference="dark">
         <Screen
           header={
