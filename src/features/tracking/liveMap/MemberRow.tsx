@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, ListRow, type ListRowProps } from '@/components';
@@ -6,52 +5,52 @@ import { formatDistance, formatRelativeTime, joinDetails } from '@/formatting';
 
 import { STATUS_STYLES, type TeamMember } from './team';
 
-function describeLocation(
-  { location, isTrackingUnavailable }: TeamMember,
-  nowMs: number,
-  t: TFunction<'tracking'>,
-): string {
-  if (location === null) {
-    return t(
-      isTrackingUnavailable
-        ? 'liveMap.trackingUnavailable'
-        : 'liveMap.waitingForLocation',
-    );
-  }
-  // A point that is newer than the last clock tick is not in the future.
-  const atMs = Math.min(Date.parse(location.at), nowMs);
-  return joinDetails(
-    t('liveMap.distance', { distance: formatDistance(location.distanceM) }),
-    isTrackingUnavailable
-      ? t('liveMap.trackingUnavailable')
-      : t('liveMap.updated', { time: formatRelativeTime(atMs, nowMs) }),
-  );
-}
-
 interface MemberRowProps extends Pick<ListRowProps, 'onPress' | 'action'> {
   member: TeamMember;
   nowMs: number;
-  hasBadge?: boolean;
+  /** Omits the badge and shortens the text, to leave room for `action`. */
+  isCompact?: boolean;
 }
 
 export function MemberRow({
   member,
   nowMs,
-  hasBadge = true,
+  isCompact = false,
   ...rowProps
 }: MemberRowProps) {
   const { t } = useTranslation('tracking');
   const { tone } = STATUS_STYLES[member.status];
 
+  function describeLocation({
+    location,
+    isTrackingUnavailable,
+  }: TeamMember): string {
+    if (isTrackingUnavailable) {
+      return t('liveMap.trackingUnavailable');
+    }
+    if (location === null) {
+      return t('liveMap.waitingForLocation');
+    }
+    // A point can be newer than the last tick of nowMs.
+    const time = formatRelativeTime(
+      Math.min(Date.parse(location.at), nowMs),
+      nowMs,
+    );
+    return joinDetails(
+      t('liveMap.distance', { distance: formatDistance(location.distanceM) }),
+      isCompact ? time : t('liveMap.updated', { time }),
+    );
+  }
+
   return (
     <ListRow
       leading={<Avatar name={member.name} tone={tone} />}
       title={member.name}
-      subtitle={describeLocation(member, nowMs, t)}
+      subtitle={describeLocation(member)}
       badge={
-        hasBadge
-          ? { label: t(`liveMap.states.${member.status}`), tone }
-          : undefined
+        isCompact
+          ? undefined
+          : { label: t(`liveMap.states.${member.status}`), tone }
       }
       hasChevron={false}
       {...rowProps}

@@ -62,7 +62,7 @@ export function TeamList({ query, members, nowMs }: TeamListProps) {
         <MemberRow
           member={member}
           nowMs={nowMs}
-          hasBadge={false}
+          isCompact
           action={<ContactActions member={member} />}
         />
       )}

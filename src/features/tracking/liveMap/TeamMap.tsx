@@ -61,7 +61,10 @@ export function TeamMap({
     ...venues,
     ...members.map(({ location }) => location),
   ]);
-  const [lngDelta, setLngDelta] = useState(fullRegion.lngDelta);
+  // An estimate until the map reports its region: it widens a tall region to fit its own shape.
+  const [lngDelta, setLngDelta] = useState(
+    Math.max(fullRegion.lngDelta, fullRegion.latDelta),
+  );
 
   // The selected member keeps a marker of their own.
   const selectedMember = members.find(
