@@ -1,3 +1,4 @@
+from typing import IO, cast
 from uuid import UUID
 
 from flask import Response, request, send_file
@@ -14,6 +15,7 @@ from crewpin.files.access import get_readable_file
 from crewpin.files.content import ContentType
 from crewpin.files.models import StoredFile
 from crewpin.files.schemas import FileUploadSchema, StoredFileSchema
+from crewpin.files.yielding_stream import YieldingStream
 
 blueprint = ApiBlueprint("Files", __name__)
 
@@ -25,6 +27,7 @@ def receive_upload() -> None:
         return
     uploads.check_upload_quota(get_acting_user().id)
     db.session.close()
+    request.stream = cast(IO[bytes], YieldingStream(request.stream))
     with storage.translate_full_disk_error():
         # The first access parses the body into temporary files.
         request.files.get("file")

@@ -127,10 +127,14 @@ def _create_pay_periods(pay_run_id: UUID, *, line_ids: list[UUID]) -> None:
         .where(is_taken)
         .group_by(User.id)
     )
-    db.session.execute(insert(PayPeriod).from_select(totals_by_user.selected_columns.keys(), totals_by_user))
-    period_id = _select_period_ids(pay_run_id).where(PayPeriod.user_id == PayLine.user_id).scalar_subquery()
+    periods = (
+        insert(PayPeriod)
+        .from_select(totals_by_user.selected_columns.keys(), totals_by_user)
+        .returning(PayPeriod.id, PayPeriod.user_id)
+        .cte()
+    )
     db.session.execute(
-        update(PayLine).where(is_taken).values(pay_period_id=period_id),
+        update(PayLine).where(is_taken, PayLine.user_id == periods.c.user_id).values(pay_period_id=periods.c.id),
         execution_options={"synchronize_session": False},
     )
 
