@@ -94,6 +94,13 @@ export interface UserSectionEntry extends OrderedEntry {
   component: ComponentType<{ userId: string; name: string }>;
 }
 
+/** A row in the Event screen's menu, such as "Report an incident". */
+export interface EventActionEntry extends OrderedEntry {
+  icon: IconName;
+  getLabel(t: typeof i18n.t): string;
+  onPress(eventId: string): void;
+}
+
 export interface FeatureEntries {
   screens: ScreenEntry;
   tabs: TabEntry;
@@ -105,6 +112,7 @@ export interface FeatureEntries {
   profileRows: ComponentEntry;
   shiftSections: ShiftSectionEntry;
   userSections: UserSectionEntry;
+  eventActions: EventActionEntry;
   contactActions: ContactActionEntry;
   notificationTargets: NotificationTargetEntry;
   backgroundComponents: BackgroundEntry;
