@@ -7,6 +7,7 @@ jest.mock('./nativeBackgroundLocation', () => ({}));
 jest.mock('./nativeCamera', () => ({}));
 jest.mock('./NativeDateTimePicker', () => ({}));
 jest.mock('./nativeFaceModelRuntime', () => ({}));
+jest.mock('./nativeFileDownloader', () => ({}));
 jest.mock('./nativeFilePicker', () => ({}));
 jest.mock('./NativeMapView', () => ({}));
 jest.mock('./NativeWebView', () => ({}));
