@@ -16,6 +16,8 @@ from crewpin.scheduling.enums import ShiftStatus
 from crewpin.scheduling.models import Event, Shift, Venue
 from crewpin.users.models import AgencySettings
 
+IS_BOOKED = Shift.status.in_([ShiftStatus.ASSIGNED, ShiftStatus.IN_PROGRESS])
+
 
 def list_required_names(position_id: UUID | None = None) -> list[str]:
     """List the names that the position requires or, without position_id, that any position does."""
@@ -78,13 +80,16 @@ def select_lapsing_certifications(now: datetime) -> AnySelect:
         )
         .label("is_required")
     )
+    last_booked_end = select(func.max(Shift.end)).where(Shift.end > now, IS_BOOKED).correlate(None).scalar_subquery()
     lapses = (
         select(Certification.id, Shift.id.label("shift_id"), Shift.event_id, Shift.start, is_required)
         .ext(distinct_on(Certification.id))
         .join_from(Certification, Shift, Shift.user_id == Certification.user_id)
         .where(
-            Shift.status.in_([ShiftStatus.ASSIGNED, ShiftStatus.IN_PROGRESS]),
+            IS_BOOKED,
             Shift.end > now,
+            # Implied by the next condition, but it excludes most certifications before the join.
+            Certification.expires_at < _build_last_day(last_booked_end),
             Certification.expires_at < _build_last_day(Shift.end),
             build_is_current(),
         )
