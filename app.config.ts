@@ -21,7 +21,8 @@ const USAGE_TEXTS = {
 
 /** A development build gets its server address from the dev entry point. */
 function getApiUrl(): string | undefined {
-  const { API_URL: apiUrl, APP_VARIANT: variant } = process.env;
+  const apiUrl = process.env.API_URL;
+  const variant = process.env.APP_VARIANT;
   if (variant !== 'development' && !apiUrl?.match(/^https:\/\/[^/\s]/)) {
     throw new Error(
       `API_URL must be an https URL for a release build, got "${apiUrl ?? ''}". For a development build, set APP_VARIANT=development.`,
