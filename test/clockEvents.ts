@@ -48,6 +48,11 @@ export async function renderHomeWithShift(
 ) {
   const server = serveShifts([shift]);
   server.on('POST /clock-events', replyWithClockEvent());
+  server.on('POST /shifts/:id/tracking-status', {});
+  server.on('POST /travel-points', {
+    acceptedCount: 0,
+    trackingEndsAt: shift.end,
+  });
   const app = await renderApp({ server, user });
   await app.device.secureStorage.setItem(
     LOCAL_DESCRIPTOR_KEY,
