@@ -5,6 +5,7 @@ import { messagingFeature } from '@/features/messaging/feature';
 import { moreFeature } from '@/features/more/feature';
 import { notificationsFeature } from '@/features/notifications/feature';
 import { offlineFeature } from '@/features/offline/feature';
+import { rosterFeature } from '@/features/roster/feature';
 import { schedulingFeature } from '@/features/scheduling/feature';
 import { trackingFeature } from '@/features/tracking/feature';
 
@@ -16,6 +17,7 @@ export const features: readonly FeatureDefinition[] = [
   moreFeature,
   notificationsFeature,
   offlineFeature,
+  rosterFeature,
   schedulingFeature,
   trackingFeature,
 ];
