@@ -8,6 +8,7 @@ export * from './ChoiceRow';
 export * from './forms/DateTimeField';
 export * from './forms/DiscardGuard';
 export * from './forms/Field';
+export * from './forms/FormScreen';
 export * from './forms/MoneyField';
 export * from './forms/PickerValue';
 export * from './forms/SelectField';

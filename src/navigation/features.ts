@@ -5,6 +5,7 @@ import { messagingFeature } from '@/features/messaging/feature';
 import { moreFeature } from '@/features/more/feature';
 import { notificationsFeature } from '@/features/notifications/feature';
 import { offlineFeature } from '@/features/offline/feature';
+import { profileFeature } from '@/features/profile/feature';
 import { rosterFeature } from '@/features/roster/feature';
 import { schedulingFeature } from '@/features/scheduling/feature';
 import { trackingFeature } from '@/features/tracking/feature';
@@ -17,6 +18,7 @@ export const features: readonly FeatureDefinition[] = [
   moreFeature,
   notificationsFeature,
   offlineFeature,
+  profileFeature,
   rosterFeature,
   schedulingFeature,
   trackingFeature,

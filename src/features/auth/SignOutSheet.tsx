@@ -1,9 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { Banner, ConfirmationSheet } from '@/components';
-import { useQueueItems } from '@/hooks/useOfflineQueue';
+import { ConfirmationSheet } from '@/components';
 import { useAppDispatch } from '@/store/hooks';
 import { signOut } from '@/store/sessionThunks';
+
+import {
+  UnsentItemsBanner,
+  useUnsentCount,
+} from './components/UnsentItemsBanner';
 
 interface SignOutSheetProps {
   isOpen: boolean;
@@ -13,9 +17,7 @@ interface SignOutSheetProps {
 export function SignOutSheet({ isOpen, onClose }: SignOutSheetProps) {
   const { t } = useTranslation('auth');
   const dispatch = useAppDispatch();
-  const unsentCount = useQueueItems().filter(
-    (item) => item.status === 'waiting',
-  ).length;
+  const unsentCount = useUnsentCount();
 
   return (
     <ConfirmationSheet
@@ -29,13 +31,7 @@ export function SignOutSheet({ isOpen, onClose }: SignOutSheetProps) {
       onConfirm={() => void dispatch(signOut())}
       isDestructive
     >
-      {unsentCount > 0 && (
-        <Banner
-          tone="warning"
-          title={t('signOut.unsentTitle', { count: unsentCount })}
-          message={t('signOut.unsentMessage')}
-        />
-      )}
+      <UnsentItemsBanner count={unsentCount} />
     </ConfirmationSheet>
   );
 }

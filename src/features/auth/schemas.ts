@@ -4,7 +4,7 @@ import { i18n } from '@/locales/i18n';
 
 export const CODE_LENGTH = 6;
 
-const email = string()
+export const emailSchema = string()
   .trim()
   .required(() => i18n.t('auth:validation.emailRequired'))
   // The server has the full rule; yup's own rejects non-ASCII addresses.
@@ -14,7 +14,7 @@ const email = string()
   });
 
 export const emailLoginSchema = object({
-  email,
+  email: emailSchema,
   password: string().required(() => i18n.t('auth:validation.passwordRequired')),
 });
 
@@ -30,4 +30,4 @@ export const codeSchema = object({
     .length(CODE_LENGTH, () => i18n.t('auth:validation.codeInvalid')),
 });
 
-export const resetSchema = object({ email });
+export const resetSchema = object({ email: emailSchema });

@@ -1,0 +1,81 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Card,
+  FormScreen,
+  KeyValueRow,
+  Section,
+  Text,
+  TextField,
+} from '@/components';
+import { useCurrentUser } from '@/hooks/useSession';
+import { useWrite } from '@/hooks/useWrite';
+import type { ScreenProps } from '@/navigation/routes';
+import { useUpdateMeMutation, type MeUpdate } from '@/services/api/generated';
+
+import { personalDetailsSchema } from './schemas';
+
+export function PersonalDetailsScreen({
+  navigation,
+}: ScreenProps<'PersonalDetails'>) {
+  const { t } = useTranslation('profile');
+  const user = useCurrentUser();
+  const [updateMe] = useUpdateMeMutation();
+  const form = useForm({
+    resolver: yupResolver(personalDetailsSchema),
+    defaultValues: { name: user.name, phone: user.phone ?? '' },
+  });
+  const save = useWrite(
+    (meUpdate: MeUpdate) => updateMe({ meUpdate }).unwrap(),
+    {
+      form,
+      successMessage: t('details.saved'),
+      onSuccess: () => navigation.goBack(),
+    },
+  );
+
+  return (
+    <FormScreen
+      title={t('details.title')}
+      onSubmit={form.handleSubmit(save.run)}
+      isDirty={form.formState.isDirty}
+      isSubmitting={save.isPending}
+    >
+      <TextField
+        control={form.control}
+        name="name"
+        label={t('details.name')}
+        icon="user"
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <TextField
+        control={form.control}
+        name="phone"
+        label={t('details.phone')}
+        hint={t('details.phoneHint')}
+        icon="phone"
+        inputMode="tel"
+        autoComplete="tel"
+        isOptional
+      />
+      <Section title={t('details.agencySection')} variant="overline">
+        <Card>
+          <KeyValueRow label={t('details.email')} value={user.email} />
+          <KeyValueRow label={t('details.role')} value={user.roleName} />
+          {user.payrollId !== null && (
+            <KeyValueRow
+              label={t('details.payrollId')}
+              value={user.payrollId}
+            />
+          )}
+        </Card>
+        <Text variant="detail" color="secondary">
+          {t('details.agencyHint', { agencyName: user.agencyName })}
+        </Text>
+      </Section>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,10 @@
+export {};
+
+declare module '@/navigation/routes' {
+  interface RootParamList {
+    Profile: undefined;
+    PersonalDetails: undefined;
+    ChangePassword: undefined;
+    Privacy: undefined;
+  }
+}
