@@ -5,6 +5,7 @@ import { messagingFeature } from '@/features/messaging/feature';
 import { moreFeature } from '@/features/more/feature';
 import { notificationsFeature } from '@/features/notifications/feature';
 import { offlineFeature } from '@/features/offline/feature';
+import { payrollFeature } from '@/features/payroll/feature';
 import { profileFeature } from '@/features/profile/feature';
 import { rosterFeature } from '@/features/roster/feature';
 import { schedulingFeature } from '@/features/scheduling/feature';
@@ -18,6 +19,7 @@ export const features: readonly FeatureDefinition[] = [
   moreFeature,
   notificationsFeature,
   offlineFeature,
+  payrollFeature,
   profileFeature,
   rosterFeature,
   schedulingFeature,
