@@ -34,7 +34,8 @@ interface PagedQueryState {
 type ListVariant = 'grouped' | 'cards';
 
 interface ListProps<Item> {
-  query: QueryState<unknown> | PagedQueryState;
+  /** Omitted for items that no query provides. The list then has no pull to refresh. */
+  query?: QueryState<unknown> | PagedQueryState;
   /** Undefined until there is data. */
   items: readonly Item[] | undefined;
   renderItem: (item: Item, index: number) => ReactNode;
@@ -51,15 +52,14 @@ interface ListProps<Item> {
 function toPagedQuery(
   query: ListProps<unknown>['query'],
   hasItems: boolean,
-): PagedQueryState {
+): Partial<PagedQueryState> {
+  if (query === undefined) return {};
   if ('loadMore' in query) return query;
   const error = hasItems || query.isFetching ? undefined : query.error;
   return {
     isLoading: !hasItems && !error,
     error,
     refresh: query.refetch,
-    isLoadingMore: false,
-    loadMore: () => undefined,
   };
 }
 
@@ -136,7 +136,7 @@ export function List<Item>({
         header ? <View style={styles.header}>{header}</View> : null
       }
       ListEmptyComponent={
-        isLoading || error ? (
+        refresh && (isLoading || error) ? (
           <MissingDataState
             error={error}
             onRetry={refresh}

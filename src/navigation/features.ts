@@ -1,3 +1,4 @@
+import { administrationFeature } from '@/features/administration/feature';
 import { attendanceFeature } from '@/features/attendance/feature';
 import type { FeatureDefinition } from '@/features/featureDefinition';
 import { homeFeature } from '@/features/home/feature';
@@ -13,6 +14,7 @@ import { trackingFeature } from '@/features/tracking/feature';
 
 // prettier-ignore
 export const features: readonly FeatureDefinition[] = [
+  administrationFeature,
   attendanceFeature,
   homeFeature,
   messagingFeature,
