@@ -15,6 +15,8 @@ const STACKED_FONT_SCALE = 1.3;
 export interface ListRowProps {
   title: string;
   subtitle?: string | null;
+  /** A line under the subtitle, in the warning colour. */
+  warning?: string;
   icon?: IconName;
   tone?: Tone;
   /** Shown instead of the icon tile, such as an Avatar. */
@@ -37,6 +39,7 @@ export interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  warning,
   icon,
   tone,
   leading,
@@ -88,6 +91,11 @@ export function ListRow({
             numberOfLines={numberOfLines}
           >
             {subtitle}
+          </Text>
+        ) : null}
+        {warning ? (
+          <Text variant="detail" weight="medium" color="warning">
+            {warning}
           </Text>
         ) : null}
         {isStacked && status}

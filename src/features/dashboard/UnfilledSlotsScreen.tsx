@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+
+import { List, ListRow, Screen, StackHeader } from '@/components';
+import { formatDateTimeRange } from '@/formatting';
+import { usePagedList } from '@/hooks/usePagedList';
+import { useHasPermission } from '@/hooks/useSession';
+import { openScreen } from '@/navigation/navigationRef';
+import {
+  api,
+  useGetDashboardQuery,
+  type UnfilledShift,
+} from '@/services/api/generated';
+
+export function UnfilledSlotsScreen() {
+  const { t } = useTranslation('dashboard');
+  const query = usePagedList(api.endpoints.listUnfilledShifts, {});
+  const count = useGetDashboardQuery().currentData?.unfilledSlotCount;
+  return (
+    <Screen
+      layout="fill"
+      header={
+        <StackHeader
+          title={t('unfilled.title')}
+          subtitle={count ? t('unfilled.count', { count }) : undefined}
+        />
+      }
+    >
+      <List
+        query={query}
+        items={query.items}
+        getKey={({ shiftId }) => shiftId}
+        getSection={({ eventId, eventName, venueName }) => ({
+          id: eventId,
+          title: eventName,
+          detail: venueName,
+        })}
+        renderItem={(shift) => <UnfilledSlotRow shift={shift} />}
+        empty={{
+          icon: 'check-circle',
+          tone: 'success',
+          title: t('unfilled.emptyTitle'),
+          message: t('unfilled.emptyMessage'),
+        }}
+      />
+    </Screen>
+  );
+}
+
+function UnfilledSlotRow({ shift }: { shift: UnfilledShift }) {
+  const { t } = useTranslation('dashboard');
+  const canFill = useHasPermission('shifts.manage');
+  const { eventId, shiftId, role, start, end, timeZone } = shift;
+  const openPicker = () =>
+    openScreen('PersonPicker', { eventId, mode: 'fill', shiftId });
+  return (
+    <ListRow
+      icon="user-plus"
+      tone={shift.claimable ? 'violet' : 'danger'}
+      title={shift.claimable ? t('unfilled.claimableRole', { role }) : role}
+      subtitle={formatDateTimeRange(start, end, timeZone)}
+      onPress={canFill ? openPicker : undefined}
+    />
+  );
+}

@@ -1,0 +1,8 @@
+export {};
+
+declare module '@/navigation/routes' {
+  interface RootParamList {
+    ClockedIn: undefined;
+    UnfilledSlots: undefined;
+  }
+}

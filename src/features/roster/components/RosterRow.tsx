@@ -1,0 +1,92 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar, IconButton, IconTile, ListRow } from '@/components';
+import { usePhoneCall } from '@/hooks/usePhoneCall';
+import { sizes, type Tone } from '@/theme';
+
+import type { LocalRosterItem } from '../rosterRules';
+import {
+  describeShift,
+  describeWarnings,
+  getStatusBadge,
+  type RosterClock,
+} from '../rosterText';
+
+/** Primitives only: a refetch replaces the items, but a row that reads the same does not re-render. */
+interface RosterRowContent {
+  shiftId: string;
+  name: string | null;
+  detail: string;
+  warnings: string;
+  statusLabel: string;
+  statusTone: Tone;
+  /** Set for someone who is worth calling now. The button replaces the badge. */
+  urgentPhone: string | null;
+}
+
+export function buildRowContent(
+  item: LocalRosterItem,
+  clock: RosterClock,
+): RosterRowContent {
+  const { label, tone } = getStatusBadge(item, clock.nowMs);
+  return {
+    shiftId: item.shiftId,
+    name: item.name,
+    detail: describeShift(item, clock),
+    warnings: describeWarnings(item),
+    statusLabel: label,
+    statusTone: tone,
+    urgentPhone: item.state === 'not_arrived' ? item.phone : null,
+  };
+}
+
+export const RosterRow = memo(function RosterRow({
+  shiftId,
+  name,
+  detail,
+  warnings,
+  statusLabel,
+  statusTone,
+  urgentPhone,
+  onPress,
+}: RosterRowContent & { onPress?: (shiftId: string) => void }) {
+  const { t } = useTranslation('roster');
+  const callPhone = usePhoneCall();
+  const leading =
+    name === null ? (
+      <IconTile
+        icon="user-plus"
+        tone="neutral"
+        size={sizes.rowLeading}
+        isRound
+      />
+    ) : (
+      <Avatar
+        name={name}
+        tone={statusTone === 'danger' ? statusTone : undefined}
+      />
+    );
+
+  return (
+    <ListRow
+      leading={leading}
+      title={name ?? t('row.openSlot')}
+      subtitle={detail}
+      warning={warnings}
+      badge={urgentPhone ? undefined : { label: statusLabel, tone: statusTone }}
+      action={
+        urgentPhone ? (
+          <IconButton
+            variant="tinted"
+            icon="phone"
+            label={t('row.call', { name })}
+            onPress={() => callPhone(urgentPhone)}
+          />
+        ) : undefined
+      }
+      hasChevron={false}
+      onPress={onPress && (() => onPress(shiftId))}
+    />
+  );
+});
