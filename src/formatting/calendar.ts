@@ -1,6 +1,5 @@
-import moment from 'moment-timezone';
-
 import { getLocaleSettings } from './localeSettings';
+import { moment } from './zonedMoment';
 
 /** An RFC 3339 timestamp, epoch milliseconds or a Date. */
 export type Instant = string | number | Date;

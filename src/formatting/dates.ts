@@ -1,5 +1,3 @@
-import moment from 'moment-timezone';
-
 import { i18n } from '@/locales/i18n';
 
 import {
@@ -10,6 +8,7 @@ import {
   type IsoDate,
 } from './calendar';
 import { getLocaleSettings } from './localeSettings';
+import { moment } from './zonedMoment';
 
 const DATE_PATTERNS = {
   short: { dayFirst: 'D MMM', monthFirst: 'MMM D' },

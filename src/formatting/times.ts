@@ -1,5 +1,3 @@
-import moment from 'moment-timezone';
-
 import { i18n } from '@/locales/i18n';
 
 import {
@@ -11,6 +9,7 @@ import {
 } from './calendar';
 import { formatDate } from './dates';
 import { getLocaleSettings } from './localeSettings';
+import { moment } from './zonedMoment';
 import { formatDuration } from './quantities';
 
 const MINUTES_PER_HOUR = 60;
