@@ -27,6 +27,11 @@ class ClockEventCreateSchema(Schema):
     sent_at = Instant(metadata={"description": "The device's time when it sent this request."})
     is_mocked = fields.Boolean()
     review_reason = Text(max_length=500, allow_none=True, metadata={"description": 'Makes this an "Ask my manager".'})
+    device_reject_reason = fields.Enum(
+        RejectReason,
+        by_value=True,
+        metadata={"description": "Reports a clock-in that the app refused offline. It is stored as rejected."},
+    )
     user_id = fields.UUID(metadata={"description": "For a manager: the worker whose time this records."})
     reason = Text(max_length=500, metadata={"description": "Required with userId."})
 
@@ -36,6 +41,12 @@ class ClockEventCreateSchema(Schema):
             raise ValidationError("Send lat, lng and accuracyM together, or none of them.", "lat")
         if values.get("lat") == 0 and values.get("lng") == 0:
             raise ValidationError("0, 0 isn't a real location. Send null when there is no fix.", "lat")
+
+    @validates_schema
+    def check_device_rejection(self, values: JsonObject, **_options: Any) -> None:
+        is_own_clock_in = values["type"] is ClockEventType.IN and "user_id" not in values
+        if "device_reject_reason" in values and not is_own_clock_in:
+            raise ValidationError("Only your own clock-in can be reported as refused.", "deviceRejectReason")
 
     @validates_schema
     def check_manager_fields(self, values: JsonObject, **_options: Any) -> None:

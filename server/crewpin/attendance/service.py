@@ -41,6 +41,12 @@ def record_clock_event(submission: Submission, *, actor: ActingUser, session_id:
         raise FaceLockedOutError(f"session_id={session_id} accepts only a review request")
 
     event = build_clock_event(submission, actor_id=actor.id, geofence=context.geofence, now=now)
+    if submission.device_reject_reason is not None:
+        event.status, event.reject_reason = ClockEventStatus.REJECTED, submission.device_reject_reason
+        store_clock_event(event)
+        _report_event(event, context.shift, actor=actor, now=now)
+        return ClockOutcome(event, context.shift)
+
     conflict = _find_conflict(event, context)
     if conflict is not None and not submission.offline:
         raise _build_conflict_error(conflict, context.shift)

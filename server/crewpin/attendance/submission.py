@@ -4,7 +4,7 @@ from dataclasses import dataclass, field
 from datetime import datetime
 from uuid import UUID
 
-from crewpin.attendance.enums import ClockEventFlag, ClockEventType
+from crewpin.attendance.enums import ClockEventFlag, ClockEventType, RejectReason
 from crewpin.attendance.models import ClockEvent
 from crewpin.attendance.rules import compute_clock_skew_s
 from crewpin.scheduling.enums import ClockEventStatus
@@ -25,6 +25,8 @@ class Submission:
     is_mocked: bool = False
     descriptor: list[float] | None = field(default=None, repr=False)
     review_reason: str | None = None
+    # Set for an attempt that the app refused while it was offline.
+    device_reject_reason: RejectReason | None = None
     # Both are set when a manager records the time of the worker user_id.
     user_id: UUID | None = None
     reason: str | None = None

@@ -173,3 +173,21 @@ def test_late_clock_out_does_not_change_a_submitted_timesheet(staffed, auto_clos
 
     assert sync("out", at_new_york(5, 23, 25))["conflict"] == "already_recorded"
     assert auto_closed_timesheet.clock_out == at_new_york(5, 23)
+
+
+def test_attempt_that_the_app_refused_is_stored_as_rejected(sync):
+    result = sync("in", at_new_york(5, 17, 55), deviceRejectReason="face_mismatch")
+
+    assert (result["status"], result["rejectReason"]) == ("rejected", "face_mismatch")
+
+
+def test_attempt_that_the_app_refused_does_not_start_the_shift(sync, staffed):
+    sync("in", at_new_york(5, 17, 55), deviceRejectReason="face_mismatch")
+
+    assert staffed.shift.status is ShiftStatus.ASSIGNED
+
+
+def test_clock_out_cannot_be_reported_as_refused(sync):
+    result = sync("out", at_new_york(5, 18), deviceRejectReason="outside_window")
+
+    assert list(result["fields"]) == ["deviceRejectReason"]

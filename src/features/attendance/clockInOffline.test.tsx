@@ -40,16 +40,35 @@ test('sends the saved clock-in with its descriptor on reconnection', async () =>
   expect(app.getSentEvents()[0].descriptor).toHaveLength(128);
 });
 
-test('rejects a fix outside the geofence and saves nothing', async () => {
-  const app = await renderOffline();
-  app.device.location.setFix(buildFix(2000));
-  await pressButton('Clock in');
-  await screen.findByText('You’re too far away');
+describe('a fix outside the geofence', () => {
+  async function attemptFromAfar() {
+    const app = await renderOffline();
+    app.device.location.setFix(buildFix(2000));
+    await pressButton('Clock in');
+    await screen.findByText('You’re too far away');
+    await pressButton('Close');
+    return app;
+  }
 
-  await pressButton('Close');
-  await app.setOnline(true);
+  test('does not start the shift', async () => {
+    await attemptFromAfar();
 
-  expect(app.getSentEvents()).toEqual([]);
+    expect(
+      await screen.findByRole('button', { name: 'Clock in' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('is reported as refused on reconnection', async () => {
+    const app = await attemptFromAfar();
+
+    await app.setOnline(true);
+
+    await waitFor(() =>
+      expect(app.getSentEvents()).toMatchObject([
+        { deviceRejectReason: 'outside_geofence' },
+      ]),
+    );
+  });
 });
 
 test("refuses another person's face", async () => {

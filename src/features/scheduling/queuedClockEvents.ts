@@ -30,6 +30,7 @@ export function applyQueuedClockEvents(
       ({ status, body }) => status === 'waiting' && body.shiftId === shift.id,
     )
     .map(({ body }) => body)
+    .filter(({ deviceRejectReason }) => !deviceRejectReason)
     .reduce(applyClockEvent, shift);
   return localShift === shift ? shift : { ...localShift, isSavedOnPhone: true };
 }

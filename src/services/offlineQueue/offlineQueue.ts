@@ -138,7 +138,7 @@ export class OfflineQueue {
       }
     } finally {
       // A listener's failure must not keep the item at the head of the queue.
-      const refusal = getRefusal(outcome, { offline });
+      const refusal = getRefusal(item, outcome, { offline });
       await (refusal
         ? this.patchItem(userId, item.id, refusal)
         : this.removeItem(userId, item.id));

@@ -32,15 +32,17 @@ export function buildRequest(
 
 /** Returns null when the item can leave the queue without the user seeing it again. */
 export function getRefusal(
+  item: QueueItem,
   outcome: SendOutcome,
   { offline }: Pick<RequestOptions, 'offline'>,
 ): QueueItemState | null {
   if (outcome.status === 'refused') {
     return { status: 'refused', refusalMessage: outcome.error.message };
   }
-  // A rejected clock-in is a 201. After an immediate attempt, the caller shows it.
+  // A rejected clock-in is a 201. The user has already seen an immediate or a local rejection.
   const { rejectReason } = outcome.response as Partial<ClockEventResult>;
-  if (offline && rejectReason) {
+  const isKnownToUser = !offline || 'deviceRejectReason' in item.body;
+  if (rejectReason && !isKnownToUser) {
     const refusalMessage = i18n.t(`offline:rejections.${rejectReason}`);
     return { status: 'refused', refusalMessage, isRefusalFinal: true };
   }

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
 import { playHaptic } from '@/components';
@@ -22,6 +22,7 @@ type AttemptOutcome =
 /** One visit to the clock-in flow, from the tap that opened it to a result. */
 export function useClockInAttempt(shift: Shift) {
   const navigation = useNavigation();
+  const route = useRoute();
   const gps = useGpsFix();
   const faceLimit = useFaceAttemptLimit();
   const submitClockIn = useSubmitClockIn(shift);
@@ -36,7 +37,8 @@ export function useClockInAttempt(shift: Shift) {
     const fixResult =
       reviewReason === 'no_fix' ? null : await gps.getRecentFix();
     // Going back while the fix is being acquired cancels the attempt.
-    if (!navigation.isFocused()) return null;
+    const openRoutes = navigation.getState()?.routes ?? [];
+    if (!openRoutes.some(({ key }) => key === route.key)) return null;
     if (fixResult?.status === 'permissionDenied')
       return { kind: 'locationDenied' };
     if (fixResult?.status === 'unavailable' && !reviewReason)

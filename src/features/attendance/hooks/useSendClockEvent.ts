@@ -9,7 +9,7 @@ import type { ClockEventBody } from '@/services/offlineQueue/queueItems';
 
 interface ClockEventInput extends Pick<
   ClockEventBody,
-  'type' | 'at' | 'descriptor' | 'reviewReason'
+  'type' | 'at' | 'descriptor' | 'reviewReason' | 'deviceRejectReason'
 > {
   fix: GpsFix | null;
 }
@@ -32,7 +32,10 @@ export function useSendClockEvent(shift: Shift) {
     const id = randomUUID();
     const outcome = await queue.submit<ClockEventResult>({
       kind: 'clockEvent',
-      title: t(`eventTitle.${fields.type}`, { event: shift.event.name }),
+      title: t(
+        `eventTitle.${fields.deviceRejectReason ? 'refused' : fields.type}`,
+        { event: shift.event.name },
+      ),
       body: {
         ...fields,
         id,

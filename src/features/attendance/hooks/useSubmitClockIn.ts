@@ -5,7 +5,7 @@ import {
 import { useLocalDescriptor } from '@/hooks/useLocalDescriptor';
 import { useOfflineQueue } from '@/hooks/useOfflineQueue';
 import { useServices } from '@/hooks/useServices';
-import type { Shift } from '@/services/api/generated';
+import type { ClockEventCreate, Shift } from '@/services/api/generated';
 import { useAppSelector } from '@/store/hooks';
 
 import {
@@ -16,6 +16,14 @@ import {
   type ClockInRequest,
 } from '../clockInOutcome';
 import { useSendClockEvent } from './useSendClockEvent';
+
+const REJECT_REASONS: Partial<
+  Record<ClockInOutcome['kind'], ClockEventCreate['deviceRejectReason']>
+> = {
+  faceMismatch: 'face_mismatch',
+  outsideGeofence: 'outside_geofence',
+  outsideWindow: 'outside_window',
+};
 
 /** The server decides a clock-in. When it cannot be reached, the phone decides until the sync. */
 export function useSubmitClockIn(shift: Shift) {
@@ -53,15 +61,31 @@ export function useSubmitClockIn(shift: Shift) {
     request: ClockInRequest,
   ): Promise<ClockInOutcome> {
     const localOutcome = await decideLocally(request);
-    const isLocallyValid = localOutcome.kind === 'saved';
-    if (!isLocallyValid && !connectivity.getIsOnline()) return localOutcome;
+    const deviceRejectReason = REJECT_REASONS[localOutcome.kind];
+
+    /** Queues a refused attempt as a record for the manager. It never starts the shift. */
+    async function recordRefusal(): Promise<ClockInOutcome> {
+      const { at, fix } = request;
+      await sendClockEvent({
+        type: 'in',
+        at,
+        fix,
+        descriptor: null,
+        deviceRejectReason,
+      });
+      return localOutcome;
+    }
+
+    if (deviceRejectReason && !connectivity.getIsOnline())
+      return recordRefusal();
 
     const delivery = await sendClockEvent({ type: 'in', ...request });
     if (delivery.status === 'failed')
       return { kind: 'refused', message: delivery.message };
     if (delivery.status === 'queued') {
-      if (!isLocallyValid) await queue.discard(delivery.itemId);
-      return localOutcome;
+      if (!deviceRejectReason) return localOutcome;
+      await queue.discard(delivery.itemId);
+      return recordRefusal();
     }
 
     if (delivery.event.faceMatch && request.descriptor) {
