@@ -205,6 +205,18 @@ describe('sign-out', () => {
     ]);
   });
 
+  test('revokes the session after reconnecting', async () => {
+    const app = await renderAndSignOut({ isOnline: false });
+
+    await app.setOnline(true);
+
+    await waitFor(() =>
+      expect(app.server.getRequests('POST /auth/logout')).toMatchObject([
+        { token: TEST_SESSION_TOKEN },
+      ]),
+    );
+  });
+
   test('clears the token and the local descriptor, also offline', async () => {
     const { device } = await renderAndSignOut({ isOnline: false });
 

@@ -50,6 +50,10 @@ export function createFakeFileDownloader() {
     async openFile(request) {
       openedFiles.push(request);
     },
+    async deleteDownloads() {
+      sharedFiles.length = 0;
+      openedFiles.length = 0;
+    },
   };
 
   return { ...fileDownloader, sharedFiles, openedFiles };

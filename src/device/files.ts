@@ -32,4 +32,6 @@ export interface FileDownloader {
   shareFile(request: DownloadRequest): Promise<void>;
   /** Downloads the file and opens it in the phone's viewer. */
   openFile(request: DownloadRequest): Promise<void>;
+  /** Deletes the app's copies of every downloaded file. */
+  deleteDownloads(): Promise<void>;
 }

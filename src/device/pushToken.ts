@@ -1,8 +1,8 @@
 import axios from 'axios';
 
-import type { Network } from './network';
+import { REQUEST_TIMEOUT_MS } from '@/services/api/timeouts';
 
-const REQUEST_TIMEOUT_MS = 15_000;
+import type { Network } from './network';
 
 export interface PushTokenTarget {
   apiUrl: string;

@@ -12,12 +12,13 @@ import {
   createDescriptorStore,
   LOCAL_DESCRIPTOR_KEY,
 } from './session/descriptorStore';
+import { SessionRevoker } from './session/sessionRevoker';
 import { SessionTokenStore } from './session/sessionTokenStore';
 import { SocketClient } from './socket/socketClient';
 
 /** Creates the objects that live as long as the app. None of them starts any work yet. */
 export function createServices(dependencies: Dependencies) {
-  const { appVersion, network, secureStorage } = dependencies;
+  const { appVersion, fileDownloader, network, secureStorage } = dependencies;
   const http = createHttpClient(dependencies);
   const tokenStore = new SessionTokenStore(secureStorage);
   const apiClient = new ApiClient(http, tokenStore);
@@ -26,7 +27,9 @@ export function createServices(dependencies: Dependencies) {
   return {
     apiClient,
     connectivity,
+    fileDownloader,
     tokenStore,
+    sessionRevoker: new SessionRevoker(http),
     localDescriptor: createDescriptorStore(secureStorage, LOCAL_DESCRIPTOR_KEY),
     sessionEnded: new Emitter(),
     socket: new SocketClient(dependencies, apiClient),

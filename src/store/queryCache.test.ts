@@ -38,3 +38,12 @@ test('drops data that the server no longer lets the user see', () => {
 
   expect(keys).toEqual(['failed']);
 });
+
+test('never stores live positions', () => {
+  const keys = listSnapshotKeys({
+    positions: { data: {}, endpointName: 'listLiveLocations' },
+    shifts: { data: {}, endpointName: 'listShifts' },
+  });
+
+  expect(keys).toEqual(['shifts']);
+});

@@ -10,7 +10,11 @@ export const MAX_CACHE_LENGTH = 750_000;
 
 const ACCESS_LOST_STATUSES: unknown[] = [403, 404];
 
+/** A person's position may be seen only while they are tracked, so it is never kept for later. */
+const UNCACHED_ENDPOINT_NAME = 'listLiveLocations';
+
 interface CachedQuery {
+  endpointName?: string;
   data?: unknown;
   error?: { status?: number };
   fulfilledTimeStamp?: number;
@@ -20,6 +24,7 @@ interface CachedQuery {
 function listRecentQueries(cache: QueryCacheState): [string, CachedQuery][] {
   return Object.entries(cache.queries as Record<string, CachedQuery>)
     .filter(([, query]) => query.data !== undefined)
+    .filter(([, query]) => query.endpointName !== UNCACHED_ENDPOINT_NAME)
     .filter(([, query]) => !ACCESS_LOST_STATUSES.includes(query.error?.status))
     .sort(
       ([, first], [, second]) =>

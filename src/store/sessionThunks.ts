@@ -56,12 +56,13 @@ export function startSession(
   };
 }
 
-/** Clears the token, the local descriptor and the cache. Unsent queue items are kept. */
+/** Clears the token, the local descriptor, downloads and the cache. Unsent queue items are kept. */
 export function endSession(message: string | null): AppThunk {
   return async (dispatch, _getState, services) => {
     const cleared = Promise.all([
       services.tokenStore.clear(),
       services.localDescriptor.clear(),
+      services.fileDownloader.deleteDownloads(),
     ]);
     services.offlineQueue.stop();
     services.sessionEnded.emit();
@@ -73,11 +74,11 @@ export function endSession(message: string | null): AppThunk {
 
 /** Ends the session on this phone at once, also when the server cannot be told. */
 export function signOut(message: string | null = null): AppThunk {
-  return async (dispatch, _getState, { apiClient }) => {
-    // `request` takes the token before `endSession` clears it.
-    apiClient
-      .request({ method: 'POST', url: '/auth/logout' })
-      .catch(() => undefined);
+  return async (dispatch, _getState, { sessionRevoker, tokenStore }) => {
+    const token = await tokenStore.read().catch(() => null);
+    if (token) {
+      void sessionRevoker.revoke(token);
+    }
     await dispatch(endSession(message));
   };
 }

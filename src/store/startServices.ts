@@ -21,11 +21,12 @@ const TAGS_BY_QUEUE_ITEM_KIND = {
 function listenForResumeAndReconnect(
   store: AppStore,
   persistor: Persistor,
-  { connectivity, errorReporter, offlineQueue }: Services,
+  { connectivity, errorReporter, offlineQueue, sessionRevoker }: Services,
 ): Unsubscribe {
   function sendUnsentData() {
     void offlineQueue.flush();
     void errorReporter.flush();
+    void sessionRevoker.flush();
   }
 
   return setupListeners(store.dispatch, (dispatch, actions) => {

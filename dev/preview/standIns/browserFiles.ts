@@ -73,5 +73,10 @@ export function createBrowserFileDownloader(network: Network): FileDownloader {
     link.click();
   }
 
-  return { shareFile: downloadFile, openFile: downloadFile };
+  // The browser owns the files that it has saved.
+  return {
+    shareFile: downloadFile,
+    openFile: downloadFile,
+    deleteDownloads: async () => {},
+  };
 }

@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
@@ -7,12 +7,23 @@ import { nativeFileDownloader } from './nativeFileDownloader';
 
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
+  Directory: class {
+    static deleteDirectory = jest.fn();
+    exists = true;
+    create() {}
+    delete() {
+      this.constructor.deleteDirectory(this.uri);
+    }
+    constructor(parent, name) {
+      this.uri = `${parent}/${name}`;
+    }
+  },
   File: class {
     static downloadFileAsync = jest.fn(
       async (_url, destination) => destination,
     );
     constructor(directory, name) {
-      this.uri = `${directory}/${name}`;
+      this.uri = `${directory.uri}/${name}`;
       this.contentUri = `content://cache/${name}`;
     }
   },
@@ -38,6 +49,8 @@ test('downloads with the session token, over an earlier copy', async () => {
     {
       headers: { Authorization: 'Bearer secret' },
       idempotent: true,
+      signal: expect.any(AbortSignal),
+      onProgress: expect.any(Function),
     },
   );
 });
@@ -45,9 +58,12 @@ test('downloads with the session token, over an earlier copy', async () => {
 test('keeps a file name with path separators inside the cache directory', async () => {
   await nativeFileDownloader.shareFile({ ...REQUEST, fileName: '../a/b.pdf' });
 
-  expect(shareAsync).toHaveBeenCalledWith('file:///cache/.._a_b.pdf', {
-    mimeType: 'application/pdf',
-  });
+  expect(shareAsync).toHaveBeenCalledWith(
+    'file:///cache/downloads/.._a_b.pdf',
+    {
+      mimeType: 'application/pdf',
+    },
+  );
 });
 
 test('opens a file with a view intent on Android, and with the share sheet on iOS', async () => {
@@ -56,7 +72,7 @@ test('opens a file with a view intent on Android, and with the share sheet on iO
   const [expectedFunction, ...expectedArguments] = Platform.select({
     ios: [
       shareAsync,
-      'file:///cache/payslip.pdf',
+      'file:///cache/downloads/payslip.pdf',
       { mimeType: 'application/pdf' },
     ],
     android: [
@@ -70,4 +86,12 @@ test('opens a file with a view intent on Android, and with the share sheet on iO
     ],
   });
   expect(expectedFunction).toHaveBeenCalledWith(...expectedArguments);
+});
+
+test('deletes the download directory', async () => {
+  await nativeFileDownloader.deleteDownloads();
+
+  expect(Directory.deleteDirectory).toHaveBeenCalledWith(
+    'file:///cache/downloads',
+  );
 });

@@ -9,7 +9,8 @@ import {
   timeOut,
 } from '@test/fakeServer';
 
-import { ApiClient, createHttpClient, REQUEST_TIMEOUT_MS } from './apiClient';
+import { ApiClient, createHttpClient } from './apiClient';
+import { REQUEST_TIMEOUT_MS } from './timeouts';
 
 function createClient(httpAdapter) {
   const secureStorage = createFakeSecureStorage({ sessionToken: 'first' });

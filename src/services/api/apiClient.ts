@@ -4,9 +4,8 @@ import type { Dependencies } from '@/device';
 import { Emitter } from '@/services/emitter';
 import type { SessionTokenStore } from '@/services/session/sessionTokenStore';
 
-import { createApiError, toApiError, type ApiError } from './apiError';
-
-export const REQUEST_TIMEOUT_MS = 15_000;
+import { toApiError, type ApiError } from './apiError';
+import { REQUEST_TIMEOUT_MS, runWithStallTimeout } from './timeouts';
 
 export interface ApiRequest {
   url: string;
@@ -53,36 +52,23 @@ export class ApiClient {
     return this.send({ ...request, data: body });
   }
 
-  /** Times out after `REQUEST_TIMEOUT_MS` without progress, however long the whole upload takes. */
-  async upload<Result>(request: UploadRequest): Promise<Result> {
-    const controller = new AbortController();
-    const abort = () => controller.abort();
-    let timer = setTimeout(abort, REQUEST_TIMEOUT_MS);
-    request.signal?.addEventListener('abort', abort);
-    if (request.signal?.aborted) {
-      abort();
-    }
-
-    try {
-      return await this.send({
-        url: request.url,
-        method: 'POST',
-        params: request.params,
-        data: request.body,
-        timeout: 0,
-        signal: controller.signal,
-        onUploadProgress: ({ progress }) => {
-          clearTimeout(timer);
-          timer = setTimeout(abort, REQUEST_TIMEOUT_MS);
-          request.onProgress(progress ?? 0);
-        },
-      });
-    } catch (error) {
-      const isTimeout = controller.signal.aborted && !request.signal?.aborted;
-      throw isTimeout ? createApiError('timeout') : error;
-    } finally {
-      clearTimeout(timer);
-    }
+  upload<Result>(request: UploadRequest): Promise<Result> {
+    return runWithStallTimeout(
+      ({ signal, reportProgress }) =>
+        this.send({
+          url: request.url,
+          method: 'POST',
+          params: request.params,
+          data: request.body,
+          timeout: 0,
+          signal,
+          onUploadProgress: ({ progress }) => {
+            reportProgress();
+            request.onProgress(progress ?? 0);
+          },
+        }),
+      request.signal,
+    );
   }
 
   private async send<Result>(config: AxiosRequestConfig): Promise<Result> {

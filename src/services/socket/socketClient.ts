@@ -3,7 +3,8 @@ import './messageEventPolyfill';
 import ReconnectingWebSocket from 'partysocket/ws';
 
 import type { Dependencies, Unsubscribe } from '@/device';
-import { REQUEST_TIMEOUT_MS, type ApiClient } from '@/services/api/apiClient';
+import type { ApiClient } from '@/services/api/apiClient';
+import { REQUEST_TIMEOUT_MS } from '@/services/api/timeouts';
 import { Emitter } from '@/services/emitter';
 
 import type { Frame } from './frames';
