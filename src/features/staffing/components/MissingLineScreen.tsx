@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, Screen, StackHeader } from '@/components';
+
+/** Shown when someone else has cancelled the line that a screen was opened for. */
+export function MissingLineScreen({ title }: { title: string }) {
+  const { t } = useTranslation('staffing');
+  return (
+    <Screen header={<StackHeader title={title} />}>
+      <EmptyState
+        icon="x-circle"
+        tone="neutral"
+        title={t('lines.goneTitle')}
+        message={t('lines.goneMessage')}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, FilterChips, Screen, StackHeader } from '@/components';
+import { joinDetails } from '@/formatting';
+import type { ScreenProps } from '@/navigation/routes';
+import { useGetEventQuery, type ShiftLine } from '@/services/api/generated';
+
+import { MissingLineScreen } from '../components/MissingLineScreen';
+import { PendingScreen } from '../components/PendingScreen';
+import type { PersonPickerParams } from '../routes';
+import { findLine, formatShiftTimes } from '../shiftLines';
+import { CandidatePicker } from './CandidatePicker';
+
+/** Returns one shift for each person that can be chosen. */
+function getTargetShiftIds(
+  params: PersonPickerParams,
+  line: ShiftLine,
+): string[] {
+  switch (params.mode) {
+    case 'fill':
+      return line.openShiftIds;
+    case 'replace':
+      return [params.shiftId];
+    case 'walkIn':
+      // The server copies the shift when it is not open.
+      return [...line.openShiftIds, ...line.shiftIds].slice(0, 1);
+  }
+}
+
+export function PersonPickerScreen({
+  route: { params },
+}: ScreenProps<'PersonPicker'>) {
+  const { t } = useTranslation('staffing');
+  const query = useGetEventQuery({ eventId: params.eventId });
+  const [walkInLineIndex, setWalkInLineIndex] = useState(0);
+  const event = query.currentData;
+  const title = t(`picker.titles.${params.mode}`);
+  if (!event) return <PendingScreen title={title} queries={[query]} />;
+
+  const line =
+    params.mode === 'walkIn'
+      ? event.lines[walkInLineIndex]
+      : findLine(event, [params.shiftId]);
+  if (!line && params.mode !== 'walkIn')
+    return <MissingLineScreen title={title} />;
+
+  const shiftIds = line ? getTargetShiftIds(params, line) : [];
+  const [firstShiftId] = shiftIds;
+  if (!line || !firstShiftId) {
+    return (
+      <Screen header={<StackHeader title={title} subtitle={event.name} />}>
+        <EmptyState
+          icon="users"
+          title={t(line ? 'picker.fullTitle' : 'lines.emptyTitle')}
+          message={t(line ? 'picker.fullMessage' : 'picker.noLinesMessage')}
+        />
+      </Screen>
+    );
+  }
+
+  const describeLine = (each: ShiftLine) =>
+    joinDetails(each.role, formatShiftTimes(each, event));
+  return (
+    <CandidatePicker
+      params={params}
+      shiftId={params.mode === 'walkIn' ? firstShiftId : params.shiftId}
+      targetShiftIds={shiftIds}
+      header={<StackHeader title={title} subtitle={describeLine(line)} />}
+      filter={
+        params.mode === 'walkIn' &&
+        event.lines.length > 1 && (
+          <FilterChips
+            value={String(walkInLineIndex)}
+            onChange={(value) => setWalkInLineIndex(Number(value))}
+            options={event.lines.map((each, index) => ({
+              value: String(index),
+              label: describeLine(each),
+            }))}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,183 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  DiscardGuard,
+  ListGroup,
+  ListRow,
+  MoneyField,
+  Screen,
+  Section,
+  StackHeader,
+  SwitchField,
+  TextField,
+} from '@/components';
+import { useCurrentUser } from '@/hooks/useSession';
+import { useWrite } from '@/hooks/useWrite';
+import type { ScreenProps } from '@/navigation/routes';
+import {
+  useDeletePositionMutation,
+  useGetPositionQuery,
+  useGetPositionRequirementsQuery,
+  type Position,
+  type PositionRequirements,
+} from '@/services/api/generated';
+
+import { DeleteButton } from '../components/DeleteButton';
+import { PendingScreen } from '../components/PendingScreen';
+import {
+  positionSchema,
+  toPositionValues,
+  type PositionValues,
+  type ValidPositionValues,
+} from './positionValues';
+import { RequirementFields } from './RequirementFields';
+import { useSavePosition } from './useSavePosition';
+
+export function PositionFormScreen({
+  route,
+  navigation,
+}: ScreenProps<'PositionForm'>) {
+  const { t } = useTranslation('staffing');
+  const positionId = route.params?.positionId;
+  const args = positionId ? { positionId } : skipToken;
+  const positionQuery = useGetPositionQuery(args);
+  const requirementsQuery = useGetPositionRequirementsQuery(args);
+  const position = positionQuery.currentData;
+  const requirements = requirementsQuery.currentData;
+  const title = t(positionId ? 'positions.edit' : 'positions.new');
+
+  if (positionId && !(position && requirements)) {
+    return (
+      <PendingScreen
+        title={title}
+        queries={[positionQuery, requirementsQuery]}
+      />
+    );
+  }
+  return (
+    <PositionEditor
+      navigation={navigation}
+      title={title}
+      position={position}
+      requirements={requirements}
+    />
+  );
+}
+
+interface PositionEditorProps extends Pick<
+  ScreenProps<'PositionForm'>,
+  'navigation'
+> {
+  title: string;
+  position?: Position;
+  requirements?: PositionRequirements;
+}
+
+function PositionEditor({
+  navigation,
+  title,
+  position,
+  requirements,
+}: PositionEditorProps) {
+  const { t } = useTranslation('staffing');
+  const { currency } = useCurrentUser();
+  const savePosition = useSavePosition(position?.id);
+  const [deletePosition] = useDeletePositionMutation();
+  // The cached position can be older than the one that the refetch returns.
+  const form = useForm<PositionValues, unknown, ValidPositionValues>({
+    resolver: yupResolver(positionSchema),
+    values: toPositionValues(position, requirements),
+    resetOptions: { keepDirtyValues: true },
+  });
+  const { control } = form;
+  const isOpenToAll = useWatch({ control, name: 'isOpenToAll' });
+
+  const save = useWrite(savePosition, {
+    form,
+    successMessage: t('positions.saved'),
+    onSuccess: (saved) =>
+      position || saved.isOpenToAll
+        ? navigation.goBack()
+        : navigation.replace('PositionMembers', { positionId: saved.id }),
+  });
+  const remove = useWrite(
+    (positionId: string) => deletePosition({ positionId }).unwrap(),
+    {
+      successMessage: t('positions.deleted'),
+      onSuccess: navigation.goBack,
+    },
+  );
+
+  return (
+    <Screen
+      header={<StackHeader title={title} />}
+      footer={
+        <Button
+          label={t('positions.save')}
+          requiresConnection
+          isLoading={save.isPending}
+          onPress={form.handleSubmit((values) => save.run(values))}
+        />
+      }
+    >
+      <DiscardGuard
+        isDirty={form.formState.isDirty && !save.isPending && !remove.isPending}
+      />
+      <TextField
+        control={control}
+        name="name"
+        label={t('positions.name')}
+        autoCapitalize="words"
+      />
+      <MoneyField
+        control={control}
+        name="defaultRateCents"
+        label={t('positions.rate')}
+        hint={t('positions.rateHint')}
+        currency={currency}
+      />
+      <Section title={t('positions.members')}>
+        <ListGroup>
+          <SwitchField
+            control={control}
+            name="isOpenToAll"
+            label={t('positions.everyone')}
+            hint={t(
+              !isOpenToAll && !position
+                ? 'positions.chooseAfterSaving'
+                : 'positions.everyoneHint',
+            )}
+          />
+          {position && !isOpenToAll && (
+            <ListRow
+              icon="users"
+              title={t('positions.chooseMembers')}
+              subtitle={t('positions.memberCount', {
+                count: position.memberCount,
+              })}
+              onPress={() =>
+                navigation.navigate('PositionMembers', {
+                  positionId: position.id,
+                })
+              }
+            />
+          )}
+        </ListGroup>
+      </Section>
+      <RequirementFields form={form} />
+      {position && (
+        <DeleteButton
+          label={t('positions.delete')}
+          name={position.name}
+          message={t('positions.deleteMessage')}
+          isLoading={remove.isPending}
+          onDelete={() => remove.run(position.id)}
+        />
+      )}
+    </Screen>
+  );
+}
