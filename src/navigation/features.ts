@@ -10,6 +10,7 @@ import { payrollFeature } from '@/features/payroll/feature';
 import { profileFeature } from '@/features/profile/feature';
 import { rosterFeature } from '@/features/roster/feature';
 import { schedulingFeature } from '@/features/scheduling/feature';
+import { staffingFeature } from '@/features/staffing/feature';
 import { trackingFeature } from '@/features/tracking/feature';
 
 // prettier-ignore
@@ -25,5 +26,6 @@ export const features: readonly FeatureDefinition[] = [
   profileFeature,
   rosterFeature,
   schedulingFeature,
+  staffingFeature,
   trackingFeature,
 ];

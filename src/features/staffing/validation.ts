@@ -1,4 +1,6 @@
-import { number, string } from 'yup';
+import { yupResolver } from '@hookform/resolvers/yup';
+import type { FieldValues, Resolver } from 'react-hook-form';
+import { number, string, type AnyObjectSchema, type InferType } from 'yup';
 
 import { showToast } from '@/components';
 import { i18n } from '@/locales/i18n';
@@ -25,4 +27,12 @@ export const rateCentsSchema = number().required(() =>
 /** For a long form, whose invalid field can be out of view. */
 export function showInvalidFormToast(): void {
   showToast({ tone: 'danger', title: i18n.t('staffing:validation.summary') });
+}
+
+/** yupResolver types a form's values as already valid, but a MoneyField holds null until it is filled. */
+export function buildResolver<
+  Values extends FieldValues,
+  Schema extends AnyObjectSchema,
+>(schema: Schema): Resolver<Values, unknown, InferType<Schema>> {
+  return yupResolver<Values, unknown, InferType<Schema>>(schema);
 }

@@ -7,7 +7,7 @@ import { useHasPermission } from '@/hooks/useSession';
 import type { Event } from '@/services/api/generated';
 
 import { getReadinessProgress } from '../eventProgress';
-import { GAP_KINDS, GAPS } from '../eventRules';
+import { GAP_KINDS, GAPS, type GapKind } from '../eventRules';
 import { FillAutomaticallyButton } from './FillAutomaticallyButton';
 
 export function ReadinessCard({ event }: { event: Event }) {
@@ -19,6 +19,8 @@ export function ReadinessCard({ event }: { event: Event }) {
     count: event.slotCount,
     ready: event.readyCount,
   });
+  const openGap = (gap: GapKind) =>
+    navigation.navigate('Readiness', { eventId: event.id, gap });
 
   return (
     <Card>
@@ -42,11 +44,8 @@ export function ReadinessCard({ event }: { event: Event }) {
               icon={GAPS[gap].icon}
               tone={GAPS[gap].tone}
               title={t(`card.badges.${gap}`, { count: event.gapCounts[gap] })}
-              {...(canManage && {
-                subtitle: t(`readiness.gaps.${gap}.fix`),
-                onPress: () =>
-                  navigation.navigate('Readiness', { eventId: event.id, gap }),
-              })}
+              subtitle={canManage ? t(`readiness.gaps.${gap}.fix`) : null}
+              onPress={canManage ? () => openGap(gap) : undefined}
             />
           ))}
         </View>

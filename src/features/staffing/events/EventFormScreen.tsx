@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
@@ -32,7 +31,7 @@ import {
 
 import { PendingScreen } from '../components/PendingScreen';
 import { MAX_PAGE_SIZE, useWholeList } from '../hooks/useWholeList';
-import { showInvalidFormToast } from '../validation';
+import { buildResolver, showInvalidFormToast } from '../validation';
 import { EventLinesField } from './EventLinesField';
 import { EventTimeFields } from './EventTimeFields';
 import {
@@ -86,7 +85,7 @@ function EventEditor({
   );
   const tomorrow = addDays(toIsoDate(useNow(MINUTE_MS)), 1);
   const form = useForm<EventValues, unknown, ValidEventValues>({
-    resolver: yupResolver(eventSchema),
+    resolver: buildResolver(eventSchema),
     defaultValues: event
       ? toEventValues(event)
       : buildNewEventValues(route.params?.date ?? tomorrow),

@@ -36,10 +36,6 @@ export function LineFields<Values extends FieldValues, Output>({
 }: LineFieldsProps<Values, Output>) {
   const { t } = useTranslation('staffing');
   const { currency } = useCurrentUser();
-  const bindField = (name: keyof LineValues) => ({
-    control,
-    name: getName(name),
-  });
   const breakOptions = [...new Set([...BREAK_OPTIONS_MIN, line.breakMin])].map(
     (value) => ({
       value,
@@ -52,40 +48,54 @@ export function LineFields<Values extends FieldValues, Output>({
     <>
       {line.positionId === null && (
         <TextField
-          {...bindField('role')}
+          control={control}
+          name={getName('role')}
           label={t('lineForm.role')}
           autoCapitalize="words"
         />
       )}
       <StepperField
-        {...bindField('shiftCount')}
+        control={control}
+        name={getName('shiftCount')}
         label={t('lineForm.count')}
         min={1}
       />
-      <DateField {...bindField('startDate')} label={t('lineForm.date')} />
+      <DateField
+        control={control}
+        name={getName('startDate')}
+        label={t('lineForm.date')}
+      />
       <FieldRow>
-        <TimeField {...bindField('start')} label={t('lineForm.start')} />
         <TimeField
-          {...bindField('end')}
+          control={control}
+          name={getName('start')}
+          label={t('lineForm.start')}
+        />
+        <TimeField
+          control={control}
+          name={getName('end')}
           label={t('lineForm.end')}
           hint={endsNextDay ? t('lineForm.endsNextDay') : undefined}
         />
       </FieldRow>
       <FieldRow>
         <SelectField
-          {...bindField('breakMin')}
+          control={control}
+          name={getName('breakMin')}
           label={t('lineForm.break')}
           options={breakOptions}
         />
         <MoneyField
-          {...bindField('rateCents')}
+          control={control}
+          name={getName('rateCents')}
           label={t('lineForm.rate')}
           currency={currency}
         />
       </FieldRow>
       {hasClaimSwitch && (
         <SwitchField
-          {...bindField('claimable')}
+          control={control}
+          name={getName('claimable')}
           label={t('lines.claimable')}
           hint={t('lineForm.claimableHint')}
         />

@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -25,6 +24,7 @@ import {
 import { MissingLineScreen } from '../components/MissingLineScreen';
 import { PendingScreen } from '../components/PendingScreen';
 import { countBookedShifts, findLine } from '../shiftLines';
+import { buildResolver } from '../validation';
 import { LineFields } from './LineFields';
 import {
   buildNewLine,
@@ -65,7 +65,7 @@ function LineEditor({ title, event, line }: LineEditorProps) {
   const [isChoosing, setIsChoosing] = useState(!line);
   const { timeZone } = event.venue;
   const form = useForm<LineValues, unknown, ValidLineValues>({
-    resolver: yupResolver(lineSchema),
+    resolver: buildResolver(lineSchema),
     defaultValues: line
       ? toLineValues(line, timeZone)
       : buildNewLine(null, toPeriod(event, timeZone)),

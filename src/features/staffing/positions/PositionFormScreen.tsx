@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -28,6 +27,7 @@ import {
 
 import { DeleteButton } from '../components/DeleteButton';
 import { PendingScreen } from '../components/PendingScreen';
+import { buildResolver } from '../validation';
 import {
   positionSchema,
   toPositionValues,
@@ -89,7 +89,7 @@ function PositionEditor({
   const [deletePosition] = useDeletePositionMutation();
   // The cached position can be older than the one that the refetch returns.
   const form = useForm<PositionValues, unknown, ValidPositionValues>({
-    resolver: yupResolver(positionSchema),
+    resolver: buildResolver(positionSchema),
     values: toPositionValues(position, requirements),
     resetOptions: { keepDirtyValues: true },
   });
