@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { FieldValues, Resolver } from 'react-hook-form';
-import { number, string, type AnyObjectSchema, type InferType } from 'yup';
+import { number, string, type AnyObjectSchema } from 'yup';
 
 import { showToast } from '@/components';
 import { i18n } from '@/locales/i18n';
@@ -30,9 +30,8 @@ export function showInvalidFormToast(): void {
 }
 
 /** yupResolver types a form's values as already valid, but a MoneyField holds null until it is filled. */
-export function buildResolver<
-  Values extends FieldValues,
-  Schema extends AnyObjectSchema,
->(schema: Schema): Resolver<Values, unknown, InferType<Schema>> {
-  return yupResolver<Values, unknown, InferType<Schema>>(schema);
+export function buildResolver<Values extends FieldValues, ValidValues>(
+  schema: AnyObjectSchema,
+): Resolver<Values, unknown, ValidValues> {
+  return yupResolver(schema) as Resolver<Values, unknown, ValidValues>;
 }
