@@ -1,4 +1,5 @@
 import { administrationFeature } from '@/features/administration/feature';
+import { approvalsFeature } from '@/features/approvals/feature';
 import { attendanceFeature } from '@/features/attendance/feature';
 import type { FeatureDefinition } from '@/features/featureDefinition';
 import { homeFeature } from '@/features/home/feature';
@@ -11,11 +12,13 @@ import { profileFeature } from '@/features/profile/feature';
 import { rosterFeature } from '@/features/roster/feature';
 import { schedulingFeature } from '@/features/scheduling/feature';
 import { staffingFeature } from '@/features/staffing/feature';
+import { timesheetsFeature } from '@/features/timesheets/feature';
 import { trackingFeature } from '@/features/tracking/feature';
 
 // prettier-ignore
 export const features: readonly FeatureDefinition[] = [
   administrationFeature,
+  approvalsFeature,
   attendanceFeature,
   homeFeature,
   messagingFeature,
@@ -27,5 +30,6 @@ export const features: readonly FeatureDefinition[] = [
   rosterFeature,
   schedulingFeature,
   staffingFeature,
+  timesheetsFeature,
   trackingFeature,
 ];

@@ -32,9 +32,11 @@ def select_queue(reviewer: ActingUser, *, event_id: UUID | None) -> AnySelect:
 
 def select_missing_timesheets(reviewer: ActingUser, *, event_id: UUID | None, now: datetime) -> AnySelect:
     missing = _build_missing_subquery(now)
+    is_assignee = Shift.user_id.is_not_distinct_from(missing.c.user_id).label("is_assignee")
     query = (
-        select(missing, User.name.label("user_name"), Event.name.label("event_name"), Venue.time_zone)
+        select(missing, is_assignee, User.name.label("user_name"), Event.name.label("event_name"), Venue.time_zone)
         .select_from(missing)
+        .join(Shift, Shift.id == missing.c.shift_id)
         .join(User, User.id == missing.c.user_id)
         .join(Event, Event.id == missing.c.event_id)
         .join(Venue, Venue.id == Event.venue_id)

@@ -88,6 +88,7 @@ class MissingTimesheetSchema(WorkedShiftSchema):
     timesheet_id = fields.UUID(required=True, allow_none=True)
     version = fields.Integer(required=True, allow_none=True)
     hours = fields.Float(required=True, allow_none=True)
+    is_assignee = fields.Boolean(required=True, metadata={"description": "False for a former assignee of the shift."})
 
 
 class TimesheetReferenceSchema(Schema):

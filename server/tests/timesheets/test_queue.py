@@ -80,6 +80,15 @@ def test_missing_list_has_every_ended_shift_without_a_submitted_timesheet(
     assert [item["state"] for item in items] == ["no_record", "clocked_in", "draft", "rejected"]
 
 
+def test_missing_list_tells_a_former_assignee_from_the_current_one(client, create_timesheet, create_user):
+    create_timesheet(user=create_user(name="A"))
+    create_timesheet(user_id=create_user(name="B").id)
+
+    items = client.get("/timesheet-queue/missing").json["items"]
+
+    assert [item["isAssignee"] for item in items] == [True, False]
+
+
 def test_missing_list_omits_shifts_that_need_no_timesheet_from_this_reviewer(
     client, create_timesheet, create_shift, create_user, managed_event, clock
 ):

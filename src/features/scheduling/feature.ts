@@ -79,6 +79,7 @@ export const schedulingFeature: FeatureDefinition = {
         'clock_in_rejected',
         'clock_event_recorded',
         'clock_out_reminder',
+        'no_show_marked',
       ],
       open: ({ shiftId }) =>
         shiftId ? openScreen('ShiftDetail', { shiftId }) : openSchedule(),

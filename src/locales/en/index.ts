@@ -1,4 +1,5 @@
 import administration from './administration.json';
+import approvals from './approvals.json';
 import attendance from './attendance.json';
 import auth from './auth.json';
 import common from './common.json';
@@ -24,6 +25,7 @@ import training from './training.json';
 
 export const en = {
   administration,
+  approvals,
   attendance,
   auth,
   common,

@@ -3893,6 +3893,8 @@ export type MissingTimesheet = {
   timesheetId: string | null;
   version: number | null;
   hours: number | null;
+  /** False for a former assignee of the shift. */
+  isAssignee: boolean;
 };
 export type MissingTimesheetPage = {
   items: MissingTimesheet[];

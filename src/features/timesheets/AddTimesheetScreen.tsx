@@ -1,0 +1,28 @@
+import type { ScreenProps } from '@/navigation/routes';
+import { useCreateTimesheetMutation } from '@/services/api/generated';
+
+import { TimesForm } from './components/TimesForm';
+
+/** Records time that was never clocked. The form starts with the scheduled times. */
+export function AddTimesheetScreen({ route }: ScreenProps<'AddTimesheet'>) {
+  const { shift } = route.params;
+  const { shiftId, userId } = shift;
+  const [createTimesheet] = useCreateTimesheetMutation();
+  return (
+    <TimesForm
+      purpose="add"
+      shift={shift}
+      workedTime={{
+        clockIn: shift.scheduledStart,
+        clockOut: shift.scheduledEnd,
+        breakMin: shift.scheduledBreakMin,
+      }}
+      rateCents={null}
+      onSave={(entry) =>
+        createTimesheet({
+          timesheetCreate: { ...entry, shiftId, userId },
+        }).unwrap()
+      }
+    />
+  );
+}
