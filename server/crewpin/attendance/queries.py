@@ -63,6 +63,7 @@ def select_clock_events(viewer: ActingUser) -> AnySelect:
             Shift.role,
             Shift.start.label("shift_start"),
             Shift.end.label("shift_end"),
+            Shift.break_min.label("shift_break_min"),
             Shift.event_id,
             Event.name.label("event_name"),
             Venue.time_zone,

@@ -93,6 +93,7 @@ class ClockEventSchema(_ClockEventBaseSchema):
     role = fields.String(required=True)
     shift_start = fields.DateTime(required=True)
     shift_end = fields.DateTime(required=True)
+    shift_break_min = fields.Integer(required=True)
     event_id = fields.UUID(required=True)
     event_name = fields.String(required=True)
     time_zone = fields.String(required=True)

@@ -1,6 +1,7 @@
 import pytest
 
 from crewpin.core.audit import AuditAction, AuditEntry
+from crewpin.core.database import db
 from crewpin.core.permissions import Permission
 from crewpin.scheduling.enums import ShiftStatus
 from crewpin.timesheets.models import Timesheet
@@ -151,6 +152,16 @@ def test_batch_rejection_empties_the_pending_list(staffed, create_pending_clock_
     staffed.manager_client.post("/clock-events/reject", json={"ids": ids, **REJECTION})
 
     assert staffed.manager_client.get("/clock-events/pending").json["items"] == []
+
+
+def test_pending_clock_event_has_the_planned_break_of_its_shift(staffed, clock_in):
+    staffed.shift.break_min = 45
+    db.session.commit()
+    clock_in(staffed.worker_client, staffed.shift, **build_fix(120, 180))
+
+    (pending,) = staffed.manager_client.get("/clock-events/pending").json["items"]
+
+    assert pending["shiftBreakMin"] == 45
 
 
 def test_manager_sees_a_rejected_attempts_distance_but_not_its_coordinates(staffed, clock_in):

@@ -3618,6 +3618,7 @@ export type ClockEvent = {
   role: string;
   shiftStart: string;
   shiftEnd: string;
+  shiftBreakMin: number;
   eventId: string;
   eventName: string;
   timeZone: string;

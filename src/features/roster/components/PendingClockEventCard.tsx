@@ -29,6 +29,7 @@ import { spacing } from '@/theme';
 
 import { describeFix, describeFlags } from '../clockEventText';
 import { useRefreshAttendance } from '../hooks/useRefreshAttendance';
+import { ConflictNotice } from './ConflictNotice';
 import { RejectionSheet } from './RejectionSheet';
 
 interface PendingClockEventCardProps {
@@ -46,7 +47,7 @@ export const PendingClockEventCard = memo(function PendingClockEventCard({
   onPressPerson,
 }: PendingClockEventCardProps) {
   const { t } = useTranslation('roster');
-  const { userName, at, timeZone, type, conflict, reason } = clockEvent;
+  const { userName, at, timeZone, type, reason } = clockEvent;
   const formatAt =
     toIsoDate(at, timeZone) === today ? formatTime : formatDateTime;
   const flagLabels = describeFlags(clockEvent);
@@ -73,13 +74,7 @@ export const PendingClockEventCard = memo(function PendingClockEventCard({
         </Text>
       </Row>
       {reason ? <Text>{t('clockEvent.quote', { reason })}</Text> : null}
-      {conflict && (
-        <Text color="secondary">
-          {t('review.conflictMessage', {
-            conflict: t(`conflicts.${conflict}`),
-          })}
-        </Text>
-      )}
+      <ConflictNotice clockEvent={clockEvent} />
       <ReviewButtons clockEvent={clockEvent} />
     </Card>
   );

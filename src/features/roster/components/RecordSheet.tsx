@@ -35,8 +35,8 @@ export function RecordSheet({
   const { t } = useTranslation('roster');
   // People leave `people` as their times are recorded, which must not retitle the sheet mid-write.
   const [submittedPeople, setSubmittedPeople] = useState(people);
-  const [openedAt] = useState(() => new Date().toISOString());
-  const openedTime = toIsoTime(openedAt, timeZone);
+  const [openedAtMs] = useState(() => Date.now());
+  const openedTime = toIsoTime(openedAtMs, timeZone);
   const { control, getValues, setError, clearErrors } = useForm({
     defaultValues: { time: openedTime },
   });
@@ -47,7 +47,7 @@ export function RecordSheet({
     // The unchanged time keeps its seconds, so that it can follow a clock-in of the same minute.
     const at =
       time === openedTime
-        ? openedAt
+        ? new Date(openedAtMs).toISOString()
         : findLatestOccurrence(time, timeZone, Date.now());
     const earliestMs = Math.max(
       ...people.map((person) => getEarliestTime(person, type)),

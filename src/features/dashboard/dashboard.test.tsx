@@ -1,0 +1,91 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButton } from '@test/clockEvents';
+import { createFakeServer } from '@test/fakeServer';
+import { renderApp } from '@test/renderApp';
+import { LIVE_EVENT } from '@test/rosters';
+import {
+  ADMIN_PERMISSIONS,
+  buildUser,
+  CLIENT_PERMISSIONS,
+  MANAGER_PERMISSIONS,
+} from '@test/users';
+
+const COUNTS = {
+  clockedInCount: 1,
+  pendingApprovalCount: 3,
+  pendingClockEventCount: 3,
+  pendingTimesheetCount: 0,
+  unfilledSlotCount: 7,
+};
+
+function renderHome(permissions, events = []) {
+  const server = createFakeServer();
+  server.on('GET /dashboard', COUNTS);
+  server.on('GET /events', { items: events, nextCursor: null });
+  return renderApp({ server, user: buildUser({ permissions }) });
+}
+
+test('a socket event updates the counts', async () => {
+  const app = await renderHome(ADMIN_PERMISSIONS);
+  await app.openSocket();
+  await screen.findByRole('button', { name: '1 Clocked in' });
+  app.server.on('GET /dashboard', { ...COUNTS, clockedInCount: 2 });
+
+  await app.receiveFrame('data.changed', { tags: ['Dashboard'] });
+
+  expect(
+    await screen.findByRole('button', { name: '2 Clocked in' }),
+  ).toBeOnTheScreen();
+});
+
+test('"To approve" opens the clock-ins when no timesheet is waiting', async () => {
+  await renderHome(ADMIN_PERMISSIONS);
+
+  await pressButton('3 To approve');
+
+  expect(await screen.findByRole('tab', { name: /^Clock-ins/ })).toBeSelected();
+});
+
+test('a manager gets events without the counts', async () => {
+  const { server } = await renderHome(MANAGER_PERMISSIONS, [
+    { ...LIVE_EVENT, name: 'Cup Final' },
+  ]);
+
+  expect(await screen.findByText('Cup Final')).toBeOnTheScreen();
+  expect(server.getRequests('GET /dashboard')).toEqual([]);
+});
+
+test('Home shows the next three events that are not cancelled', async () => {
+  const events = [1, 2, 3, 4, 5].map((number) => ({
+    ...LIVE_EVENT,
+    id: `event-${number}`,
+    name: `Match ${number}`,
+    cancelledAt: number === 2 ? '2027-01-04T09:00:00Z' : null,
+  }));
+  await renderHome(CLIENT_PERMISSIONS, events);
+
+  const titles = await screen.findAllByText(/^Match \d$/);
+
+  expect(titles.map(({ props }) => props.children)).toEqual([
+    'Match 1',
+    'Match 3',
+    'Match 4',
+  ]);
+});
+
+test.each([
+  ['an admin', ADMIN_PERMISSIONS, 1],
+  ['a client’s user', CLIENT_PERMISSIONS, 0],
+])(
+  'without events, "Create an event" depends on the permissions of %s',
+  async (_, permissions, expectedCount) => {
+    await renderHome(permissions);
+
+    await screen.findByText('No upcoming events');
+
+    expect(
+      screen.queryAllByRole('button', { name: 'Create an event' }),
+    ).toHaveLength(expectedCount);
+  },
+);
