@@ -3,11 +3,13 @@ import type {
   FileDownloader,
   FilePicker,
   FileSource,
+  PickedFile,
   PickFileResult,
 } from '@/device';
 
 export function createFakeFilePicker() {
   const requestedSources: FileSource[] = [];
+  const pickedFiles: PickedFile[] = [];
   let result: PickFileResult = {
     status: 'picked',
     file: {
@@ -21,6 +23,7 @@ export function createFakeFilePicker() {
   const filePicker: FilePicker = {
     async pickFile(source) {
       requestedSources.push(source);
+      if (result.status === 'picked') pickedFiles.push(result.file);
       return result;
     },
     async createFormData(file) {
@@ -28,11 +31,15 @@ export function createFakeFilePicker() {
       formData.append('file', file.name);
       return formData;
     },
+    async deletePickedFiles() {
+      pickedFiles.length = 0;
+    },
   };
 
   return {
     ...filePicker,
     requestedSources,
+    pickedFiles,
     setResult(nextResult: PickFileResult) {
       result = nextResult;
     },

@@ -17,6 +17,8 @@ export interface FilePicker {
   pickFile(source: FileSource): Promise<PickFileResult>;
   /** Builds a multipart body with `file` as the part named "file". */
   createFormData(file: PickedFile): Promise<FormData>;
+  /** Deletes the app's copies of every picked file. */
+  deletePickedFiles(): Promise<void>;
 }
 
 export interface DownloadRequest {

@@ -29,6 +29,7 @@ function chooseFile(accept: string): Promise<File | undefined> {
 }
 
 export function createBrowserFilePicker(store: PreviewStore): FilePicker {
+  const objectUrls: string[] = [];
   return {
     async pickFile(source) {
       if (
@@ -41,10 +42,12 @@ export function createBrowserFilePicker(store: PreviewStore): FilePicker {
       if (!file) {
         return { status: 'cancelled' };
       }
+      const uri = URL.createObjectURL(file);
+      objectUrls.push(uri);
       return {
         status: 'picked',
         file: {
-          uri: URL.createObjectURL(file),
+          uri,
           name: file.name,
           mimeType: file.type,
           sizeBytes: file.size,
@@ -56,6 +59,9 @@ export function createBrowserFilePicker(store: PreviewStore): FilePicker {
       const formData = new FormData();
       formData.append('file', await response.blob(), file.name);
       return formData;
+    },
+    async deletePickedFiles() {
+      objectUrls.splice(0).forEach((url) => URL.revokeObjectURL(url));
     },
   };
 }

@@ -1,4 +1,5 @@
 import * as DocumentPicker from 'expo-document-picker';
+import { Directory } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
@@ -6,6 +7,8 @@ import { nativeFilePicker } from './nativeFilePicker';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  Directory: jest.fn(),
   File: class {
     size = 1_234;
   },
@@ -32,11 +35,9 @@ function mockImage(width = 1_000, height = 800) {
 }
 
 function mockDocument(name, mimeType) {
-  jest
-    .mocked(DocumentPicker.getDocumentAsync)
-    .mockResolvedValue({
-      assets: [{ uri: `file:///cache/${name}`, name, mimeType }],
-    });
+  jest.mocked(DocumentPicker.getDocumentAsync).mockResolvedValue({
+    assets: [{ uri: `file:///cache/${name}`, name, mimeType }],
+  });
 }
 
 beforeEach(() => {
@@ -142,4 +143,16 @@ test('builds a file part that React Native streams from disk', async () => {
     name: 'a.pdf',
     type: 'application/pdf',
   });
+});
+
+test('deletes the output directories that exist', async () => {
+  const deletedNames = [];
+  jest.mocked(Directory).mockImplementation((_parent, name) => ({
+    exists: name !== 'DocumentPicker',
+    delete: () => deletedNames.push(name),
+  }));
+
+  await nativeFilePicker.deletePickedFiles();
+
+  expect(deletedNames).toEqual(['ImageManipulator', 'ImagePicker']);
 });

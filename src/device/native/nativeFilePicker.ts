@@ -1,5 +1,5 @@
 import * as DocumentPicker from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
@@ -10,6 +10,12 @@ import type {
   PickFileResult,
 } from '../files';
 
+/** The cache directories that the three Expo modules write their results to. */
+const OUTPUT_DIRECTORY_NAMES = [
+  'DocumentPicker',
+  'ImageManipulator',
+  'ImagePicker',
+];
 const MAX_IMAGE_SIDE_PX = 2_560;
 const JPEG_QUALITY = 0.85;
 const IMAGE_PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {
@@ -106,5 +112,12 @@ export const nativeFilePicker: FilePicker = {
     // React Native's FormData streams a part of this shape from disk; the DOM types do not declare it.
     formData.append('file', { uri, name, type: mimeType } as unknown as Blob);
     return formData;
+  },
+
+  async deletePickedFiles() {
+    for (const name of OUTPUT_DIRECTORY_NAMES) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
   },
 };

@@ -1,0 +1,103 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  Avatar,
+  Badge,
+  Button,
+  ButtonRow,
+  Card,
+  IconText,
+  ListRow,
+  Row,
+  Stack,
+  Text,
+} from '@/components';
+import { formatDateTime, joinDetails } from '@/formatting';
+import { useFeatureEntries } from '@/hooks/useFeatureEntries';
+import { useHasPermission } from '@/hooks/useSession';
+import { openScreen } from '@/navigation/navigationRef';
+import type {
+  Certification,
+  LapsingCertification,
+} from '@/services/api/generated';
+
+import { describeExpiry, getStateBadge, openItem } from '../items';
+
+export function PendingRow({
+  certification,
+}: {
+  certification: Certification;
+}) {
+  const { userName, name, status } = certification;
+  return (
+    <ListRow
+      leading={<Avatar name={userName} />}
+      title={userName}
+      subtitle={name}
+      badge={status === 'valid' ? undefined : getStateBadge(status)}
+      onPress={() => openItem(certification)}
+    />
+  );
+}
+
+export function LapsingCard({
+  certification,
+}: {
+  certification: LapsingCertification;
+}) {
+  const { userId, userName, name, isRequired } = certification;
+  const { eventId, eventName, shiftStart, timeZone } = certification;
+  const { t } = useTranslation('documents');
+  const contactActions = useFeatureEntries('contactActions');
+  const canOpenEvent = useHasPermission('events.all');
+  const tone = isRequired ? 'danger' : 'warning';
+
+  return (
+    <Card accent={tone}>
+      <Row>
+        <Avatar name={userName} />
+        <Stack gap="none" isFlexible>
+          <Text variant="cardTitle">{userName}</Text>
+          <Text variant="detail" color="secondary">
+            {name}
+          </Text>
+        </Stack>
+        {contactActions.map(({ id, component: ContactAction }) => (
+          <ContactAction key={id} userId={userId} name={userName} />
+        ))}
+      </Row>
+      <Stack gap="sm">
+        <IconText icon="clock" color={tone}>
+          {describeExpiry(certification)}
+        </IconText>
+        <IconText icon="calendar" color="secondary">
+          {joinDetails(eventName, formatDateTime(shiftStart, timeZone))}
+        </IconText>
+        <Row>
+          <Badge
+            label={t(isRequired ? 'review.required' : 'review.notRequired')}
+            tone={isRequired ? 'danger' : 'neutral'}
+          />
+        </Row>
+      </Stack>
+      <ButtonRow>
+        <Button
+          label={t('certifications.detailTitle')}
+          accessibilityLabel={t('review.openCertification', { name, userName })}
+          variant="secondary"
+          size="small"
+          onPress={() => openItem(certification)}
+        />
+        {canOpenEvent && (
+          <Button
+            label={t('review.event')}
+            accessibilityLabel={t('review.openEvent', { eventName })}
+            variant="secondary"
+            size="small"
+            onPress={() => openScreen('Event', { eventId })}
+          />
+        )}
+      </ButtonRow>
+    </Card>
+  );
+}

@@ -1,0 +1,7 @@
+export {};
+
+declare module '@/navigation/routes' {
+  interface RootParamList {
+    ImageViewer: { title: string; fileIds: string[]; initialIndex?: number };
+  }
+}

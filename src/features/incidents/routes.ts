@@ -1,0 +1,9 @@
+export {};
+
+declare module '@/navigation/routes' {
+  interface RootParamList {
+    Incidents: undefined;
+    Incident: { incidentId: string };
+    IncidentForm: { eventId?: string } | undefined;
+  }
+}
