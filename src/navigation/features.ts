@@ -1,8 +1,11 @@
 import { administrationFeature } from '@/features/administration/feature';
 import { approvalsFeature } from '@/features/approvals/feature';
 import { attendanceFeature } from '@/features/attendance/feature';
+import { documentsFeature } from '@/features/documents/feature';
 import type { FeatureDefinition } from '@/features/featureDefinition';
+import { filesFeature } from '@/features/files/feature';
 import { homeFeature } from '@/features/home/feature';
+import { incidentsFeature } from '@/features/incidents/feature';
 import { messagingFeature } from '@/features/messaging/feature';
 import { moreFeature } from '@/features/more/feature';
 import { notificationsFeature } from '@/features/notifications/feature';
@@ -20,7 +23,10 @@ export const features: readonly FeatureDefinition[] = [
   administrationFeature,
   approvalsFeature,
   attendanceFeature,
+  documentsFeature,
+  filesFeature,
   homeFeature,
+  incidentsFeature,
   messagingFeature,
   moreFeature,
   notificationsFeature,
