@@ -1,15 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import type {
-  ClockEvent,
-  EventDetail,
-  RosterItem,
-} from '@/services/api/generated';
+import type { ClockEvent, RosterItem } from '@/services/api/generated';
 import type { CurrentUser } from '@/services/session/permissions';
 
 import { createFakeServer } from './fakeServer';
 import { renderApp } from './renderApp';
-import { buildShift } from './shifts';
+import { buildPlannedEvent } from './staffing';
 import { buildUser, MANAGER_PERMISSIONS } from './users';
 
 /** 12 minutes after the start of the event and its shifts. London is on UTC. */
@@ -17,38 +13,11 @@ export const ROSTER_NOW = '2027-01-14T17:42:30.000Z';
 const START = '2027-01-14T17:30:00Z';
 const END = '2027-01-15T02:00:00Z';
 
-const { venue } = buildShift();
-
-export const LIVE_EVENT: EventDetail = {
-  id: 'event-1',
+export const LIVE_EVENT = buildPlannedEvent({
   name: 'Winter Gala',
-  orgId: 'organization-2',
-  orgName: 'Dockside Events',
-  venueId: venue.id,
-  venue,
   start: START,
   end: END,
-  dress: '',
-  notes: '',
-  cancelledAt: null,
-  managerIds: [],
-  managers: [],
-  lines: [],
-  slotCount: 0,
-  filledCount: 0,
-  readyCount: 0,
-  gapCounts: { unfilled: 0, ineligible: 0, neverSignedIn: 0, unconfirmed: 0 },
-  attendanceCounts: {
-    toConfirm: 0,
-    notArrived: 0,
-    unfilled: 0,
-    travelling: 0,
-    clockedIn: 0,
-    expected: 0,
-    finished: 0,
-    noShow: 0,
-  },
-};
+});
 const MANAGER = buildUser({ permissions: MANAGER_PERMISSIONS });
 
 /** Someone who has not arrived. Their ids are `shift-<name>` and `user-<name>`. */
