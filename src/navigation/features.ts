@@ -2,6 +2,7 @@ import { administrationFeature } from '@/features/administration/feature';
 import { approvalsFeature } from '@/features/approvals/feature';
 import { attendanceFeature } from '@/features/attendance/feature';
 import { documentsFeature } from '@/features/documents/feature';
+import { dashboardFeature } from '@/features/dashboard/feature';
 import type { FeatureDefinition } from '@/features/featureDefinition';
 import { filesFeature } from '@/features/files/feature';
 import { homeFeature } from '@/features/home/feature';
@@ -23,6 +24,7 @@ export const features: readonly FeatureDefinition[] = [
   administrationFeature,
   approvalsFeature,
   attendanceFeature,
+  dashboardFeature,
   documentsFeature,
   filesFeature,
   homeFeature,
