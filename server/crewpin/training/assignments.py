@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from crewpin.core.access import ActingUser
 from crewpin.core.bulk import match_any_id
 from crewpin.core.database import db
+from crewpin.core.pagination import AnySelect
 from crewpin.core.permissions import Permission
 from crewpin.core.realtime import publish_data_changed
 from crewpin.notifications.kinds import NotificationKind
@@ -18,10 +19,20 @@ from crewpin.training import errors
 from crewpin.training.models import TrainingAssignment, TrainingModule, TrainingStatus
 from crewpin.training.modules import get_module, publish_training_changed
 from crewpin.training.rules import calculate_score
-from crewpin.users.models import User
-from crewpin.users.queries import select_user_ids_with_permission
+from crewpin.users.models import Role, User
+from crewpin.users.queries import match_search_terms, select_user_ids_with_permission
 
 SELECT_TRAINEE_IDS = select_user_ids_with_permission(Permission.TRAINING_VIEW)
+
+
+def select_candidates(module_id: UUID, *, search: str) -> AnySelect:
+    """Select the users who can open training and do not have the module yet."""
+    has_module = exists().where(TrainingAssignment.module_id == module_id, TrainingAssignment.user_id == User.id)
+    return (
+        SELECT_TRAINEE_IDS.add_columns(User.name, Role.name.label("role_name"))
+        .where(~has_module, match_search_terms(User.sort_name, search))
+        .order_by(User.sort_name, User.id)
+    )
 
 
 def assign_module(

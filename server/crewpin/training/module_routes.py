@@ -54,6 +54,16 @@ def delete_training_module(module_id: UUID) -> None:
     db.session.commit()
 
 
+@blueprint.get("/training-modules/<uuid:module_id>/candidates")
+@require_permission(Permission.TRAINING_MANAGE)
+@blueprint.arguments(request_schemas.TrainingCandidateQuerySchema, location="query")
+@blueprint.response(200, build_page_schema(schemas.TrainingCandidateSchema))
+def list_training_candidates(arguments: JsonObject, module_id: UUID) -> Response:
+    """The people who can be given the module. q searches their names."""
+    query = assignments.select_candidates(modules.get_module(module_id).id, search=arguments["q"])
+    return paginate(query, arguments).to_response()
+
+
 @blueprint.post("/training-modules/<uuid:module_id>/assign")
 @require_permission(Permission.TRAINING_MANAGE)
 @blueprint.arguments(request_schemas.ModuleAssignmentSchema)

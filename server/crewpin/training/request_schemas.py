@@ -46,6 +46,10 @@ class TrainingModuleCreateSchema(TrainingModuleUpdateSchema):
     content_url = _build_content_url_field(required=True)
 
 
+class TrainingCandidateQuerySchema(PageQuerySchema):
+    q = Line(max_length=100, min_length=0, load_default="")
+
+
 class TrainingDueDateSchema(Schema):
     due_date = fields.Date(required=True)
 

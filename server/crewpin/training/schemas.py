@@ -54,5 +54,11 @@ class TrainingAssignmentDetailSchema(TrainingAssignmentSchema):
     questions = fields.List(fields.Nested(TrainingQuestionSchema), required=True)
 
 
+class TrainingCandidateSchema(Schema):
+    id = fields.UUID(required=True)
+    name = fields.String(required=True)
+    role_name = fields.String(required=True)
+
+
 class ModuleAssignmentResultSchema(Schema):
     created_count = fields.Integer(required=True)

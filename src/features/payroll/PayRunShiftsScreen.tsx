@@ -77,7 +77,7 @@ export function PayRunShiftsScreen({ route }: ScreenProps<'PayRunShifts'>) {
         query={shifts}
         items={shifts.items}
         header={
-          Boolean(shifts.items?.length) && (
+          shifts.items.length > 0 && (
             <Banner message={t(`states.${state}.description`)} />
           )
         }
