@@ -18,6 +18,7 @@ import { schedulingFeature } from '@/features/scheduling/feature';
 import { staffingFeature } from '@/features/staffing/feature';
 import { timesheetsFeature } from '@/features/timesheets/feature';
 import { trackingFeature } from '@/features/tracking/feature';
+import { trainingFeature } from '@/features/training/feature';
 
 // prettier-ignore
 export const features: readonly FeatureDefinition[] = [
@@ -40,4 +41,5 @@ export const features: readonly FeatureDefinition[] = [
   staffingFeature,
   timesheetsFeature,
   trackingFeature,
+  trainingFeature,
 ];

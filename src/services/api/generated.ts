@@ -1694,6 +1694,20 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Training"],
       }),
+      listTrainingCandidates: build.query<
+        ListTrainingCandidatesApiResponse,
+        ListTrainingCandidatesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/training-modules/${queryArg.moduleId}/candidates`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            q: queryArg.q,
+          },
+        }),
+        providesTags: ["Training"],
+      }),
       assignTrainingModule: build.mutation<
         AssignTrainingModuleApiResponse,
         AssignTrainingModuleApiArg
@@ -2664,6 +2678,14 @@ export type UpdateTrainingModuleApiArg = {
 export type DeleteTrainingModuleApiResponse = unknown;
 export type DeleteTrainingModuleApiArg = {
   moduleId: string;
+};
+export type ListTrainingCandidatesApiResponse =
+  /** status 200 OK */ TrainingCandidatePage;
+export type ListTrainingCandidatesApiArg = {
+  moduleId: string;
+  limit?: number;
+  cursor?: string;
+  q?: string;
 };
 export type AssignTrainingModuleApiResponse =
   /** status 200 OK */ ModuleAssignmentResult;
@@ -4579,6 +4601,15 @@ export type TrainingModuleUpdate = {
   passMark?: number;
   questions?: TrainingQuestionInput[];
 };
+export type TrainingCandidate = {
+  id: string;
+  name: string;
+  roleName: string;
+};
+export type TrainingCandidatePage = {
+  items: TrainingCandidate[];
+  nextCursor: string | null;
+};
 export type ModuleAssignmentResult = {
   createdCount: number;
 };
@@ -4947,6 +4978,8 @@ export const {
   useLazyGetTrainingModuleQuery,
   useUpdateTrainingModuleMutation,
   useDeleteTrainingModuleMutation,
+  useListTrainingCandidatesQuery,
+  useLazyListTrainingCandidatesQuery,
   useAssignTrainingModuleMutation,
   useListTrainingAssignmentsQuery,
   useLazyListTrainingAssignmentsQuery,
