@@ -11,7 +11,7 @@ from sqlalchemy import event, text
 from crewpin.app import create_app
 from crewpin.auth.tokens import encode_session_token
 from crewpin.config import Config
-from crewpin.core.database import Base, db
+from crewpin.core.database import db
 from crewpin.core.deferred import get_deferred_calls
 from crewpin.core.dependencies import Dependencies
 from crewpin.users.sessions import create_session
@@ -19,6 +19,7 @@ from dev.databases import create_temporary_database
 from dev.recorders import DeliveryRecorder
 from tests.support.client import ValidatingClient
 from tests.support.clock import START_TIME, MovableClock
+from tests.support.snapshots import delete_all_rows
 
 # One factory module can import another before pytest loads that one as a plugin.
 pytest.register_assert_rewrite("tests.factories")
@@ -72,14 +73,7 @@ def app(migrated_app, dependencies):
         yield migrated_app
         get_deferred_calls().take_pending()
         db.session.rollback()
-        _delete_all_rows()
-
-
-def _delete_all_rows():
-    # Foreign keys are checked at the end of a statement, so one statement needs no table order. TRUNCATE is slower.
-    deletions = ", ".join(f'delete_{name} AS (DELETE FROM "{name}")' for name in Base.metadata.tables)
-    db.session.execute(text(f"WITH {deletions} SELECT 1"))
-    db.session.commit()
+        delete_all_rows()
 
 
 @pytest.fixture

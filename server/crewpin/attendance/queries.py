@@ -12,6 +12,7 @@ from crewpin.core.pagination import AnySelect
 from crewpin.core.permissions import Permission
 from crewpin.core.serialization import serialize_rows, to_camel_case
 from crewpin.scheduling.enums import ClockEventStatus
+from crewpin.scheduling.errors import ShiftNotFoundError
 from crewpin.scheduling.models import Event, Shift, Venue
 from crewpin.scheduling.scope import build_event_scope
 from crewpin.users.models import User
@@ -91,8 +92,18 @@ def count_pending_clock_events(reviewer: ActingUser, *, event_id: UUID | None = 
 
 
 def select_shift_clock_events(shift_id: UUID, *, viewer: ActingUser) -> AnySelect:
-    event_scope = build_event_scope(viewer) if viewer.has_permission(Permission.EVENTS_VIEW) else false()
-    return select_clock_events(viewer).where(Shift.id == shift_id, or_(ClockEvent.user_id == viewer.id, event_scope))
+    is_visible = or_(ClockEvent.user_id == viewer.id, _match_viewable_events(viewer))
+    return select_clock_events(viewer).where(Shift.id == shift_id, is_visible)
+
+
+def check_shift_in_scope(shift_id: UUID, *, viewer: ActingUser) -> None:
+    is_visible = or_(Shift.user_id == viewer.id, _match_viewable_events(viewer))
+    if db.session.scalar(select(Shift.id).join(Event).where(Shift.id == shift_id, is_visible)) is None:
+        raise ShiftNotFoundError(f"shift_id={shift_id} user_id={viewer.id}")
+
+
+def _match_viewable_events(viewer: ActingUser) -> ColumnElement[bool]:
+    return build_event_scope(viewer) if viewer.has_permission(Permission.EVENTS_VIEW) else false()
 
 
 def load_clock_events(clock_event_ids: Collection[UUID], *, viewer: ActingUser) -> list[JsonObject]:

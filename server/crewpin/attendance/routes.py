@@ -79,7 +79,12 @@ def list_pending_clock_events(arguments: JsonObject) -> Response:
 @blueprint.response(200, build_page_schema(schemas.ClockEventSchema))
 def list_shift_clock_events(arguments: JsonObject, shift_id: UUID) -> Response:
     """List every attempt on a shift that the caller may see, rejected ones included."""
-    return paginate(queries.select_shift_clock_events(shift_id, viewer=get_acting_user()), arguments).to_response()
+    viewer = get_acting_user()
+    page = paginate(queries.select_shift_clock_events(shift_id, viewer=viewer), arguments)
+    # A former assignee still sees their own attempts.
+    if not page.items:
+        queries.check_shift_in_scope(shift_id, viewer=viewer)
+    return page.to_response()
 
 
 @blueprint.post("/clock-events/<uuid:clock_event_id>/confirm")

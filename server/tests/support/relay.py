@@ -7,8 +7,8 @@ from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 
 
 class Relay(ThreadingHTTPServer):
-    def __init__(self):
-        super().__init__(("127.0.0.1", 0), RelayHandler)
+    def __init__(self, port):
+        super().__init__(("127.0.0.1", port), RelayHandler)
         self.url = f"http://127.0.0.1:{self.server_port}/"
         self.status = 200
         self.payloads = []
@@ -26,8 +26,8 @@ class RelayHandler(BaseHTTPRequestHandler):
 
 
 @contextmanager
-def run_relay():
-    with Relay() as relay:
+def run_relay(port=0):
+    with Relay(port) as relay:
         threading.Thread(target=relay.serve_forever, args=(0.01,), daemon=True).start()
         try:
             yield relay

@@ -1,0 +1,42 @@
+from tests.access.matrix.entry import Entry
+from tests.factories.users import PASSWORD
+
+NEW_USER = {"name": "Ada Berg", "email": "ada@example.com", "roleId": "$role"}
+
+ENTRIES = [
+    Entry("POST /auth/logout-all", "worker"),
+    Entry("POST /auth/socket-tickets", "worker"),
+    Entry("GET /me", "worker"),
+    Entry("PATCH /me", "worker", body={"name": "Maya Ward"}),
+    Entry("POST /me/password", "worker", body={"currentPassword": PASSWORD, "password": "copper-violin-meadow"}),
+    Entry("POST /deletion-requests", "worker"),
+    Entry("GET /deletion-requests/mine", "leaver"),
+    Entry("DELETE /deletion-requests/mine", "leaver"),
+    Entry("GET /deletion-requests", "admin", "users.manage"),
+    Entry("POST /deletion-requests/$deletion_request/complete", "admin", "users.manage"),
+    Entry("GET /users", "admin", "users.manage"),
+    Entry("GET /users/counts", "admin", "users.manage"),
+    Entry("POST /users", "admin", "users.manage", NEW_USER),
+    Entry("GET /users/$worker", "admin", "users.manage"),
+    Entry("PATCH /users/$worker", "admin", "users.manage", {"name": "Maya Ward"}),
+    Entry("POST /users/$invitee/invite", "admin", "users.manage"),
+    Entry("POST /users/$worker/reset-password", "admin", "users.manage"),
+    Entry("POST /users/$worker/reset-face", "admin", "users.manage"),
+    Entry("POST /user-invitations", "admin", "users.manage"),
+    Entry("POST /user-imports", "admin", "users.manage", file_content=b"Name,Email\nAda Berg,ada@example.com\n"),
+    Entry("GET /user-imports/template", "admin", "users.manage"),
+    Entry("GET /organizations", "admin", "users.manage events.manage payroll.run"),
+    Entry("POST /organizations", "admin", "users.manage events.manage", {"name": "Northbank FC"}),
+    Entry("GET /organizations/$client_org", "admin", "users.manage events.manage"),
+    Entry("PATCH /organizations/$client_org", "admin", "users.manage events.manage", {"name": "Southbank FC"}),
+    Entry("GET /roles", "admin", "roles.manage users.manage training.manage"),
+    Entry("POST /roles", "admin", "roles.manage", {"name": "Steward", "permissions": ["shifts.view"]}),
+    Entry("GET /roles/$role", "admin", "roles.manage users.manage"),
+    Entry("PATCH /roles/$role", "admin", "roles.manage", {"name": "Steward"}),
+    Entry("DELETE /roles/$role", "admin", "roles.manage"),
+    Entry("GET /settings", "admin", "settings.manage"),
+    Entry("PATCH /settings", "admin", "settings.manage", {"name": "Harbour Event Staff"}),
+    Entry("GET /settings/options", "admin", "settings.manage"),
+    Entry("GET /audit-entries", "admin", "settings.manage"),
+    Entry("GET /errors", "admin", "settings.manage"),
+]
