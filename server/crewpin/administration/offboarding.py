@@ -17,6 +17,7 @@ from crewpin.auth.retention import erase_login_codes
 from crewpin.core.access import ActingUser
 from crewpin.core.audit import AuditEntry
 from crewpin.core.database import db
+from crewpin.core.outbox import discard_mail_and_sms
 from crewpin.diagnostics.service import erase_error_reports
 from crewpin.documents.certifications import erase_certifications
 from crewpin.documents.documents import erase_documents
@@ -55,6 +56,7 @@ def end_access(user: User, *, actor: ActingUser, now: datetime) -> None:
 def delete_account(user: User, *, actor: ActingUser, now: datetime) -> None:
     """Erase a deactivated user's personal data. Their name, payroll id, timesheets and pay records stay."""
     end_access(user, actor=actor, now=now)
+    discard_mail_and_sms([recipient for recipient in (user.email, user.phone) if recipient])
     user.email = None
     user.phone = None
     user.password_hash = None

@@ -9,7 +9,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Identity, Index, delete, func, insert, select
+from sqlalchemy import BigInteger, ColumnElement, Identity, Index, delete, func, insert, select
 from sqlalchemy.orm import Mapped, mapped_column
 
 from crewpin.core.bulk import unpack_json_rows
@@ -81,8 +81,17 @@ def enqueue_pushes(pushes: Sequence[Push]) -> None:
 
 
 def discard_pushes(session_ids: Sequence[UUID]) -> None:
-    """Delete the sessions' unsent pushes, without waiting for one that is being sent."""
-    unsent_ids = select(OutboxMessage.id).where(OutboxMessage.session_id.in_(session_ids))
+    _discard_messages(OutboxMessage.session_id.in_(session_ids))
+
+
+def discard_mail_and_sms(recipients: Sequence[str]) -> None:
+    """recipients holds email addresses and phone numbers."""
+    _discard_messages(OutboxMessage.content["to"].astext.in_(recipients))
+
+
+def _discard_messages(condition: ColumnElement[bool]) -> None:
+    """Delete unsent messages, without waiting for one that is being sent."""
+    unsent_ids = select(OutboxMessage.id).where(condition)
     db.session.execute(delete(OutboxMessage).where(OutboxMessage.id.in_(unsent_ids.with_for_update(skip_locked=True))))
 
 
