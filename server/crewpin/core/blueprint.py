@@ -1,6 +1,7 @@
 """The blueprint class of every API route, with its request parser."""
 
 from collections.abc import Callable, Iterator
+from itertools import islice
 from typing import Any, NoReturn, TypeVar, cast
 
 import orjson
@@ -8,9 +9,10 @@ from flask import Request, Response
 from flask_smorest import Blueprint
 from marshmallow import ValidationError, missing
 from webargs.flaskparser import FlaskParser
+from werkzeug.exceptions import RequestEntityTooLarge
 
 from crewpin.core.errors import BadRequestError, InvalidInputError, UnsupportedMediaTypeError
-from crewpin.core.limits import MAX_JSON_BYTES
+from crewpin.core.limits import MAX_JSON_BYTES, MAX_REPORTED_FIELD_ERRORS
 
 View = TypeVar("View", bound=Callable[..., Any])
 ResponseDecorator = Callable[[Callable[..., object]], Callable[..., Response]]
@@ -23,8 +25,11 @@ class MalformedJsonError(BadRequestError):
 
 class RequestParser(FlaskParser):
     def load_json(self, req: Request, _schema: object) -> Any:
-        req.max_content_length = MAX_JSON_BYTES
+        # Werkzeug truncates a chunked body at the limit, so one more byte is read to detect an oversized one.
+        req.max_content_length = MAX_JSON_BYTES + 1
         body = req.get_data()
+        if len(body) > MAX_JSON_BYTES:
+            raise RequestEntityTooLarge
         if not body:
             return missing
         if not req.is_json:
@@ -42,7 +47,7 @@ class RequestParser(FlaskParser):
 
 def build_invalid_input_error(messages: object) -> InvalidInputError:
     """Convert marshmallow's nested messages to one message per dotted field path."""
-    field_errors = dict(_flatten_messages(messages, path=()))
+    field_errors = dict(islice(_flatten_messages(messages, path=()), MAX_REPORTED_FIELD_ERRORS))
     path, message = next(iter(field_errors.items()))
     summary = message if path == "_schema" else f"{path}: {message}"
     return InvalidInputError(f"fields={list(field_errors)[:10]}", message=summary, fields=field_errors)

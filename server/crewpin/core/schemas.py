@@ -2,13 +2,14 @@
 
 from collections.abc import Mapping
 from datetime import UTC, datetime
-from functools import cache
+from functools import cache, partial
 from typing import Any
 from zoneinfo import available_timezones
 
 import flask_marshmallow
 from marshmallow import fields, validate
 
+from crewpin.core.limits import DEFAULT_MAX_LIST_LENGTH
 from crewpin.core.serialization import to_camel_case
 
 MIN_YEAR = 1900
@@ -20,6 +21,17 @@ class Schema(flask_marshmallow.Schema):
 
     def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
         field_obj.data_key = field_obj.data_key or to_camel_case(field_name)
+        if isinstance(field_obj, fields.List):
+            field_obj.pre_load = [partial(_check_list_length, field_obj), *field_obj.pre_load]
+
+
+def _check_list_length(field: fields.Field[Any], value: object) -> object:
+    """Apply the field's Length first. marshmallow loads every item before it, which takes seconds for a 1 MiB list."""
+    if isinstance(value, list):
+        declared_limits = (each for each in field.validators if isinstance(each, validate.Length))
+        check_length = next(declared_limits, validate.Length(max=DEFAULT_MAX_LIST_LENGTH))
+        check_length(value)
+    return value
 
 
 class ErrorSchema(Schema):

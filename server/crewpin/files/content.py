@@ -3,6 +3,7 @@
 import io
 import mimetypes
 import os
+import warnings
 from enum import StrEnum
 from typing import IO
 
@@ -24,8 +25,9 @@ IMAGE_QUALITY = 88
 SIGNATURE_BYTES = 32
 PDF_TRAILER_BYTES = 2048
 
-# _decode_image applies MAX_IMAGE_PIXELS before decoding. Pillow's own limit is lower.
-Image.MAX_IMAGE_PIXELS = None
+# Pillow warns above its setting, and refuses an image of twice that size before it allocates any pixels.
+Image.MAX_IMAGE_PIXELS = MAX_IMAGE_PIXELS // 2
+warnings.filterwarnings("ignore", category=Image.DecompressionBombWarning)
 
 
 class ContentType(StrEnum):
@@ -85,7 +87,9 @@ def _read_complete_pdf(stream: IO[bytes]) -> bytes:
 def _reencode_image(stream: IO[bytes], *, image_format: str) -> bytes:
     try:
         image = _decode_image(stream, image_format=image_format)
-    except (OSError, SyntaxError, ValueError) as error:
+    except Image.DecompressionBombError as error:
+        raise ImageTooLargeError(str(error)) from error
+    except (EOFError, OSError, SyntaxError, ValueError) as error:
         raise CorruptFileError(f"image_format={image_format} cause={error}") from error
     # Encoders copy comments and colour profiles from info.
     image.info = {}
@@ -97,8 +101,6 @@ def _reencode_image(stream: IO[bytes], *, image_format: str) -> bytes:
 def _decode_image(stream: IO[bytes], *, image_format: str) -> Image.Image:
     """Return the pixels, upright and with no edge longer than MAX_STORED_EDGE_PX."""
     image = Image.open(stream, formats=[image_format])
-    if image.width * image.height > MAX_IMAGE_PIXELS:
-        raise ImageTooLargeError(f"width={image.width} height={image.height}")
     # draft() lets the JPEG decoder scale down as it reads, which bounds its memory.
     scale = MAX_STORED_EDGE_PX / max(image.size)
     image.draft(None, (max(1, int(image.width * scale)), max(1, int(image.height * scale))))
