@@ -1,0 +1,33 @@
+import { describeChange } from './auditChanges';
+
+test.each([
+  ['role', 'Staff', 'Manager', 'Role: Staff → Manager'],
+  ['role', null, 'Staff', 'Role: Staff'],
+  ['phone', '+447700900010', null, 'Mobile: +447700900010 → removed'],
+  ['email', null, null, 'Email: removed'],
+  ['status', 'active', 'deactivated', 'Status: Active → Deactivated'],
+  ['isFaceExempt', 'false', 'true', 'Face checks: On → Off'],
+  ['rateCents', '1550', '1600', 'Rate: £15.50/h → £16.00/h'],
+  ['name', 'active', 'true', 'Name: active → true'],
+  ['unknownField', 'a', 'b', 'unknownField: a → b'],
+])(
+  'describes %s changing from %s to %s',
+  (field, oldValue, newValue, expected) => {
+    expect(
+      describeChange({ field, old: oldValue, new: newValue }, 'GBP'),
+    ).toEqual([expected]);
+  },
+);
+
+test('lists only the permissions that were added or removed', () => {
+  const change = {
+    field: 'permissions',
+    old: 'pay.view, shifts.view',
+    new: 'map.view, shifts.view',
+  };
+
+  expect(describeChange(change, 'GBP')).toEqual([
+    'Added: See the live map',
+    'Removed: See their pay',
+  ]);
+});
