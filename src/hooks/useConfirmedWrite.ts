@@ -13,7 +13,7 @@ export function useConfirmedWrite<Result>(
   { successMessage, onSuccess }: ConfirmedWriteOptions<Result> = {},
 ) {
   const [isOpen, setIsOpen] = useState(false);
-  const { run, isPending } = useWrite(write, {
+  const { run, isPending, isSuccess } = useWrite(write, {
     successMessage,
     onSuccess: (result) => {
       setIsOpen(false);
@@ -21,6 +21,7 @@ export function useConfirmedWrite<Result>(
     },
   });
   return {
+    isSuccess,
     openSheet: () => setIsOpen(true),
     sheetProps: {
       isOpen,

@@ -61,6 +61,7 @@ export function useWrite<
   // A second tap can arrive before `isPending` has been rendered.
   const isRunningRef = useRef(false);
   const [isPending, setIsPending] = useState(false);
+  const [isSuccess, setIsSuccess] = useState(false);
   const [error, setError] = useState<ApiError | null>(null);
 
   function showSuccess(result: Result): void {
@@ -100,6 +101,7 @@ export function useWrite<
     }
     isRunningRef.current = true;
     setIsPending(true);
+    setIsSuccess(false);
     setError(null);
     let result: Result;
     try {
@@ -111,9 +113,10 @@ export function useWrite<
       isRunningRef.current = false;
       setIsPending(false);
     }
+    setIsSuccess(true);
     showSuccess(result);
     options.onSuccess?.(result);
   }
 
-  return { run, isPending, isOffline, error };
+  return { run, isPending, isSuccess, isOffline, error };
 }

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -18,8 +19,9 @@ interface FormScreenProps {
   /** False hides the submit button, while the form loads or when it is read-only. */
   canSubmit?: boolean;
   isDirty: boolean;
-  /** Also lifts the discard guard, so that the screen can close when the write succeeds. */
   isSubmitting: boolean;
+  /** Closes the screen. */
+  isSaved?: boolean;
   children: ReactNode;
 }
 
@@ -30,10 +32,18 @@ export function FormScreen({
   canSubmit = true,
   isDirty,
   isSubmitting,
+  isSaved = false,
   children,
   ...header
 }: FormScreenProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  // An effect runs after the render that lifts the discard guard, which a write's callback does not.
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
+
   return (
     <Screen
       header={<StackHeader {...header} />}
@@ -50,7 +60,7 @@ export function FormScreen({
       }
     >
       {children}
-      <DiscardGuard isDirty={isDirty && !isSubmitting} />
+      <DiscardGuard isDirty={isDirty && !isSubmitting && !isSaved} />
     </Screen>
   );
 }

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, FormScreen, PasswordField } from '@/components';
 import { useWrite } from '@/hooks/useWrite';
-import type { ScreenProps } from '@/navigation/routes';
 import {
   useChangePasswordMutation,
   type ChangePasswordRequest,
@@ -12,9 +11,7 @@ import {
 
 import { changePasswordSchema, MIN_PASSWORD_LENGTH } from './schemas';
 
-export function ChangePasswordScreen({
-  navigation,
-}: ScreenProps<'ChangePassword'>) {
+export function ChangePasswordScreen() {
   const { t } = useTranslation('profile');
   const [changePassword] = useChangePasswordMutation();
   const form = useForm({
@@ -29,7 +26,6 @@ export function ChangePasswordScreen({
     {
       form,
       successMessage: t('password.saved'),
-      onSuccess: () => navigation.goBack(),
     },
   );
   const submit = () => void form.handleSubmit(save.run)();
@@ -41,6 +37,7 @@ export function ChangePasswordScreen({
       onSubmit={submit}
       isDirty={form.formState.isDirty}
       isSubmitting={save.isPending}
+      isSaved={save.isSuccess}
     >
       <PasswordField
         control={form.control}

@@ -12,14 +12,11 @@ import {
 } from '@/components';
 import { useCurrentUser } from '@/hooks/useSession';
 import { useWrite } from '@/hooks/useWrite';
-import type { ScreenProps } from '@/navigation/routes';
 import { useUpdateMeMutation, type MeUpdate } from '@/services/api/generated';
 
 import { personalDetailsSchema } from './schemas';
 
-export function PersonalDetailsScreen({
-  navigation,
-}: ScreenProps<'PersonalDetails'>) {
+export function PersonalDetailsScreen() {
   const { t } = useTranslation('profile');
   const user = useCurrentUser();
   const [updateMe] = useUpdateMeMutation();
@@ -32,7 +29,6 @@ export function PersonalDetailsScreen({
     {
       form,
       successMessage: t('details.saved'),
-      onSuccess: () => navigation.goBack(),
     },
   );
 
@@ -42,6 +38,7 @@ export function PersonalDetailsScreen({
       onSubmit={form.handleSubmit(save.run)}
       isDirty={form.formState.isDirty}
       isSubmitting={save.isPending}
+      isSaved={save.isSuccess}
     >
       <TextField
         control={form.control}

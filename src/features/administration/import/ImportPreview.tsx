@@ -140,7 +140,7 @@ function RowList({
         <ListRow
           leading={<Avatar name={row.name} />}
           title={row.name}
-          subtitle={`${row.email}\n${joinDetails(row.roleName, row.orgName !== agencyName && row.orgName, row.phone, row.payrollId)}`}
+          subtitle={`${row.email}\n${joinDetails(row.roleName, row.orgName !== agencyName && row.orgName, row.phone)}`}
           badge={{
             label: t(`import.actions.${row.action}`),
             tone: ACTION_TONES[row.action],

@@ -42,9 +42,8 @@ export function AuditEntryRow({ entry }: { entry: AuditEntry }) {
     <Row accessible align="flex-start" style={styles.row}>
       <IconTile {...APPEARANCES[entry.action]} />
       <Stack gap="xs" isFlexible>
-        <Text variant="rowTitle">
-          {joinDetails(t(`audit.actions.${entry.action}`), entry.subjectName)}
-        </Text>
+        <Text variant="rowTitle">{t(`audit.actions.${entry.action}`)}</Text>
+        <Text weight="medium">{entry.subjectName}</Text>
         {lines.map((line) => (
           <Text key={line} variant="detail">
             {line}

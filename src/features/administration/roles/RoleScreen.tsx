@@ -27,7 +27,7 @@ import {
 import { roleSchema } from '../schemas';
 import { PermissionChecklist } from './PermissionChecklist';
 
-export function RoleScreen({ navigation, route }: ScreenProps<'Role'>) {
+export function RoleScreen({ route }: ScreenProps<'Role'>) {
   const { t } = useTranslation('administration');
   const roleId = route.params?.roleId;
   const query = useGetRoleQuery(roleId ? { roleId } : skipToken);
@@ -46,17 +46,16 @@ export function RoleScreen({ navigation, route }: ScreenProps<'Role'>) {
     control: form.control,
     name: 'permissions',
   });
-  const onSuccess = () => navigation.goBack();
   const save = useWrite(
     (values: RoleCreate) =>
       roleId
         ? updateRole({ roleId, roleUpdate: values }).unwrap()
         : createRole({ roleCreate: values }).unwrap(),
-    { form, successMessage: t('roles.saved'), onSuccess },
+    { form, successMessage: t('roles.saved') },
   );
   const remove = useConfirmedWrite(
     async () => roleId && deleteRole({ roleId }).unwrap(),
-    { successMessage: t('roles.deleted'), onSuccess },
+    { successMessage: t('roles.deleted') },
   );
 
   const fields = (
@@ -95,8 +94,9 @@ export function RoleScreen({ navigation, route }: ScreenProps<'Role'>) {
       submitLabel={t('roles.save')}
       onSubmit={form.handleSubmit(save.run)}
       canSubmit={isEditable}
-      isDirty={form.formState.isDirty && !remove.sheetProps.isOpen}
+      isDirty={form.formState.isDirty}
       isSubmitting={save.isPending}
+      isSaved={save.isSuccess || remove.isSuccess}
     >
       {roleId ? <QueryView query={query}>{() => fields}</QueryView> : fields}
       <ConfirmationSheet

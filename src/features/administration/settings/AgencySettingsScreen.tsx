@@ -12,7 +12,6 @@ import {
 } from '@/components';
 import { useCurrentUser } from '@/hooks/useSession';
 import { useWrite } from '@/hooks/useWrite';
-import type { ScreenProps } from '@/navigation/routes';
 import {
   useGetSettingsOptionsQuery,
   useUpdateSettingsMutation,
@@ -41,9 +40,7 @@ function buildTimeZoneOptions(
   }));
 }
 
-export function AgencySettingsScreen({
-  navigation,
-}: ScreenProps<'AgencySettings'>) {
+export function AgencySettingsScreen() {
   const { t } = useTranslation('administration');
   const { agencyName, timeZone, currency, phoneRegion } = useCurrentUser();
   const optionsQuery = useGetSettingsOptionsQuery();
@@ -63,7 +60,6 @@ export function AgencySettingsScreen({
     {
       form,
       successMessage: t('settings.saved'),
-      onSuccess: () => navigation.goBack(),
     },
   );
 
@@ -74,6 +70,7 @@ export function AgencySettingsScreen({
       canSubmit={optionsQuery.currentData !== undefined}
       isDirty={isDirty}
       isSubmitting={save.isPending}
+      isSaved={save.isSuccess}
     >
       <QueryView query={optionsQuery}>
         {({ timeZones, currencies, phoneRegions }) => (

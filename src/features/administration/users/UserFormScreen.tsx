@@ -55,7 +55,6 @@ export function UserFormScreen({ navigation, route }: ScreenProps<'UserForm'>) {
       form,
       successMessage: ({ email }) =>
         userId ? t('userForm.saved') : t('user.invitation.done', { email }),
-      onSuccess: () => navigation.goBack(),
     },
   );
 
@@ -76,6 +75,7 @@ export function UserFormScreen({ navigation, route }: ScreenProps<'UserForm'>) {
       canSubmit={Boolean(rolesQuery.currentData && (user || !userId))}
       isDirty={isDirty}
       isSubmitting={save.isPending}
+      isSaved={save.isSuccess}
     >
       {!userId && (
         <ListGroup>

@@ -14,6 +14,7 @@ import {
 import { useCanOpenScreen } from '@/hooks/useCanOpenScreen';
 import { useFeatureEntries } from '@/hooks/useFeatureEntries';
 import { useRefreshAll } from '@/hooks/useRefreshAll';
+import { useCurrentUser } from '@/hooks/useSession';
 import { openScreen } from '@/navigation/navigationRef';
 import type { ScreenProps } from '@/navigation/routes';
 import { useGetUserQuery, type User } from '@/services/api/generated';
@@ -26,12 +27,14 @@ import {
   StatusRow,
 } from './accountRows';
 import { RoleRow } from './RoleRow';
-import { UserSummary } from './UserSummary';
+import { ContactButtons, UserSummary } from './UserSummary';
 
 export function UserScreen({ navigation, route }: ScreenProps<'User'>) {
   const { t } = useTranslation('administration');
   const { userId } = route.params;
   const query = useGetUserQuery({ userId });
+  const user = getVisibleData(query);
+  const isCurrentUser = useCurrentUser().id === userId;
   const refreshAll = useRefreshAll();
 
   return (
@@ -40,20 +43,23 @@ export function UserScreen({ navigation, route }: ScreenProps<'User'>) {
         <StackHeader
           title={t('user.title')}
           actions={
-            getVisibleData(query)?.isEditable && (
-              <IconButton
-                icon="edit-2"
-                label={t('userForm.editTitle')}
-                onPress={() => navigation.navigate('UserForm', { userId })}
-              />
-            )
+            <>
+              {user && !isCurrentUser && <ContactButtons user={user} />}
+              {user?.isEditable && (
+                <IconButton
+                  icon="edit-2"
+                  label={t('userForm.editTitle')}
+                  onPress={() => navigation.navigate('UserForm', { userId })}
+                />
+              )}
+            </>
           }
         />
       }
       onRefresh={refreshAll}
     >
       <QueryView query={query}>
-        {(user) => <UserDetails user={user} />}
+        {(data) => <UserDetails user={data} />}
       </QueryView>
     </Screen>
   );
@@ -66,9 +72,8 @@ function UserDetails({ user }: { user: User }) {
 
   return (
     <>
-      <UserSummary user={user}>
-        <UserNotice user={user} />
-      </UserSummary>
+      <UserNotice user={user} />
+      <UserSummary user={user} />
       {user.isEditable && user.status !== 'deactivated' && (
         <Section title={t('user.accessSection')} variant="overline">
           <ListGroup>

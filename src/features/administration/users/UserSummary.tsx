@@ -1,75 +1,62 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Card, IconButton, KeyValueRow, Row } from '@/components';
+import { Divider, IconButton, KeyValueRow, Row } from '@/components';
 import { PersonSummary } from '@/features/profile/components/PersonSummary';
 import { formatDate, formatDateTime, toIsoDate } from '@/formatting';
 import { useFeatureEntries } from '@/hooks/useFeatureEntries';
 import { usePhoneCall } from '@/hooks/usePhoneCall';
-import { useCurrentUser } from '@/hooks/useSession';
 import type { User } from '@/services/api/generated';
 
 import { getUserBadge } from './userBadge';
 
-/** Who the user is and how to reach them. `children` go above the details. */
-export function UserSummary({
-  user,
-  children,
-}: {
-  user: User;
-  children: ReactNode;
-}) {
+export function UserSummary({ user }: { user: User }) {
   const { t } = useTranslation(['administration', 'profile']);
-  const badge = getUserBadge(user);
-  const isCurrentUser = useCurrentUser().id === user.id;
 
   return (
-    <>
-      <PersonSummary person={user}>
-        {badge && <Badge {...badge} />}
-        {!isCurrentUser && <ContactButtons user={user} />}
-      </PersonSummary>
-      {children}
-      <Card>
-        {user.email !== null && (
-          <KeyValueRow label={t('profile:details.email')} value={user.email} />
-        )}
-        {user.phone !== null && (
-          <KeyValueRow label={t('profile:details.phone')} value={user.phone} />
-        )}
-        {user.payrollId !== null && (
-          <KeyValueRow
-            label={t('profile:details.payrollId')}
-            value={user.payrollId}
-          />
-        )}
+    <PersonSummary person={user} badge={getUserBadge(user)}>
+      <Divider />
+      {user.email !== null && (
+        <KeyValueRow label={t('profile:details.email')} value={user.email} />
+      )}
+      {user.phone !== null && (
+        <KeyValueRow label={t('profile:details.phone')} value={user.phone} />
+      )}
+      {user.payrollId !== null && (
         <KeyValueRow
-          label={t('user.faceCheck')}
-          value={t(`user.faceStates.${user.faceState}`)}
+          label={t('profile:details.payrollId')}
+          value={user.payrollId}
         />
-        <KeyValueRow
-          label={t('user.lastSignIn')}
-          value={
-            user.lastSignInAt
-              ? formatDateTime(user.lastSignInAt)
-              : t('user.neverSignedIn')
-          }
-        />
-        <KeyValueRow
-          label={t('user.added')}
-          value={formatDate(toIsoDate(user.createdAt), 'year')}
-        />
-      </Card>
-    </>
+      )}
+      <KeyValueRow
+        label={t('user.faceCheck')}
+        value={t(`user.faceStates.${user.faceState}`)}
+      />
+      <KeyValueRow
+        label={t('user.lastSignIn')}
+        value={
+          user.lastSignInAt
+            ? formatDateTime(user.lastSignInAt)
+            : t('user.neverSignedIn')
+        }
+      />
+      <KeyValueRow
+        label={t('user.added')}
+        value={formatDate(toIsoDate(user.createdAt), 'year')}
+      />
+    </PersonSummary>
   );
 }
 
-function ContactButtons({ user: { id, name, phone, status } }: { user: User }) {
+export function ContactButtons({
+  user: { id, name, phone, status },
+}: {
+  user: User;
+}) {
   const { t } = useTranslation('administration');
   const contactActions = useFeatureEntries('contactActions');
   const callPhone = usePhoneCall();
   return (
-    <Row>
+    <Row gap="sm">
       {phone !== null && (
         <IconButton
           icon="phone"

@@ -12,6 +12,7 @@ import {
   type EmptyStateProps,
 } from '@/components';
 import { usePagedList } from '@/hooks/usePagedList';
+import { useRefreshAll } from '@/hooks/useRefreshAll';
 import { useSearchText } from '@/hooks/useSearchText';
 import { openScreen } from '@/navigation/navigationRef';
 import { api } from '@/services/api/generated';
@@ -26,6 +27,8 @@ export function UsersScreen() {
   const { counts, queryArgs, isFiltered, clearFilter, chipProps } =
     useUserFilters();
   const users = usePagedList(api.endpoints.listUsers, { ...queryArgs, q });
+  // The chips' counts are separate queries.
+  const refreshAll = useRefreshAll();
   const noMatches = useNoMatchesState();
 
   const noTeam: EmptyStateProps = {
@@ -83,7 +86,7 @@ export function UsersScreen() {
       <List
         // Another search or filter starts at the top.
         key={`${chipProps.value}:${q}`}
-        query={users}
+        query={{ ...users, refresh: refreshAll }}
         items={users.items}
         getKey={(user) => user.id}
         renderItem={(user) => <UserRow user={user} />}

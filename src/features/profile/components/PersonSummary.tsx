@@ -1,26 +1,39 @@
 import type { ReactNode } from 'react';
 
-import { Avatar, Stack, Text } from '@/components';
+import {
+  Avatar,
+  Badge,
+  Card,
+  Row,
+  Stack,
+  Text,
+  type BadgeProps,
+} from '@/components';
 import { joinDetails } from '@/formatting';
 
 interface PersonSummaryProps {
   person: { name: string; roleName: string; orgName: string };
+  badge?: BadgeProps;
+  /** The rest of the card. */
   children?: ReactNode;
 }
 
-export function PersonSummary({ person, children }: PersonSummaryProps) {
+export function PersonSummary({ person, badge, children }: PersonSummaryProps) {
   return (
-    <Stack align="center">
-      <Avatar name={person.name} size={80} />
-      <Stack gap="xs">
-        <Text role="heading" variant="title" align="center">
-          {person.name}
-        </Text>
-        <Text color="secondary" align="center">
-          {joinDetails(person.roleName, person.orgName)}
-        </Text>
-      </Stack>
+    <Card>
+      <Row gap="lg">
+        <Avatar name={person.name} size={64} />
+        <Stack gap="xs" align="flex-start" isFlexible>
+          <Text role="heading" variant="section">
+            {person.name}
+          </Text>
+          <Text color="secondary">
+            {joinDetails(person.roleName, person.orgName)}
+          </Text>
+          {badge && <Badge {...badge} />}
+        </Stack>
+      </Row>
       {children}
-    </Stack>
+    </Card>
   );
 }
