@@ -15,24 +15,41 @@ type OpenScene = (scene: Scene, dataState?: DataState) => Promise<void>;
 
 export const test = base.extend<
   { openScene: OpenScene },
-  { sharedServer: TestServer }
+  { getSharedServer: () => Promise<TestServer> }
 >({
-  sharedServer: [
-    async ({ browserName: _browserName }, provide) => {
-      const server = await TestServer.start('demo');
-      await provide(server);
-      await server.stop();
+  getSharedServer: [
+    async ({ demoTemplate }, provide) => {
+      let server: TestServer | undefined;
+      let startedAtMs = 0;
+      await provide(async () => {
+        if (
+          !server ||
+          startedAtMs < demoTemplate.seededAtMs ||
+          demoTemplate.isStale
+        ) {
+          await server?.stop();
+          server = await TestServer.start(await demoTemplate.createCopy());
+          startedAtMs = Date.now();
+        }
+        return server;
+      });
+      await server?.stop();
     },
     { scope: 'worker' },
   ],
 
-  openScene: async ({ sharedServer, page }, provide) => {
+  openScene: async ({ demoTemplate, getSharedServer, page }, provide) => {
     let ownServer: TestServer | undefined;
     await provide(async (scene, dataState) => {
       if (scene.changesData) {
-        ownServer = await TestServer.start('demo');
+        ownServer = await TestServer.start(await demoTemplate.createCopy());
       }
-      await showScene(page, ownServer ?? sharedServer, scene, dataState);
+      await showScene(
+        page,
+        ownServer ?? (await getSharedServer()),
+        scene,
+        dataState,
+      );
     });
     await page.unrouteAll({ behavior: 'ignoreErrors' });
     await ownServer?.stop();

@@ -1,10 +1,11 @@
 import { test as base, expect } from '@playwright/test';
 
 import { Phone } from './phone';
-import { TestServer, type InitialData } from './testServer';
+import { createStorage, DemoTemplate } from './storage';
+import { TestServer } from './testServer';
 
 interface Fixtures {
-  initialData: InitialData;
+  initialData: 'demo' | 'empty';
   /** Tests that provoke an error set this pattern. Any other console error fails the test. */
   expectedConsoleError: RegExp | null;
   server: TestServer;
@@ -18,12 +19,25 @@ function expectNoConsoleErrors(phone: Phone, expected: RegExp | null): void {
   );
 }
 
-export const test = base.extend<Fixtures>({
+export const test = base.extend<Fixtures, { demoTemplate: DemoTemplate }>({
+  demoTemplate: [
+    async ({ browserName: _browserName }, provide) => {
+      const template = new DemoTemplate();
+      await provide(template);
+      await template.dispose();
+    },
+    { scope: 'worker' },
+  ],
+
   initialData: ['demo', { option: true }],
   expectedConsoleError: [null, { option: true }],
 
-  server: async ({ initialData }, provide, testInfo) => {
-    const server = await TestServer.start(initialData);
+  server: async ({ initialData, demoTemplate }, provide, testInfo) => {
+    const server = await TestServer.start(
+      await (initialData === 'demo'
+        ? demoTemplate.createCopy()
+        : createStorage('--empty')),
+    );
     await provide(server);
     await server.stop();
     if (

@@ -1,22 +1,13 @@
 import { execFileSync, spawn } from 'node:child_process';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import {
-  ROOT_DIRECTORY,
-  runServerCommand,
-} from '../../scripts/serverEnvironment';
-import { createDatabaseName, dropDatabase, getDatabaseUrl } from './databases';
+import { ROOT_DIRECTORY } from '../../scripts/serverEnvironment';
 import { findFreePort, stopProcess, waitUntilServing } from './processes';
 
 const PREVIEW_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev', 'preview');
 const EXPO_CLI = path.join(ROOT_DIRECTORY, 'node_modules', '.bin', 'expo');
 
-/**
- * Exports and serves the preview, and builds the demo database that each test copies.
- * Workers receive the results through environment variables.
- */
+/** Exports and serves the preview. Workers receive its address in PREVIEW_URL. */
 export default async function setUpTests(): Promise<() => Promise<void>> {
   const expoOptions = {
     cwd: PREVIEW_DIRECTORY,
@@ -30,15 +21,6 @@ export default async function setUpTests(): Promise<() => Promise<void>> {
     );
   }
 
-  const databaseName = createDatabaseName();
-  const stateDirectory = await mkdtemp(path.join(tmpdir(), 'crewpin-e2e-'));
-  runServerCommand('flask', ['--app', 'dev.wsgi', 'prepare-database'], {
-    DATABASE_URL: getDatabaseUrl(databaseName),
-    DEV_STATE_DIRECTORY: stateDirectory,
-  });
-  process.env.DEMO_DATABASE_NAME = databaseName;
-  process.env.DEMO_STATE_DIRECTORY = stateDirectory;
-
   const port = await findFreePort();
   const previewServer = spawn(EXPO_CLI, ['serve', `--port=${port}`], {
     ...expoOptions,
@@ -46,12 +28,7 @@ export default async function setUpTests(): Promise<() => Promise<void>> {
   });
   process.env.PREVIEW_URL = `http://localhost:${port}`;
 
-  async function tearDownTests(): Promise<void> {
-    await stopProcess(previewServer, 'SIGKILL');
-    await dropDatabase(databaseName);
-    await rm(stateDirectory, { recursive: true });
-  }
-
+  const tearDownTests = () => stopProcess(previewServer, 'SIGKILL');
   try {
     await waitUntilServing(process.env.PREVIEW_URL);
   } catch (error) {

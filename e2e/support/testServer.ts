@@ -1,26 +1,14 @@
 import { execFile, spawn, type ChildProcess } from 'node:child_process';
-import { cp, mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { promisify } from 'node:util';
 
 import descriptors from '../../dev/faces/descriptors.json';
 import logins from '../../dev/logins.json';
-import {
-  getServerExecutable,
-  SERVER_DIRECTORY,
-} from '../../scripts/serverEnvironment';
+import { getServerExecutable } from '../../scripts/serverEnvironment';
 import { ApiClient } from './apiClient';
-import {
-  copyDatabase,
-  createDatabaseName,
-  dropDatabase,
-  getDatabaseUrl,
-} from './databases';
 import { findFreePort, stopProcess, waitUntilServing } from './processes';
+import { deleteStorage, getProcessOptions, type Storage } from './storage';
 
 export type LoginName = keyof typeof logins;
-export type InitialData = 'demo' | 'empty';
 
 export interface Login {
   email: string;
@@ -51,27 +39,15 @@ export class TestServer {
 
   private constructor(
     private readonly address: string,
-    private readonly databaseName: string,
-    private readonly stateDirectory: string,
+    private readonly storage: Storage,
   ) {
     this.url = `http://${address}`;
     this.anonymousApi = new ApiClient(this.url);
   }
 
-  static async start(initialData: InitialData): Promise<TestServer> {
-    const server = new TestServer(
-      `127.0.0.1:${await findFreePort()}`,
-      initialData === 'demo'
-        ? await copyDatabase(String(process.env.DEMO_DATABASE_NAME))
-        : createDatabaseName(),
-      await mkdtemp(path.join(tmpdir(), 'crewpin-e2e-')),
-    );
-    if (initialData === 'demo') {
-      const demoDirectory = String(process.env.DEMO_STATE_DIRECTORY);
-      await cp(demoDirectory, server.stateDirectory, { recursive: true });
-    } else {
-      await server.runCommand('prepare-database', '--empty');
-    }
+  /** Takes ownership of `storage`, which `stop` deletes. */
+  static async start(storage: Storage): Promise<TestServer> {
+    const server = new TestServer(`127.0.0.1:${await findFreePort()}`, storage);
     server.startProcess('gunicorn', [
       `--bind=${server.address}`,
       '--workers=1',
@@ -91,7 +67,7 @@ export class TestServer {
     const { stdout } = await promisify(execFile)(
       getServerExecutable('flask'),
       ['--app', 'dev.wsgi', ...args],
-      this.getProcessOptions(),
+      getProcessOptions(this.storage, { PUBLIC_URL: this.url }),
     );
     return stdout;
   }
@@ -126,31 +102,18 @@ export class TestServer {
     await Promise.all(
       this.processes.map((child) => stopProcess(child, 'SIGINT')),
     );
-    await dropDatabase(this.databaseName);
-    await rm(this.stateDirectory, { recursive: true });
+    await deleteStorage(this.storage);
   }
 
   private startProcess(name: string, args: string[]): void {
     const child = spawn(
       getServerExecutable(name),
       args,
-      this.getProcessOptions(),
+      getProcessOptions(this.storage, { PUBLIC_URL: this.url }),
     );
     for (const stream of [child.stdout, child.stderr]) {
       stream.on('data', (chunk) => (this.log += chunk));
     }
     this.processes.push(child);
-  }
-
-  private getProcessOptions(): { cwd: string; env: NodeJS.ProcessEnv } {
-    return {
-      cwd: SERVER_DIRECTORY,
-      env: {
-        ...process.env,
-        DATABASE_URL: getDatabaseUrl(this.databaseName),
-        DEV_STATE_DIRECTORY: this.stateDirectory,
-        PUBLIC_URL: this.url,
-      },
-    };
   }
 }
