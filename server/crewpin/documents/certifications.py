@@ -67,10 +67,11 @@ def create_certification(
     user_id: UUID | None = None,
 ) -> UUID:
     items.check_owner(user_id, user=user)
+    values = {"user_id": user.id, "name": name, "file_id": file_id, "issued_at": issued_at, "expires_at": expires_at}
+    if certification_id := items.find_identical_item_id(Certification, values):
+        return certification_id
     items.attach_file(file_id, owner_id=user.id)
-    certification = Certification(
-        user_id=user.id, name=name, file_id=file_id, issued_at=issued_at, expires_at=expires_at
-    )
+    certification = Certification(**values)
     with translate_constraint_errors(CONSTRAINT_ERRORS):
         db.session.add(certification)
     _request_review(certification, user=user, now=now)

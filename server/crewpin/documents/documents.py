@@ -38,8 +38,11 @@ def load_document(document_id: UUID, *, viewer: ActingUser, now: datetime) -> Js
 
 def create_document(values: JsonObject, *, user: ActingUser, now: datetime) -> UUID:
     items.check_owner(values.get("user_id"), user=user)
+    values = {"expires_at": None, **values, "user_id": user.id}
+    if document_id := items.find_identical_item_id(Document, values):
+        return document_id
     items.attach_file(values["file_id"], owner_id=user.id)
-    document = Document(**{**values, "user_id": user.id, "uploaded_at": now})
+    document = Document(**values, uploaded_at=now)
     db.session.add(document)
     db.session.flush()
     items.publish_item_changed(user.id, tags=CHANGED_TAGS)

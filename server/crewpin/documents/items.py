@@ -43,6 +43,11 @@ def check_owner(user_id: UUID | None, *, user: ActingUser) -> None:
         raise OtherOwnerError(f"user_id={user_id} acting_user_id={user.id}")
 
 
+def find_identical_item_id(model: type[Certification | Document], values: JsonObject) -> UUID | None:
+    """Find the item that an earlier request created from the same upload, so that a retry adds no duplicate."""
+    return db.session.scalar(select(model.id).filter_by(**values).limit(1))
+
+
 def attach_file(file_id: UUID, *, owner_id: UUID) -> None:
     attach_files([file_id], owner_id=owner_id, field_name="fileRef")
 

@@ -173,3 +173,12 @@ def test_reviewer_lists_what_is_pending(reviewer_client, create_certification, o
     items = reviewer_client.get("/certifications?reviewStatus=pending").json["items"]
 
     assert [item["id"] for item in items] == [str(pending.id)]
+
+
+@pytest.mark.parametrize(("second_name", "expected_count"), [("Personal licence", 1), ("First aid", 2)])
+def test_repeated_request_adds_a_certification_only_if_it_differs(client, second_name, expected_count):
+    file_ref = post_certification(client).json["fileRef"]
+
+    post_certification(client, fileRef=file_ref, name=second_name)
+
+    assert count_rows(Certification) == expected_count

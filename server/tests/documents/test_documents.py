@@ -61,3 +61,9 @@ def test_user_of_a_client_gets_no_documents_whatever_their_role(create_client, c
     user = create_client_user(permissions=["documents.review"])
 
     assert create_client(user).get("/documents").status_code == 403
+
+
+def test_repeated_request_returns_the_same_document(client):
+    document = post_document(client).json
+
+    assert post_document(client, fileRef=document["fileRef"]).json["id"] == document["id"]
