@@ -1,7 +1,10 @@
 """gunicorn reads this file from the working directory. Command-line options override it."""
 
+import gc
 import os
 from typing import Any
+
+import gevent
 
 # Each WebSocket stays open for hours, so a request cannot own a thread.
 worker_class = "gevent"
@@ -21,6 +24,13 @@ access_log_format = '%(t)s %(h)s "%(m)s %(U)s" %(s)s %(B)s %(M)sms %({x-request-
 
 
 def post_worker_init(worker: Any) -> None:
+    # A full garbage collection stops the worker. Freezing excludes the imported modules from it, and the higher
+    # threshold (default 700) lets a request's objects be freed before a collection promotes them.
+    gc.collect()
+    gc.freeze()
+    gc.set_threshold(20_000)
+    # Otherwise each greenlet keeps a copy of the stack that spawned it, and a socket has two greenlets.
+    gevent.config.track_greenlet_tree = False
     # The benchmarks also run a bare Flask application with these settings.
     if socket_hub := worker.wsgi.extensions.get("crewpin.socket_hub"):
         socket_hub.close_connections_on_shutdown(lambda: worker.alive)

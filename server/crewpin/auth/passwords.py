@@ -6,7 +6,6 @@ from functools import cache
 from uuid import UUID
 
 from werkzeug.security import check_password_hash, generate_password_hash
-from zxcvbn import zxcvbn
 
 from crewpin.auth.errors import WeakPasswordError, WrongPasswordError
 from crewpin.auth.password_links import delete_password_links, get_link_user
@@ -72,6 +71,9 @@ def verify_user_password(user: User | None, password: str, attempt: Attempt) -> 
 
 
 def _hash_new_password(password: str) -> str:
+    # Imported on first use: its word lists take 13 MB in each process.
+    from zxcvbn import zxcvbn  # noqa: PLC0415
+
     if not MIN_PASSWORD_LENGTH <= len(password) <= MAX_PASSWORD_LENGTH:
         raise WeakPasswordError(
             "length out of range", message=f"Use {MIN_PASSWORD_LENGTH} to {MAX_PASSWORD_LENGTH} characters."

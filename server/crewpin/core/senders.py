@@ -7,7 +7,6 @@ from dataclasses import dataclass
 from typing import Protocol
 
 import flask_mail
-import requests
 from flask import current_app
 
 SEND_TIMEOUT_S = 10
@@ -66,4 +65,7 @@ class RelayPushSender:
 
 
 def _post_json(url: str, payload: Mapping[str, object]) -> None:
+    # Imported on first use, because only the job process sends.
+    import requests  # noqa: PLC0415
+
     requests.post(url, json=payload, timeout=SEND_TIMEOUT_S).raise_for_status()

@@ -12,7 +12,6 @@ from crewpin.core.permissions import Permission
 from crewpin.core.thread_pool import run_in_thread_pool
 from crewpin.payroll import export, periods, preview, runs, schemas
 from crewpin.payroll.models import PayPeriod, PayRun
-from crewpin.payroll.payslip import render_payslip
 
 run_blueprint = ApiBlueprint("PayRuns", __name__)
 period_blueprint = ApiBlueprint("PayPeriods", __name__)
@@ -132,6 +131,9 @@ def get_pay_period(pay_period_id: UUID) -> Response:
 @require_permission(Permission.PAY_VIEW, Permission.PAYROLL_RUN)
 @document_download("application/pdf")
 def download_payslip(pay_period_id: UUID) -> Response:
+    # Imported on first use, to keep reportlab out of an idle worker.
+    from crewpin.payroll.payslip import render_payslip  # noqa: PLC0415
+
     payslip = periods.load_payslip(pay_period_id, viewer=get_acting_user())
     return send_download(
         run_in_thread_pool(render_payslip, payslip),

@@ -2,7 +2,6 @@ from flask import Response, jsonify
 
 from crewpin.administration.imports.schemas import ImportFileSchema, ImportQuerySchema, UserImportSchema
 from crewpin.administration.imports.service import import_users
-from crewpin.administration.imports.template import build_template_workbook
 from crewpin.core.access import get_acting_user, require_permission
 from crewpin.core.blueprint import ApiBlueprint
 from crewpin.core.database import JsonObject, db
@@ -39,4 +38,7 @@ def create_user_import(files: JsonObject, arguments: JsonObject) -> Response:
 @require_permission(Permission.USERS_MANAGE)
 @document_download(XLSX_MEDIA_TYPE)
 def download_user_import_template() -> Response:
+    # Imported on first use, to keep openpyxl out of an idle worker.
+    from crewpin.administration.imports.template import build_template_workbook  # noqa: PLC0415
+
     return send_download(build_template_workbook(), content_type=XLSX_MEDIA_TYPE, file_name="crewpin-people.xlsx")

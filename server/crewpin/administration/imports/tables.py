@@ -9,9 +9,6 @@ from collections.abc import Iterable, Iterator
 from itertools import islice
 from typing import TYPE_CHECKING, cast
 
-import openpyxl
-from openpyxl.cell.read_only import EmptyCell, ReadOnlyCell
-
 from crewpin.administration.imports.errors import (
     ImportTooLargeError,
     UnclosedQuoteError,
@@ -21,6 +18,7 @@ from crewpin.administration.imports.errors import (
 from crewpin.core.limits import MAX_FILE_BYTES, MEBIBYTE
 
 if TYPE_CHECKING:
+    from openpyxl.cell.read_only import EmptyCell, ReadOnlyCell
     from openpyxl.worksheet._read_only import ReadOnlyWorksheet
 
 CSV_DELIMITERS = ",;\t|"
@@ -80,6 +78,9 @@ def _build_unclosed_quote_error(row_number: int) -> UnclosedQuoteError:
 
 
 def _open_sheets(content: bytes) -> list["ReadOnlyWorksheet"]:
+    # Imported on first use, to keep it out of an idle worker.
+    import openpyxl  # noqa: PLC0415
+
     try:
         unpacked_bytes = sum(member.file_size for member in zipfile.ZipFile(io.BytesIO(content)).infolist())
     except (zipfile.BadZipFile, NotImplementedError, ValueError) as error:
@@ -108,7 +109,7 @@ def _read_sheet(sheet: "ReadOnlyWorksheet") -> Table:
         raise UnreadableImportError(type(error).__name__) from error
 
 
-def _format_cell(cell: ReadOnlyCell | EmptyCell) -> str:
+def _format_cell(cell: "ReadOnlyCell | EmptyCell") -> str:
     value = cell.value
     if isinstance(value, int | float) and value == int(value) and cell.number_format:
         # A format such as 00000 displays leading zeros, which are part of a payroll id.
