@@ -57,6 +57,8 @@ from crewpin.training import assignment_routes, module_routes
 from crewpin.users import routes as profile_routes
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+# The default random_page_cost models a spinning disk, and makes PostgreSQL scan a whole table to join one page of rows.
+CONNECTION_OPTIONS = "-c timezone=UTC -c jit=off -c random_page_cost=1.1"
 
 BLUEPRINTS: list[ApiBlueprint] = [
     diagnostics_routes.health_blueprint,
@@ -159,6 +161,6 @@ def _build_flask_settings(config: Config) -> dict[str, object]:
             "hide_parameters": True,
             "json_serializer": encode_json,
             "json_deserializer": orjson.loads,
-            "connect_args": {"options": "-c timezone=UTC -c jit=off", "connect_timeout": 5},
+            "connect_args": {"options": CONNECTION_OPTIONS, "connect_timeout": 5},
         },
     }

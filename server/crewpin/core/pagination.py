@@ -3,12 +3,14 @@
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from functools import cache
-from typing import Any, Unpack
+from typing import Any, NamedTuple, Unpack, cast
 
 from flask import Response, jsonify
 from itsdangerous import BadData, URLSafeSerializer
 from marshmallow import fields, validate
-from sqlakeyset import Marker, select_page, serialize_bookmark
+from sqlakeyset import Marker, serialize_bookmark, unserialize_bookmark
+from sqlakeyset.columns import parse_ob_clause
+from sqlakeyset.paging import where_condition_for_page
 from sqlalchemy import Select, bindparam
 
 from crewpin.core.database import JsonObject, db
@@ -20,6 +22,12 @@ from crewpin.core.serialization import AnyRow, serialize_rows
 
 AnySelect = Select[Unpack[tuple[Any, ...]]]  # noqa: UP044
 RowSerializer = Callable[[Sequence[AnyRow]], list[JsonObject]]
+SortKey = tuple[Any, ...]
+
+
+class ListPosition(NamedTuple):
+    section_index: int
+    sort_key: SortKey
 
 
 class InvalidCursorError(InvalidInputError):
@@ -60,15 +68,43 @@ def build_page_schema(item_schema: type[Schema]) -> type[Schema]:
 
 
 def paginate(query: AnySelect, arguments: JsonObject, *, serialize: RowSerializer = serialize_rows) -> Page:
-    """Run one page of a column select whose ORDER BY is unique and has no nullable column.
+    """Run one page of a column select whose ORDER BY is unique and has no nullable column. It has no GROUP BY.
 
     arguments is the result of loading PageQuerySchema or a subclass.
     """
-    cursor = arguments.get("cursor")
-    bookmark = _decode_cursor(cursor, query) if cursor else None
-    rows = select_page(db.session(), query, per_page=arguments["limit"], page=bookmark)
-    next_cursor = _build_cursor_serializer(query).dumps(rows.paging.bookmark_next) if rows.paging.has_next else None
-    return Page(serialize(rows), next_cursor)
+    return paginate_sections([query], arguments, serialize=serialize)
+
+
+def paginate_sections(
+    queries: Sequence[AnySelect], arguments: JsonObject, *, serialize: RowSerializer = serialize_rows
+) -> Page:
+    """Page through the rows of each query in turn, so that each can stop early on its own index."""
+    limit, cursor = arguments["limit"], arguments.get("cursor")
+    first_section_index, sort_key = _decode_cursor(cursor, queries[0]) if cursor else (0, None)
+    rows: list[AnyRow] = []
+    positions: list[ListPosition] = []
+    for section_index in range(first_section_index, len(queries)):
+        section_rows, sort_keys = _load_rows(queries[section_index], after=sort_key, row_limit=limit + 1 - len(rows))
+        rows += section_rows
+        positions += [ListPosition(section_index, each) for each in sort_keys]
+        if len(rows) > limit:
+            return Page(serialize(rows[:limit]), _encode_cursor(positions[limit - 1], queries[0]))
+        sort_key = None
+    return Page(serialize(rows))
+
+
+def _load_rows(query: AnySelect, *, after: SortKey | None, row_limit: int) -> tuple[Sequence[AnyRow], list[SortKey]]:
+    """Return the rows that follow the sort key `after`, and their own sort keys.
+
+    sqlakeyset.select_page gives its added columns a new name on every call, so its statement is never cached.
+    """
+    column_count = len(query.selected_columns)
+    order_columns = parse_ob_clause(query)
+    if after is not None:
+        query = query.where(where_condition_for_page(order_columns, after, db.engine.dialect))
+    key_columns = [each.comparable_value.label(f"sort_key_{index}") for index, each in enumerate(order_columns)]
+    result = db.session.execute(query.add_columns(*key_columns).limit(row_limit)).freeze()
+    return result().columns(*range(column_count)).all(), [tuple(row[column_count:]) for row in result()]
 
 
 class PrebuiltList:
@@ -91,18 +127,24 @@ class PrebuiltList:
         if len(rows) <= limit:
             return Page(self._serialize(rows))
         last_key = tuple(getattr(rows[limit - 1], label) for label in self._order_labels)
-        next_cursor = _build_cursor_serializer(self._query).dumps(serialize_bookmark(Marker(last_key)))
-        return Page(self._serialize(rows[:limit]), next_cursor)
+        return Page(self._serialize(rows[:limit]), _encode_cursor(ListPosition(0, last_key), self._query))
 
 
-def _decode_cursor(cursor: str, query: AnySelect) -> str:
+def _encode_cursor(position: ListPosition, query: AnySelect) -> str:
+    bookmark = serialize_bookmark(Marker((position.section_index, *position.sort_key)))
+    return _build_cursor_serializer(query).dumps(bookmark)
+
+
+def _decode_cursor(cursor: str, query: AnySelect) -> ListPosition:
     try:
-        return str(_build_cursor_serializer(query).loads(cursor))
+        bookmark = _build_cursor_serializer(query).loads(cursor)
     except BadData as error:
         raise InvalidCursorError("cursor signature does not match") from error
+    values = cast(SortKey, unserialize_bookmark(bookmark).place)
+    return ListPosition(values[0], values[1:])
 
 
 def _build_cursor_serializer(query: AnySelect) -> URLSafeSerializer:
     # A bookmark's values go into SQL comparisons, so the signature binds it to the list that issued it.
     labels = ",".join(query.selected_columns.keys())
-    return URLSafeSerializer(get_config().secret_key, salt=f"cursor:{labels}")
+    return URLSafeSerializer(get_config().secret_key, salt=f"list-position:{labels}")

@@ -24,7 +24,7 @@ class Incident(Model):
     __table_args__ = (Index(None, "created_at", "id"), Index(None, "status", "created_at", "id"))
 
     event_id: Mapped[UUID] = mapped_column(ForeignKey("events.id"), index=True)
-    reporter_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    reporter_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     subject_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     severity: Mapped[IncidentSeverity]
     description: Mapped[str]

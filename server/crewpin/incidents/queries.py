@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, false, func, or_, select
+from sqlalchemy import ColumnElement, and_, any_, false, func, or_, select, true
 from sqlalchemy.orm import aliased
 
 from crewpin.core.access import ActingUser
@@ -18,8 +18,11 @@ from crewpin.users.models import User
 
 
 def build_visible_scope(user: ActingUser) -> ColumnElement[bool]:
-    """A condition on Incident joined to Event. The person named sees a report only if they wrote it."""
-    is_overseer = and_(build_event_scope(user), Incident.subject_user_id.is_distinct_from(user.id))
+    """The person named sees a report only if they wrote it."""
+    # An array, because PostgreSQL uses no index for IN (SELECT ...) inside OR.
+    event_ids = func.array(select(Event.id).where(build_event_scope(user)).correlate(None).scalar_subquery())
+    is_in_scope = true() if user.has_permission(Permission.EVENTS_ALL) else Incident.event_id == any_(event_ids)
+    is_overseer = and_(is_in_scope, Incident.subject_user_id.is_distinct_from(user.id))
     return or_(Incident.reporter_id == user.id, is_overseer)
 
 
@@ -30,7 +33,7 @@ def build_can_resolve(user: ActingUser) -> ColumnElement[bool]:
 def can_view_photo(file_id: UUID, user: ActingUser) -> bool:
     if not user.has_permission(Permission.INCIDENTS_REPORT):
         return False
-    query = select(IncidentPhoto).join(Incident).join(Event).where(IncidentPhoto.file_id == file_id)
+    query = select(IncidentPhoto).join(Incident).where(IncidentPhoto.file_id == file_id)
     return db.session.scalars(select(query.where(build_visible_scope(user)).exists())).one()
 
 

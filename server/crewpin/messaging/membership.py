@@ -13,8 +13,8 @@ from crewpin.messaging.errors import ThreadNotFoundError
 from crewpin.messaging.models import Thread
 from crewpin.scheduling.enums import ShiftStatus
 from crewpin.scheduling.models import Event, EventManager, Shift
-from crewpin.users.models import Organization, OrganizationType, Role, User
-from crewpin.users.queries import IS_ACTIVE_USER, match_search_terms, select_user_ids_with_permission
+from crewpin.users.models import Organization, Role, User
+from crewpin.users.queries import IS_ACTIVE_USER, IS_AGENCY_USER, match_search_terms, select_user_ids_with_permission
 
 # Whoever fills shifts or runs accounts works with everyone in the agency.
 AGENCY_WIDE_PERMISSIONS = frozenset([Permission.SHIFTS_MANAGE, Permission.EVENTS_ALL, Permission.USERS_MANAGE])
@@ -23,16 +23,13 @@ _CAN_MESSAGE = and_(
     IS_ACTIVE_USER,
     User.role_id.in_(select(Role.id).where(Role.permissions.contains([Permission.MESSAGES_SEND])).correlate(None)),
 )
-_IS_AGENCY_USER = User.org_id.in_(
-    select(Organization.id).where(Organization.type == OrganizationType.AGENCY).correlate(None)
-)
 _bookings = union_all(
     select(Shift.event_id, Shift.user_id).where(Shift.status != ShiftStatus.CANCELLED),
     select(EventManager.event_id, EventManager.user_id),
 ).subquery()
 # (event_id, user_id). A person with several shifts at the event appears once for each.
 TEAM_MEMBERS = (
-    select(_bookings).join(User, User.id == _bookings.c.user_id).where(_CAN_MESSAGE, _IS_AGENCY_USER).subquery()
+    select(_bookings).join(User, User.id == _bookings.c.user_id).where(_CAN_MESSAGE, IS_AGENCY_USER).subquery()
 )
 
 
@@ -108,9 +105,9 @@ def _match_contacts(user: ActingUser) -> ColumnElement[bool]:
     if user.is_client:
         return User.id.in_(select(EventManager.user_id).join(Event).where(Event.org_id == user.org_id))
     managed_client_ids = select(Event.org_id).join(EventManager).where(EventManager.user_id == user.id)
-    is_managed_client = and_(~_IS_AGENCY_USER, User.org_id.in_(managed_client_ids))
+    is_managed_client = and_(~IS_AGENCY_USER, User.org_id.in_(managed_client_ids))
     if user.permissions & AGENCY_WIDE_PERMISSIONS:
-        return or_(_IS_AGENCY_USER, is_managed_client)
+        return or_(IS_AGENCY_USER, is_managed_client)
     # PostgreSQL applies an array inside the UNION, where it uses the indexes. With IN it reads every shift.
     own_event_ids = func.array(select_team_event_ids(user.id).scalar_subquery())
     teammate_ids = select(TEAM_MEMBERS.c.user_id).where(TEAM_MEMBERS.c.event_id == any_(own_event_ids))

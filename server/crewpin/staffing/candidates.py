@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import Float, Integer, cast, func, select
+from sqlalchemy import Float, func, null, select
 
 from crewpin.core.access import ActingUser
 from crewpin.core.database import JsonObject, db
@@ -17,52 +17,44 @@ from crewpin.scheduling.errors import ShiftNotFoundError
 from crewpin.scheduling.local_time import compute_week_start
 from crewpin.scheduling.models import Event, Shift
 from crewpin.scheduling.scope import build_event_scope, get_event_in_scope
-from crewpin.staffing.eligibility import Booking, build_booking_checks, build_first_reason
+from crewpin.staffing.eligibility import Booking, build_booking_checks, build_first_reason, build_is_eligible
 from crewpin.staffing.proposals import Candidate, Vacancy, propose_assignments
 from crewpin.users.models import Role, User
 from crewpin.users.queries import match_search_terms
 
+_HAS_SIGNED_IN = User.last_sign_in_at.is_not(None).label("has_signed_in")
 
-def _select_candidates(shift: Shift) -> AnySelect:
-    """Select every worker with their booked hours in the shift's week, and the reason if they are not eligible."""
+
+def _select_week_hours(shift: Shift) -> AnySelect:
+    """Select the sum of the booked hours in the shift's week. The caller filters or groups by user."""
     week_start = compute_week_start(shift.work_date)
     worked_s = func.date_part("epoch", Shift.end - Shift.start, type_=Float) - Shift.break_min * 60
-    week_totals = (
-        select(Shift.user_id, func.sum(worked_s).label("total_s"))
-        .where(
-            Shift.work_date.between(week_start, week_start + timedelta(days=6)),
-            Shift.status != ShiftStatus.CANCELLED,
-            Shift.no_show_at.is_(None),
-        )
-        .group_by(Shift.user_id)
-        .subquery()
+    return select((func.round(func.sum(worked_s) / 36, type_=Float) / 100).label("hours")).where(
+        Shift.work_date.between(week_start, week_start + timedelta(days=6)),
+        # True of those shifts in any time zone. It keeps one person's history out of the index scan.
+        Shift.end > shift.start - timedelta(days=9),
+        Shift.status != ShiftStatus.CANCELLED,
+        Shift.no_show_at.is_(None),
     )
-    return SELECT_WORKER_IDS.add_columns(
-        User.name,
-        (func.round(func.coalesce(week_totals.c.total_s, 0) / 36, type_=Float) / 100).label("week_hours"),
-        build_first_reason(build_booking_checks(Booking.from_shift(shift, User.id))).label("reason"),
-        User.last_sign_in_at.is_not(None).label("has_signed_in"),
-    ).outerjoin(week_totals, week_totals.c.user_id == User.id)
 
 
-def select_picker_rows(shift_id: UUID, *, user: ActingUser, search: str) -> AnySelect:
-    """Eligible people come first, each group by name."""
+def select_picker_sections(shift_id: UUID, *, user: ActingUser, search: str) -> list[AnySelect]:
+    """Select the eligible people by name, and then the others by name with their reason."""
     shift = db.session.scalar(select(Shift).join(Event).where(Shift.id == shift_id, build_event_scope(user)))
     if shift is None:
         raise ShiftNotFoundError(f"shift_id={shift_id} user_id={user.id}")
-    candidates = (
-        _select_candidates(shift)
-        .add_columns(User.sort_name)
+    checks = build_booking_checks(Booking.from_shift(shift, User.id))
+    week_hours = _select_week_hours(shift).where(Shift.user_id == User.id).scalar_subquery()
+    workers = (
+        SELECT_WORKER_IDS.add_columns(User.name, func.coalesce(week_hours, 0).label("week_hours"), _HAS_SIGNED_IN)
         .where(match_search_terms(User.sort_name, search))
-        .cte("candidates")
-        # Otherwise PostgreSQL evaluates the checks twice, for the order and for the column.
-        .prefix_with("MATERIALIZED")
+        .order_by(User.sort_name, User.id)
     )
-    columns = candidates.c
-    rank = cast(columns.reason.is_not(None), Integer).label("rank")
-    return select(columns.id, columns.name, columns.week_hours, columns.reason, columns.has_signed_in).order_by(
-        rank, columns.sort_name, columns.id
-    )
+    is_eligible = build_is_eligible(checks)
+    return [
+        workers.add_columns(null().label("reason")).where(is_eligible),
+        workers.add_columns(build_first_reason(checks).label("reason")).where(~is_eligible),
+    ]
 
 
 def propose_event_assignments(event_id: UUID, *, user: ActingUser, now: datetime) -> JsonObject:
@@ -96,13 +88,29 @@ def _build_vacancies(shifts: Sequence[Shift]) -> list[Vacancy]:
             shift_ids=[shift.id for shift in group],
             start=group[0].start,
             end=group[0].end,
-            candidates=_list_eligible_candidates(group[0]),
+            # With this many, a vacancy can be filled whomever the others take, and is ordered after any that cannot.
+            candidates=_list_eligible_candidates(group[0], row_limit=2 * len(shifts)),
         )
         for group in shifts_by_terms.values()
     ]
 
 
-def _list_eligible_candidates(shift: Shift) -> list[Candidate]:
-    query = _select_candidates(shift).where(~Role.permissions.contains([Permission.SHIFTS_MANAGE]))
-    rows = db.session.execute(query)
-    return [Candidate(row.id, row.name, row.week_hours, row.has_signed_in) for row in rows if row.reason is None]
+def _list_eligible_candidates(shift: Shift, *, row_limit: int) -> list[Candidate]:
+    """List the eligible people with the fewest hours. Sorting comes first, so that only the first few are checked."""
+    week_totals = _select_week_hours(shift).add_columns(Shift.user_id).group_by(Shift.user_id).subquery()
+    week_hours = func.coalesce(week_totals.c.hours, 0).label("week_hours")
+    workers = (
+        SELECT_WORKER_IDS.add_columns(User.name, week_hours, _HAS_SIGNED_IN)
+        .outerjoin(week_totals, week_totals.c.user_id == User.id)
+        .where(~Role.permissions.contains([Permission.SHIFTS_MANAGE]))
+        .order_by(week_hours, _HAS_SIGNED_IN.desc(), User.name)
+        .subquery()
+    )
+    reason = build_first_reason(build_booking_checks(Booking.from_shift(shift, workers.c.id)))
+    query = (
+        select(workers)
+        .where(reason.is_(None))
+        .order_by(workers.c.week_hours, workers.c.has_signed_in.desc(), workers.c.name)
+        .limit(row_limit)
+    )
+    return [Candidate(*row) for row in db.session.execute(query)]

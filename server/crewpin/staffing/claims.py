@@ -41,16 +41,17 @@ def _build_is_claimable(now: datetime) -> ColumnElement[bool]:
 def select_claimable_shifts(user: ActingUser, *, is_grouped: bool, now: datetime) -> AnySelect:
     """Select the shifts that user can claim. With is_grouped, one shift stands for all those with its terms."""
     is_eligible = build_is_eligible(build_booking_checks(Booking.from_shift_columns(literal(user.id))))
-    query = SELECT_SHIFTS.where(is_eligible).order_by(Shift.start, Shift.id)
-    if not is_grouped:
-        return query.where(_build_is_claimable(now))
-    lines = (
-        select(cast(func.min(cast(Shift.id, Text)), Uuid).label("shift_id"), func.count().label("open_slot_count"))
-        .where(_build_is_claimable(now))
-        .group_by(*LINE_COLUMNS)
-        .subquery()
-    )
-    return query.join(lines, lines.c.shift_id == Shift.id).add_columns(lines.c.open_slot_count)
+    if is_grouped:
+        first_id = cast(func.min(cast(Shift.id, Text)), Uuid).label("shift_id")
+        slots = select(first_id, Shift.start, func.count().label("open_slot_count")).group_by(*LINE_COLUMNS)
+    else:
+        first_id = Shift.id.label("shift_id")
+        slots = select(first_id, Shift.start)
+    # Sorted first, so that the checks and joins stop when the page is full.
+    ordered = slots.where(_build_is_claimable(now)).order_by(Shift.start, first_id).subquery()
+    query = SELECT_SHIFTS.join(ordered, ordered.c.shift_id == Shift.id).where(is_eligible)
+    query = query.order_by(ordered.c.start, ordered.c.shift_id)
+    return query.add_columns(ordered.c.open_slot_count) if is_grouped else query
 
 
 def get_visible_shift(shift_id: UUID, *, user: ActingUser, now: datetime) -> JsonObject:

@@ -7,7 +7,7 @@ from dataclasses import dataclass
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, Uuid, and_, case, exists, func, literal, not_, or_
+from sqlalchemy import ColumnElement, SQLColumnExpression, Uuid, and_, case, exists, false, literal, not_, true
 from sqlalchemy.orm import aliased
 
 from crewpin.documents.requirements import build_lacks_certification
@@ -91,10 +91,9 @@ def build_booking_checks(booking: Booking) -> FailedChecks:
     other = aliased(Shift, name="other_shifts")
     has_overlap = exists().where(
         other.user_id == booking.user_id,
-        # With these conditions, PostgreSQL can use the partial index of the overlap constraint.
-        other.user_id.is_not(None),
-        other.status != literal(ShiftStatus.CANCELLED.value, literal_execute=True),
-        func.tstzrange(other.start, other.end).bool_op("&&")(func.tstzrange(booking.start, booking.end)),
+        other.status != ShiftStatus.CANCELLED,
+        other.end > booking.start,
+        other.start < booking.end,
     )
     return {IneligibilityReason.ALREADY_BOOKED: has_overlap.correlate_except(other)} | build_requirement_checks(booking)
 
@@ -105,4 +104,6 @@ def build_first_reason(checks: FailedChecks) -> ColumnElement[str | None]:
 
 
 def build_is_eligible(checks: FailedChecks) -> ColumnElement[bool]:
-    return not_(or_(*checks.values()))
+    # PostgreSQL expects a CASE to pass half the rows, so a list reads its index in order and stops at a full page.
+    # With NOT and OR it expects almost none to pass, and checks every row.
+    return case(*((condition, false()) for condition in checks.values()), else_=true())

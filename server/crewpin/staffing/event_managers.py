@@ -17,14 +17,10 @@ from crewpin.scheduling.local_time import format_local_start
 from crewpin.scheduling.models import Event, EventManager
 from crewpin.scheduling.venues import get_venue
 from crewpin.staffing.errors import InvalidFieldError
-from crewpin.users.models import Organization, OrganizationType, User
-from crewpin.users.queries import select_user_ids_with_permission
+from crewpin.users.models import User
+from crewpin.users.queries import IS_AGENCY_USER, select_user_ids_with_permission
 
-_SELECT_POSSIBLE_MANAGER_IDS = (
-    select_user_ids_with_permission(Permission.EVENTS_VIEW)
-    .join(User.organization)
-    .where(Organization.type == OrganizationType.AGENCY)
-)
+_SELECT_POSSIBLE_MANAGER_IDS = select_user_ids_with_permission(Permission.EVENTS_VIEW).where(IS_AGENCY_USER)
 
 
 def list_possible_managers() -> list[JsonObject]:

@@ -53,7 +53,9 @@ def select_events(user: ActingUser, filters: JsonObject, *, now: datetime) -> An
     if filters.get("period") is EventPeriod.PAST:
         return query.where(Event.end < now).order_by(Event.start.desc(), Event.id.desc())
     if filters.get("period") is EventPeriod.UPCOMING:
-        query = query.where(Event.end >= now)
+        # Implied by the other condition, but it lets the index scan by start skip the past events.
+        starts = select(Event.start).where(Event.end >= now).correlate(None).cte().prefix_with("MATERIALIZED")
+        query = query.where(Event.end >= now, Event.start >= select(func.min(starts.c.start)).scalar_subquery())
     return query.order_by(Event.start, Event.id)
 
 

@@ -9,7 +9,7 @@ from crewpin.core.access import get_acting_user, require_permission
 from crewpin.core.blueprint import ApiBlueprint
 from crewpin.core.database import JsonObject, db
 from crewpin.core.dependencies import get_now
-from crewpin.core.pagination import Page, build_page_schema, paginate
+from crewpin.core.pagination import Page, build_page_schema, paginate_sections
 from crewpin.core.permissions import Permission
 from crewpin.scheduling.scope import lock_shift_in_scope
 from crewpin.scheduling.shift_queries import load_shift, load_shifts
@@ -102,8 +102,8 @@ def fill_shifts(values: JsonObject, event_id: UUID) -> None:
 @blueprint.response(200, build_page_schema(schemas.CandidateSchema))
 def list_candidates(arguments: JsonObject, shift_id: UUID) -> Response:
     """List everyone who works shifts: eligible people first, and the others with their reason."""
-    query = candidates.select_picker_rows(shift_id, user=get_acting_user(), search=arguments["q"])
-    return paginate(query, arguments).to_response()
+    sections = candidates.select_picker_sections(shift_id, user=get_acting_user(), search=arguments["q"])
+    return paginate_sections(sections, arguments).to_response()
 
 
 @blueprint.get("/events/<uuid:event_id>/proposals")

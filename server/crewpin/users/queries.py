@@ -13,6 +13,10 @@ from crewpin.users.roles import MAX_CLIENT_PERMISSIONS
 
 # A user who has requested deletion works as before.
 IS_ACTIVE_USER = User.status != UserStatus.DEACTIVATED
+# Phrased by exclusion: after a join to the one agency row, PostgreSQL expects few users and reads them all.
+IS_AGENCY_USER = User.org_id.not_in(
+    select(Organization.id).where(Organization.type == OrganizationType.CLIENT).correlate(None)
+)
 
 
 def select_users() -> AnySelect:
@@ -49,7 +53,7 @@ def select_user_ids_with_permission(*permissions: Permission) -> Select[UUID]:
     query = select(User.id).join(User.role).where(IS_ACTIVE_USER, Role.permissions.contains(list(permissions)))
     if MAX_CLIENT_PERMISSIONS.issuperset(permissions):
         return query
-    return query.join(User.organization).where(Organization.type == OrganizationType.AGENCY)
+    return query.where(IS_AGENCY_USER)
 
 
 def match_search_terms(folded_column: QueryableAttribute[str] | ColumnElement[str], search: str) -> ColumnElement[bool]:
