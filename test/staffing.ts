@@ -121,3 +121,10 @@ export async function pressControl(
 export async function setField(label: string, text: string): Promise<void> {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
 }
+
+const LATENCY_MS = 50;
+
+/** A form lifts its discard guard while it saves, so the response must follow a render, as a real one does. */
+export function respondAfterRender<Body>(body: Body): Promise<Body> {
+  return new Promise((resolve) => setTimeout(() => resolve(body), LATENCY_MS));
+}

@@ -135,8 +135,13 @@ export const scenes: Scene[] = [
   },
   {
     ...readiness,
-    state: 'unconfirmed',
-    getParams: addEventParams({ gap: 'unconfirmed' }),
+    state: 'ineligible',
+    getParams: addEventParams({ gap: 'ineligible' }),
+    prepare: ({ page }) =>
+      page
+        .getByRole('button', { name: /Certification|Training|Unavailable/ })
+        .first()
+        .click(),
   },
 
   { ...buildScene('venues', 'Venues'), dataStates: LIST_STATES },

@@ -7,6 +7,7 @@ import {
   buildPage,
   pressControl,
   renderAsAdmin,
+  respondAfterRender,
   servePlanning,
   setField,
   VENUE,
@@ -48,6 +49,19 @@ describe('a venue', () => {
     await pressControl('button', 'Use my location');
 
     expect(await screen.findByDisplayValue('51.51, -0.13')).toBeOnTheScreen();
+  });
+
+  test('takes its position from a tap on the map', async () => {
+    await renderVenueForm();
+
+    await fireEvent(screen.getByTestId('map'), 'press', {
+      lat: 51.52,
+      lng: -0.14,
+    });
+
+    expect(screen.getByLabelText('Coordinates')).toHaveDisplayValue(
+      '51.52, -0.14',
+    );
   });
 
   test('offers the settings when location is denied', async () => {
@@ -106,7 +120,9 @@ describe('a position', () => {
       'GET /positions/:id/workers',
       buildPage([{ id: 'user-2', name: 'Tom Berg', isMember: false }]),
     );
-    server.on('POST /positions', ({ body }) => ({ ...BARTENDER, ...body }));
+    server.on('POST /positions', ({ body }) =>
+      respondAfterRender({ ...BARTENDER, ...body }),
+    );
     server.on('PATCH /positions/:id', BARTENDER);
     server.on('PUT /positions/:id/requirements', {});
     return server;

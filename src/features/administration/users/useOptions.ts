@@ -1,14 +1,12 @@
-import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SelectOption } from '@/components';
 import { usePagedList } from '@/hooks/usePagedList';
 import { useCurrentUser } from '@/hooks/useSession';
+import { MAX_PAGE_SIZE, useWholeList } from '@/hooks/useWholeList';
 import { api, useListRolesQuery, type Role } from '@/services/api/generated';
 
 import { describePermissions } from '../roles/permissionGroups';
-
-const MAX_PAGE_SIZE = 200;
 
 export function useRolesQuery() {
   return useListRolesQuery({ limit: MAX_PAGE_SIZE });
@@ -30,14 +28,12 @@ export function useOrganizationOptions(): SelectOption[] {
   const { t } = useTranslation('administration');
   // Only the agency's own users can hold users.manage.
   const { orgId, orgName } = useCurrentUser();
-  const clients = usePagedList(api.endpoints.listOrganizations, {
-    type: 'client',
-    limit: MAX_PAGE_SIZE,
-  });
-
-  // The picker searches on the phone, so each page that arrives requests the next.
-  const loadNextPage = useEffectEvent(clients.loadMore);
-  useEffect(() => loadNextPage(), [clients.items.length]);
+  const clients = useWholeList(
+    usePagedList(api.endpoints.listOrganizations, {
+      type: 'client',
+      limit: MAX_PAGE_SIZE,
+    }),
+  );
 
   return [
     { value: orgId, label: orgName, description: t('userForm.agency') },

@@ -5,17 +5,16 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
-  DiscardGuard,
+  FormScreen,
   MultiSelectField,
-  Screen,
   Section,
   SelectField,
-  StackHeader,
   TextField,
 } from '@/components';
 import { addDays, MINUTE_MS, toIsoDate } from '@/formatting';
 import { useNow } from '@/hooks/useNow';
 import { usePagedList } from '@/hooks/usePagedList';
+import { MAX_PAGE_SIZE, useWholeList } from '@/hooks/useWholeList';
 import { useWrite } from '@/hooks/useWrite';
 import type { ScreenProps } from '@/navigation/routes';
 import {
@@ -30,7 +29,6 @@ import {
 } from '@/services/api/generated';
 
 import { PendingScreen } from '../components/PendingScreen';
-import { MAX_PAGE_SIZE, useWholeList } from '../hooks/useWholeList';
 import { buildResolver, showInvalidFormToast } from '../validation';
 import { EventLinesField } from './EventLinesField';
 import { EventTimeFields } from './EventTimeFields';
@@ -125,26 +123,17 @@ function EventEditor({
   );
 
   return (
-    <Screen
-      header={
-        <StackHeader
-          title={title}
-          subtitle={event?.filledCount ? t('eventForm.notifyHint') : undefined}
-        />
-      }
-      footer={
-        <Button
-          label={t(event ? 'eventForm.save' : 'eventForm.create')}
-          requiresConnection
-          isLoading={save.isPending}
-          onPress={form.handleSubmit(
-            (values) => save.run(values),
-            showInvalidFormToast,
-          )}
-        />
-      }
+    <FormScreen
+      title={title}
+      subtitle={event?.filledCount ? t('eventForm.notifyHint') : undefined}
+      submitLabel={t(event ? 'eventForm.save' : 'eventForm.create')}
+      onSubmit={form.handleSubmit(
+        (values) => save.run(values),
+        showInvalidFormToast,
+      )}
+      isDirty={form.formState.isDirty}
+      isSubmitting={save.isPending}
     >
-      <DiscardGuard isDirty={form.formState.isDirty && !save.isPending} />
       <TextField
         control={control}
         name="name"
@@ -212,6 +201,6 @@ function EventEditor({
           isOptional
         />
       </Section>
-    </Screen>
+    </FormScreen>
   );
 }

@@ -18,10 +18,10 @@ import {
   type IsoDate,
 } from '@/formatting';
 import { usePagedList } from '@/hooks/usePagedList';
+import { MAX_PAGE_SIZE, useWholeList } from '@/hooks/useWholeList';
 import { api, type Event } from '@/services/api/generated';
 
 import { EventCard } from '../components/EventCard';
-import { MAX_PAGE_SIZE, useWholeList } from '../hooks/useWholeList';
 
 interface EventListProps {
   today: IsoDate;

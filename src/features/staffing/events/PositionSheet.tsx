@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { OptionSheet } from '@/components';
 import { formatRate } from '@/formatting';
 import { usePagedList } from '@/hooks/usePagedList';
+import { MAX_PAGE_SIZE, useWholeList } from '@/hooks/useWholeList';
 import { useCurrentUser } from '@/hooks/useSession';
 import { api, type Position } from '@/services/api/generated';
-
-import { MAX_PAGE_SIZE, useWholeList } from '../hooks/useWholeList';
 
 const OTHER_ROLE = 'other';
 
@@ -36,6 +35,7 @@ export function PositionSheet({
   return (
     <OptionSheet
       {...sheet}
+      isOpen={sheet.isOpen && !positions.isLoading}
       title={t('lineForm.position')}
       message={positions.error?.message}
       options={[

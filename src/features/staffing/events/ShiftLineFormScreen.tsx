@@ -3,15 +3,7 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  DiscardGuard,
-  Field,
-  PickerValue,
-  Screen,
-  StackHeader,
-  Touchable,
-} from '@/components';
+import { FormScreen, Field, PickerValue, Touchable } from '@/components';
 import { useWrite } from '@/hooks/useWrite';
 import type { ScreenProps } from '@/navigation/routes';
 import {
@@ -105,18 +97,14 @@ function LineEditor({ title, event, line }: LineEditorProps) {
   };
 
   return (
-    <Screen
-      header={<StackHeader title={title} subtitle={event.name} />}
-      footer={
-        <Button
-          label={t(line ? 'lineForm.save' : 'lines.add')}
-          requiresConnection
-          isLoading={save.isPending}
-          onPress={submit}
-        />
-      }
+    <FormScreen
+      title={title}
+      subtitle={event.name}
+      submitLabel={t(line ? 'lineForm.save' : 'lines.add')}
+      onSubmit={submit}
+      isDirty={form.formState.isDirty}
+      isSubmitting={save.isPending}
     >
-      <DiscardGuard isDirty={form.formState.isDirty && !save.isPending} />
       <Field label={t('lineForm.position')}>
         <Touchable
           aria-label={`${t('lineForm.position')}, ${positionText}`}
@@ -137,6 +125,6 @@ function LineEditor({ title, event, line }: LineEditorProps) {
         selectedId={values.positionId}
         onSelect={selectPosition}
       />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -8,6 +8,7 @@ import {
   buildPlannedEvent,
   pressControl,
   renderAsAdmin,
+  respondAfterRender,
   servePlanning,
   setField,
   VENUE,
@@ -17,14 +18,14 @@ import { buildUser, CLIENT_PERMISSIONS } from '@test/users';
 fixDateForTests('2027-01-14T12:00:00Z');
 
 describe('the Events tab', () => {
+  const findCard = () => screen.findByRole('button', { name: /Cup Final/ });
+
   test('shows how ready an upcoming event is', async () => {
     await renderAsAdmin({ server: servePlanning(), screen: ['Events'] });
 
-    expect(
-      await screen.findByRole('button', {
-        name: /Cup Final.*0\/3 ready.*2 unfilled.*1 unconfirmed/,
-      }),
-    ).toBeOnTheScreen();
+    expect(await findCard()).toHaveTextContent(
+      /0\/3 ready.*2 unfilled.*1 unconfirmed/,
+    );
   });
 
   test('shows who has arrived at a live event', async () => {
@@ -35,11 +36,9 @@ describe('the Events tab', () => {
     });
     await renderAsAdmin({ server: servePlanning(event), screen: ['Events'] });
 
-    expect(
-      await screen.findByRole('button', {
-        name: /2\/3 on site.*Live.*1 not arrived/,
-      }),
-    ).toBeOnTheScreen();
+    expect(await findCard()).toHaveTextContent(
+      /2\/3 on site.*Live.*1 not arrived/,
+    );
   });
 
   test('the week view totals each day', async () => {
@@ -145,7 +144,7 @@ describe('a new event', () => {
     const venue = { ...VENUE, id: 'venue-2', name: 'The Loft' };
     server.on('POST /venues', () => {
       server.on('GET /venues', buildPage([VENUE, venue]));
-      return venue;
+      return respondAfterRender(venue);
     });
 
     await pressControl('button', 'Venue, Dockside Hall');

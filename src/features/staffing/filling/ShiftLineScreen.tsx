@@ -13,6 +13,7 @@ import {
 } from '@/components';
 import type { ScreenProps } from '@/navigation/routes';
 import {
+  useCancelShiftsMutation,
   useGetEventQuery,
   useGetRosterQuery,
   type Event,
@@ -20,11 +21,11 @@ import {
   type ShiftLine,
 } from '@/services/api/generated';
 
+import { DestructiveButton } from '../components/DestructiveButton';
 import { MissingLineScreen } from '../components/MissingLineScreen';
 import { PendingScreen } from '../components/PendingScreen';
 import { findLine, formatLineName } from '../shiftLines';
 import { AssigneeSheet, type Assignee } from './AssigneeSheet';
-import { CancelLineButton } from './CancelLineButton';
 import { LineSummary } from './LineSummary';
 
 const STATUS_TONES = {
@@ -60,6 +61,7 @@ function LineBookings({ event, line }: { event: Event; line: ShiftLine }) {
   const navigation = useNavigation();
   const eventId = event.id;
   const roster = useGetRosterQuery({ eventId });
+  const [cancelShifts] = useCancelShiftsMutation();
   const [assignee, setAssignee] = useState<Assignee | null>(null);
   const { shiftIds, openShiftIds } = line;
   const [openShiftId] = openShiftIds;
@@ -134,7 +136,18 @@ function LineBookings({ event, line }: { event: Event; line: ShiftLine }) {
           title: t('line.emptyTitle'),
           message: t('line.emptyMessage'),
         }}
-        footer={<CancelLineButton eventId={eventId} line={line} />}
+        footer={
+          <DestructiveButton
+            label={t('line.cancel')}
+            title={t('line.cancelTitle', { name: formatLineName(line) })}
+            message={t('line.cancelMessage')}
+            cancelLabel={t('line.keep')}
+            successMessage={t('line.cancelled')}
+            write={() =>
+              cancelShifts({ eventId, shiftBatch: { shiftIds } }).unwrap()
+            }
+          />
+        }
       />
       <AssigneeSheet
         eventId={eventId}

@@ -221,7 +221,7 @@ describe('readiness', () => {
     ]);
     server.on('PATCH /shifts/:id', {});
 
-    await pressControl('button', /Tom Berg.*Certification missing/);
+    await pressControl('button', /Certification missing/);
     await pressControl('button', 'Take off this shift');
     await screen.findByText('Take Tom Berg off this shift?');
     await pressControl('button', 'Take off this shift');

@@ -3,14 +3,11 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Button,
-  DiscardGuard,
+  FormScreen,
   ListGroup,
   ListRow,
   MoneyField,
-  Screen,
   Section,
-  StackHeader,
   SwitchField,
   TextField,
 } from '@/components';
@@ -25,7 +22,7 @@ import {
   type PositionRequirements,
 } from '@/services/api/generated';
 
-import { DeleteButton } from '../components/DeleteButton';
+import { DestructiveButton } from '../components/DestructiveButton';
 import { PendingScreen } from '../components/PendingScreen';
 import { buildResolver } from '../validation';
 import {
@@ -86,7 +83,7 @@ function PositionEditor({
   const { t } = useTranslation('staffing');
   const { currency } = useCurrentUser();
   const savePosition = useSavePosition(position?.id);
-  const [deletePosition] = useDeletePositionMutation();
+  const [deletePosition, deletion] = useDeletePositionMutation();
   // The cached position can be older than the one that the refetch returns.
   const form = useForm<PositionValues, unknown, ValidPositionValues>({
     resolver: buildResolver(positionSchema),
@@ -104,29 +101,17 @@ function PositionEditor({
         ? navigation.goBack()
         : navigation.replace('PositionMembers', { positionId: saved.id }),
   });
-  const remove = useWrite(
-    (positionId: string) => deletePosition({ positionId }).unwrap(),
-    {
-      successMessage: t('positions.deleted'),
-      onSuccess: navigation.goBack,
-    },
-  );
 
   return (
-    <Screen
-      header={<StackHeader title={title} />}
-      footer={
-        <Button
-          label={t('positions.save')}
-          requiresConnection
-          isLoading={save.isPending}
-          onPress={form.handleSubmit((values) => save.run(values))}
-        />
+    <FormScreen
+      title={title}
+      submitLabel={t('positions.save')}
+      onSubmit={form.handleSubmit((values) => save.run(values))}
+      isDirty={
+        form.formState.isDirty && !deletion.isLoading && !deletion.isSuccess
       }
+      isSubmitting={save.isPending}
     >
-      <DiscardGuard
-        isDirty={form.formState.isDirty && !save.isPending && !remove.isPending}
-      />
       <TextField
         control={control}
         name="name"
@@ -170,14 +155,14 @@ function PositionEditor({
       </Section>
       <RequirementFields form={form} />
       {position && (
-        <DeleteButton
+        <DestructiveButton
           label={t('positions.delete')}
-          name={position.name}
+          title={t('deleteTitle', { name: position.name })}
           message={t('positions.deleteMessage')}
-          isLoading={remove.isPending}
-          onDelete={() => remove.run(position.id)}
+          successMessage={t('positions.deleted')}
+          write={() => deletePosition({ positionId: position.id }).unwrap()}
         />
       )}
-    </Screen>
+    </FormScreen>
   );
 }

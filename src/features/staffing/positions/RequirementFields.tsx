@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton, Input, MultiSelectField, Section } from '@/components';
 import { usePagedList } from '@/hooks/usePagedList';
+import { MAX_PAGE_SIZE, useWholeList } from '@/hooks/useWholeList';
 import { api, useListCertificationNamesQuery } from '@/services/api/generated';
 
-import { MAX_PAGE_SIZE, useWholeList } from '../hooks/useWholeList';
 import type { PositionValues, ValidPositionValues } from './positionValues';
 
 interface RequirementFieldsProps {

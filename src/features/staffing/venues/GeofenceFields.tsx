@@ -33,6 +33,15 @@ export function GeofenceFields({ form }: { form: UseFormReturn<VenueValues> }) {
         onChange={setPosition}
       />
       <CurrentLocationButton onLocate={setPosition} />
+      <StepperField
+        control={control}
+        name="radiusM"
+        label={t('venues.radius')}
+        hint={t('venues.radiusHint')}
+        unit={t('venues.radiusUnit')}
+        step={RADIUS_STEP_M}
+        {...RADIUS_RANGE_M}
+      />
       <TextField
         control={control}
         name="coordinates"
@@ -42,15 +51,6 @@ export function GeofenceFields({ form }: { form: UseFormReturn<VenueValues> }) {
         keyboardType="numbers-and-punctuation"
         autoCapitalize="none"
         autoCorrect={false}
-      />
-      <StepperField
-        control={control}
-        name="radiusM"
-        label={t('venues.radius')}
-        hint={t('venues.radiusHint')}
-        unit={t('venues.radiusUnit')}
-        step={RADIUS_STEP_M}
-        {...RADIUS_RANGE_M}
       />
       <SwitchField
         control={control}

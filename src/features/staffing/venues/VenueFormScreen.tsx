@@ -4,15 +4,7 @@ import { useMemo } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  DiscardGuard,
-  Screen,
-  Section,
-  SelectField,
-  StackHeader,
-  TextField,
-} from '@/components';
+import { FormScreen, Section, SelectField, TextField } from '@/components';
 import { useCurrentUser } from '@/hooks/useSession';
 import { useWrite } from '@/hooks/useWrite';
 import type { ScreenProps } from '@/navigation/routes';
@@ -24,7 +16,7 @@ import {
   type Venue,
 } from '@/services/api/generated';
 
-import { DeleteButton } from '../components/DeleteButton';
+import { DestructiveButton } from '../components/DestructiveButton';
 import { PendingScreen } from '../components/PendingScreen';
 import { showInvalidFormToast } from '../validation';
 import { GeofenceFields } from './GeofenceFields';
@@ -55,7 +47,7 @@ function VenueEditor({ route, navigation, title, venue }: VenueEditorProps) {
   const { t } = useTranslation('staffing');
   const [createVenue] = useCreateVenueMutation();
   const [updateVenue] = useUpdateVenueMutation();
-  const [deleteVenue] = useDeleteVenueMutation();
+  const [deleteVenue, deletion] = useDeleteVenueMutation();
   const storedValues = toVenueValues(venue, useCurrentUser().timeZone);
   // The cached venue can be older than the one that the refetch returns.
   const form = useForm({
@@ -86,32 +78,20 @@ function VenueEditor({ route, navigation, title, venue }: VenueEditorProps) {
           : navigation.goBack(),
     },
   );
-  const remove = useWrite(
-    (venueId: string) => deleteVenue({ venueId }).unwrap(),
-    {
-      successMessage: t('venues.deleted'),
-      onSuccess: navigation.goBack,
-    },
-  );
 
   return (
-    <Screen
-      header={<StackHeader title={title} />}
-      footer={
-        <Button
-          label={t('venues.save')}
-          requiresConnection
-          isLoading={save.isPending}
-          onPress={form.handleSubmit(
-            (values) => save.run(values),
-            showInvalidFormToast,
-          )}
-        />
+    <FormScreen
+      title={title}
+      submitLabel={t('venues.save')}
+      onSubmit={form.handleSubmit(
+        (values) => save.run(values),
+        showInvalidFormToast,
+      )}
+      isDirty={
+        form.formState.isDirty && !deletion.isLoading && !deletion.isSuccess
       }
+      isSubmitting={save.isPending}
     >
-      <DiscardGuard
-        isDirty={form.formState.isDirty && !save.isPending && !remove.isPending}
-      />
       <TextField
         control={control}
         name="name"
@@ -144,14 +124,14 @@ function VenueEditor({ route, navigation, title, venue }: VenueEditorProps) {
         />
       </Section>
       {venue && (
-        <DeleteButton
+        <DestructiveButton
           label={t('venues.delete')}
-          name={venue.name}
+          title={t('deleteTitle', { name: venue.name })}
           message={t('venues.deleteMessage')}
-          isLoading={remove.isPending}
-          onDelete={() => remove.run(venue.id)}
+          successMessage={t('venues.deleted')}
+          write={() => deleteVenue({ venueId: venue.id }).unwrap()}
         />
       )}
-    </Screen>
+    </FormScreen>
   );
 }

@@ -9,11 +9,11 @@ import {
   StackHeader,
   useNoMatchesState,
 } from '@/components';
-import { formatDistance, joinDetails } from '@/formatting';
+import { formatDistance } from '@/formatting';
 import { usePagedList } from '@/hooks/usePagedList';
 import { useSearchText } from '@/hooks/useSearchText';
 import type { ScreenProps } from '@/navigation/routes';
-import { api } from '@/services/api/generated';
+import { api, type Venue } from '@/services/api/generated';
 
 export function VenuesScreen({ navigation }: ScreenProps<'Venues'>) {
   const { t } = useTranslation('staffing');
@@ -24,6 +24,12 @@ export function VenuesScreen({ navigation }: ScreenProps<'Venues'>) {
     label: t('venues.new'),
     requiresConnection: true,
     onPress: () => navigation.navigate('VenueForm'),
+  };
+  const describeVenue = ({ address, radiusM }: Venue) => {
+    const radius = t('venues.radiusSummary', {
+      distance: formatDistance(radiusM),
+    });
+    return address ? `${address}\n${radius}` : radius;
   };
 
   return (
@@ -49,12 +55,7 @@ export function VenuesScreen({ navigation }: ScreenProps<'Venues'>) {
           <ListRow
             icon="map-pin"
             title={venue.name}
-            subtitle={joinDetails(
-              venue.address,
-              t('venues.radiusSummary', {
-                distance: formatDistance(venue.radiusM),
-              }),
-            )}
+            subtitle={describeVenue(venue)}
             badge={
               venue.weakGps
                 ? { label: t('venues.weakGps'), tone: 'warning' }
