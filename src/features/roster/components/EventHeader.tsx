@@ -19,18 +19,21 @@ import { openScreen } from '@/navigation/navigationRef';
 import { useGetThreadQuery, type Event } from '@/services/api/generated';
 
 export function EventHeader({ event }: { event: Event | undefined }) {
-  const { t } = useTranslation('roster');
+  const { t } = useTranslation(['roster', 'common']);
   const nowMs = useNow(MINUTE_MS);
   if (!event) return <StackHeader title={t('event.title')} />;
 
   const { name: venueName, timeZone } = event.venue;
-  const time = t('event.time', {
-    date: formatRelativeDate(
-      toIsoDate(event.start, timeZone),
-      toIsoDate(nowMs, timeZone),
-    ),
-    time: formatTimeRange(event.start, event.end, timeZone),
-  });
+  const date = toIsoDate(event.start, timeZone);
+  const today = toIsoDate(nowMs, timeZone);
+  const range = formatTimeRange(event.start, event.end, timeZone);
+  const time =
+    date === today
+      ? range
+      : t('common:format.dateTime', {
+          date: formatRelativeDate(date, today),
+          time: range,
+        });
   return (
     <StackHeader
       title={event.name}

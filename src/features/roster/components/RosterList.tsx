@@ -55,7 +55,7 @@ export function RosterList({
 
   const openSender = useCallback(
     ({ shiftId }: ClockEvent) => setOpenShiftId(shiftId),
-    [],
+    [setOpenShiftId],
   );
   const fillSlot = useCallback(
     (shiftId: string) =>

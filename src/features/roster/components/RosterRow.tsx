@@ -85,7 +85,7 @@ export const RosterRow = memo(function RosterRow({
           />
         ) : undefined
       }
-      hasChevron={false}
+      hasChevron={name === null && onPress !== undefined}
       onPress={onPress && (() => onPress(shiftId))}
     />
   );
