@@ -59,7 +59,7 @@ def select_booked_shifts(*, from_date: date, to_date: date, state: BookedShiftSt
         .join(Event, Event.id == booked.c.event_id)
         .join(Venue, Venue.id == Event.venue_id)
         .where(booked.c.state == state.value)
-        .order_by(booked.c.work_date, booked.c.event_id, booked.c.shift_id, booked.c.user_id)
+        .order_by(booked.c.work_date, booked.c.event_id, User.name, booked.c.shift_id, booked.c.user_id)
     )
 
 

@@ -67,3 +67,17 @@ def test_preview_counts_a_negative_adjustment_that_must_wait(
     preview = get_preview()
 
     assert (preview["grossCents"], preview["deferredAdjustmentCount"]) == (0, 1)
+
+
+def test_shifts_of_an_event_are_listed_by_name(payroll_client, create_shift, create_user, managed_event):
+    for name in ["Omar Aziz", "Ada Novak", "Maya Rossi", "Leo Okafor"]:
+        create_shift(event=managed_event, user=create_user(name=name))
+
+    response = payroll_client.get("/pay-runs/preview/shifts", query_string={**RUN_DATES, "state": "no_record"})
+
+    assert [item["userName"] for item in response.json["items"]] == [
+        "Ada Novak",
+        "Leo Okafor",
+        "Maya Rossi",
+        "Omar Aziz",
+    ]

@@ -42,7 +42,9 @@ function PersonRow({ period }: { period: PayPeriodTotals }) {
       title={period.userName}
       subtitle={joinDetails(
         formatHours(period.hours),
-        period.payrollId ?? t('run.noPayrollId'),
+        period.payrollId
+          ? t('run.payrollId', { payrollId: period.payrollId })
+          : t('run.noPayrollId'),
       )}
       value={formatMoney(period.grossCents, period.currency)}
       onPress={() => openScreen('PayPeriod', { payPeriodId: period.id })}
