@@ -39,15 +39,17 @@ def select_assignments(viewer: ActingUser, filters: JsonObject, *, now: datetime
         )
         .join_from(TrainingAssignment, User, User.id == TrainingAssignment.user_id)
         .join(TrainingModule, TrainingModule.id == TrainingAssignment.module_id)
-        .order_by(TrainingAssignment.status, TrainingAssignment.due_date, TrainingAssignment.id)
+        .order_by(TrainingAssignment.status, TrainingAssignment.due_date)
     )
     if not viewer.has_permission(Permission.TRAINING_MANAGE):
         query = query.where(TrainingAssignment.user_id == viewer.id)
     for column in (TrainingAssignment.user_id, TrainingAssignment.module_id, TrainingAssignment.status):
         if column.key in filters:
             query = query.where(column == filters[column.key])
-    # A module's list has the same people as its progress counts.
-    return query.where(IS_ACTIVE_USER) if "module_id" in filters else query
+    if "module_id" in filters:
+        # A module's list has the same people as its progress counts.
+        query = query.where(IS_ACTIVE_USER).order_by(User.sort_name)
+    return query.order_by(TrainingAssignment.id)
 
 
 def load_assignment_detail(assignment_id: UUID, *, viewer: ActingUser, now: datetime) -> JsonObject:

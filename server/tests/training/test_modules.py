@@ -137,3 +137,15 @@ def test_due_date_can_be_moved(client, create_training_assignment, create_user):
     path = f"/training-assignments/{create_training_assignment(create_user()).id}"
 
     assert client.patch(path, json={"dueDate": "2027-04-01"}).json["dueDate"] == "2027-04-01"
+
+
+def test_progress_lists_people_with_one_due_date_by_name(
+    client, create_user, create_training_module, create_training_assignment
+):
+    module = create_training_module()
+    for name in ["Omar Aziz", "Ada Novak", "Maya Rossi", "Leo Okafor"]:
+        create_training_assignment(create_user(name=name), module=module)
+
+    items = client.get("/training-assignments", query_string={"moduleId": str(module.id)}).json["items"]
+
+    assert [item["userName"] for item in items] == ["Ada Novak", "Leo Okafor", "Maya Rossi", "Omar Aziz"]

@@ -93,7 +93,7 @@ export function ModuleForm({ module, onSaved }: ModuleFormProps) {
         maxLength={MAX_LENGTHS.contentUrl}
       />
       <Section title={t('form.questions')}>
-        {questions.fields.length === 0 ? (
+        {questions.fields.length === 0 && !formState.errors.passMark ? (
           <Text color="secondary">{t('form.noQuestions')}</Text>
         ) : (
           <StepperField

@@ -1,5 +1,6 @@
 import { useController, useFieldArray, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   Button,
@@ -10,6 +11,7 @@ import {
   Stack,
   TextField,
 } from '@/components';
+import { sizes } from '@/theme';
 
 import {
   getCorrectIndexAfterRemoval,
@@ -59,6 +61,9 @@ export function QuestionEditor({
             name={`${path}.options.${optionIndex}.text`}
             label={t('form.answer', { number })}
             isLabelHidden
+            multiline
+            submitBehavior="blurAndSubmit"
+            style={styles.answer}
             maxLength={MAX_LENGTHS.option}
             action={
               options.fields.length > MIN_OPTION_COUNT && (
@@ -113,3 +118,8 @@ export function QuestionEditor({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // An answer starts one line high, and grows with its text.
+  answer: { minHeight: sizes.control },
+});
