@@ -2,6 +2,7 @@
 
 from collections import Counter
 from datetime import datetime
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import Text, and_, cast, func, null, or_, select
@@ -12,6 +13,7 @@ from crewpin.core.access import ActingUser
 from crewpin.core.database import JsonObject, db
 from crewpin.core.permissions import Permission
 from crewpin.core.serialization import serialize_rows
+from crewpin.core.shared_calls import SharedCalls
 from crewpin.scheduling.attendance_state import build_attendance_state, serialize_attendance_counts
 from crewpin.scheduling.enums import AttendanceState, ClockEventStatus, ShiftStatus
 from crewpin.scheduling.models import Event, Shift, Venue
@@ -30,30 +32,52 @@ from crewpin.users.models import User
 _STATE_RANKS: dict[str, int] = {state: rank for rank, state in enumerate(AttendanceState)}
 
 
+class RosterView(NamedTuple):
+    """Everything that the items depend on. Viewers with equal views get the same items."""
+
+    event_id: UUID
+    is_client: bool
+    can_view_map: bool
+
+
+# A change makes every open roster refetch at once, and 2,000 items take too long to build for each viewer.
+_item_loads = SharedCalls[RosterView, list[JsonObject]]()
+
+
 def load_roster(event_id: UUID, *, viewer: ActingUser, now: datetime) -> JsonObject:
+    """Call it before the request writes anything, because it ends the transaction."""
     get_event_in_scope(event_id, user=viewer)
-    items = _load_items(event_id, viewer=viewer, now=now)
-    items_by_shift_id = {item["shiftId"]: item for item in items}
-    _add_clock_event_details(items_by_shift_id, event_id=event_id)
-    if viewer.has_permission(Permission.MAP_VIEW):
-        _add_locations(items_by_shift_id, event_id=event_id, viewer=viewer, now=now)
     pending_query = select_clock_events(viewer).where(Event.id == event_id, IS_PENDING)
+    pending_clock_events = serialize_rows(db.session.execute(pending_query).all())
+    # Releases the connection, so that waiting viewers do not exhaust the pool.
+    db.session.rollback()
+    view = RosterView(event_id, viewer.is_client, viewer.has_permission(Permission.MAP_VIEW))
+    items = _item_loads.run_call(view, lambda: _load_items(view, now=now))
     return {
-        # The sort is stable, so each state stays in the order of names.
-        "items": sorted(items, key=lambda item: _STATE_RANKS[item["state"]]),
+        "items": items,
         "nextCursor": None,
         "counts": serialize_attendance_counts(Counter(item["state"] for item in items)),
-        "pendingClockEvents": serialize_rows(db.session.execute(pending_query).all()),
+        "pendingClockEvents": pending_clock_events,
     }
 
 
-def _load_items(event_id: UUID, *, viewer: ActingUser, now: datetime) -> list[JsonObject]:
+def _load_items(view: RosterView, *, now: datetime) -> list[JsonObject]:
+    items = _load_shifts(view, now=now)
+    items_by_shift_id = {item["shiftId"]: item for item in items}
+    _add_clock_event_details(items_by_shift_id, event_id=view.event_id)
+    if view.can_view_map:
+        _add_locations(items_by_shift_id, view, now=now)
+    # The sort is stable, so each state stays in the order of names.
+    return sorted(items, key=lambda item: _STATE_RANKS[item["state"]])
+
+
+def _load_shifts(view: RosterView, *, now: datetime) -> list[JsonObject]:
     query = (
         select(
             Shift.id.label("shift_id"),
             Shift.user_id,
             User.name,
-            (cast(null(), Text) if viewer.is_client else User.phone).label("phone"),
+            (cast(null(), Text) if view.is_client else User.phone).label("phone"),
             Shift.role,
             Shift.start,
             Shift.end,
@@ -68,7 +92,7 @@ def _load_items(event_id: UUID, *, viewer: ActingUser, now: datetime) -> list[Js
             Shift.is_tracking_unavailable,
         )
         .outerjoin(User, User.id == Shift.user_id)
-        .where(Shift.event_id == event_id, Shift.status != ShiftStatus.CANCELLED)
+        .where(Shift.event_id == view.event_id, Shift.status != ShiftStatus.CANCELLED)
         .order_by(User.sort_name, Shift.start, Shift.role, Shift.id)
     )
     items = serialize_rows(db.session.connection().execute(query).all())
@@ -102,20 +126,19 @@ def _add_clock_event_details(items_by_shift_id: dict[UUID, JsonObject], *, event
             item["lastRejectReason"] = reject_reason
 
 
-def _add_locations(
-    items_by_shift_id: dict[UUID, JsonObject], *, event_id: UUID, viewer: ActingUser, now: datetime
-) -> None:
+def _add_locations(items_by_shift_id: dict[UUID, JsonObject], view: RosterView, *, now: datetime) -> None:
     """Add the marker state of each worker whose tracking window is open. A client's user learns only who is on site."""
     query = (
         select(Shift.id, *WINDOW_COLUMNS, *GEOFENCE_COLUMNS, *POSITION_COLUMNS)
         .join_from(Shift, Event)
         .join(Venue)
         .join(LatestLocation, and_(LatestLocation.shift_id == Shift.id, LatestLocation.user_id == Shift.user_id))
-        .where(Shift.event_id == event_id)
+        .where(Shift.event_id == view.event_id)
     )
-    for row in db.session.connection().execute(query):
-        if row.id not in items_by_shift_id or find_open_window(row, now=now) is None:
+    for row in db.session.connection().execute(query).all():
+        item = items_by_shift_id.get(row.id)
+        if item is None or find_open_window(row, now=now) is None:
             continue
         _, state = classify_position(row, row)
-        if state is MarkerState.ON_SITE or not viewer.is_client:
-            items_by_shift_id[row.id].update(locationState=state, locationAt=row.at)
+        if state is MarkerState.ON_SITE or not view.is_client:
+            item.update(locationState=state, locationAt=row.at)
