@@ -121,6 +121,15 @@ function ErrorList({
   );
 }
 
+function describeRow(row: ImportRow, agencyName: string): string {
+  const lines = [
+    joinDetails(row.roleName, row.orgName !== agencyName && row.orgName),
+    row.email,
+    joinDetails(row.phone, row.payrollId),
+  ];
+  return lines.filter(Boolean).join('\n');
+}
+
 function RowList({
   rows,
   empty,
@@ -140,7 +149,7 @@ function RowList({
         <ListRow
           leading={<Avatar name={row.name} />}
           title={row.name}
-          subtitle={`${row.email}\n${joinDetails(row.roleName, row.orgName !== agencyName && row.orgName, row.phone)}`}
+          subtitle={describeRow(row, agencyName)}
           badge={{
             label: t(`import.actions.${row.action}`),
             tone: ACTION_TONES[row.action],
