@@ -24,6 +24,9 @@ class RelayHandler(BaseHTTPRequestHandler):
         self.send_response(self.server.status)
         self.end_headers()
 
+    def log_request(self, *_arguments):
+        """The default writes a line to standard error for each request."""
+
 
 @contextmanager
 def run_relay(port=0):

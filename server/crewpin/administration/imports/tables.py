@@ -4,9 +4,8 @@ import csv
 import io
 import re
 import unicodedata
-import zipfile
 from collections.abc import Iterable, Iterator
-from itertools import islice
+from itertools import chain, islice
 from typing import TYPE_CHECKING, cast
 
 from crewpin.administration.imports.errors import (
@@ -15,6 +14,7 @@ from crewpin.administration.imports.errors import (
     UnreadableImportError,
     UnsupportedImportError,
 )
+from crewpin.administration.imports.workbook_limits import check_workbook_size
 from crewpin.core.limits import MAX_FILE_BYTES, MEBIBYTE
 
 if TYPE_CHECKING:
@@ -24,7 +24,6 @@ if TYPE_CHECKING:
 CSV_DELIMITERS = ",;\t|"
 MAX_COLUMN_COUNT = 100
 MAX_SHEET_COUNT = 50
-MAX_UNPACKED_BYTES = 50 * MEBIBYTE
 
 _ZIP_SIGNATURE = b"PK\x03\x04"
 # Legacy or encrypted Excel, PDF, PNG and JPEG.
@@ -48,18 +47,19 @@ def read_tables(content: bytes) -> list[Table]:
     if content.startswith(_ZIP_SIGNATURE):
         return [_read_sheet(sheet) for sheet in _open_sheets(content)]
     try:
-        text = content.decode("utf-8-sig")
+        content.decode("utf-8")
     except UnicodeDecodeError as error:
         raise UnreadableImportError(
             f"byte_offset={error.start}",
             message="This file's encoding isn't UTF-8, so names could come out wrong. Save it as CSV UTF-8 or .xlsx.",
         ) from error
-    return [_read_csv(text, delimiter) for delimiter in CSV_DELIMITERS]
+    return [_read_csv(content, delimiter) for delimiter in CSV_DELIMITERS]
 
 
-def _read_csv(text: str, delimiter: str) -> Table:
+def _read_csv(content: bytes, delimiter: str) -> Table:
+    lines = io.TextIOWrapper(io.BytesIO(content), encoding="utf-8-sig", newline="")
     # The added line is the last row, unless an unclosed quote takes it into a cell along with the rest of the file.
-    reader = csv.reader(io.StringIO(f"{text}\n\n", newline=""), delimiter=delimiter, skipinitialspace=True)
+    reader = csv.reader(chain(lines, ["\n"]), delimiter=delimiter, skipinitialspace=True)
     row_count, values = 0, []
     try:
         for values in reader:
@@ -81,15 +81,7 @@ def _open_sheets(content: bytes) -> list["ReadOnlyWorksheet"]:
     # Imported on first use, to keep it out of an idle worker.
     import openpyxl  # noqa: PLC0415
 
-    try:
-        unpacked_bytes = sum(member.file_size for member in zipfile.ZipFile(io.BytesIO(content)).infolist())
-    except (zipfile.BadZipFile, NotImplementedError, ValueError) as error:
-        raise UnreadableImportError("not a ZIP archive") from error
-    if unpacked_bytes > MAX_UNPACKED_BYTES:
-        raise ImportTooLargeError(
-            f"unpacked_bytes={unpacked_bytes}",
-            message=f"A workbook can hold at most {MAX_UNPACKED_BYTES // MEBIBYTE} MB of data. Save the list as CSV.",
-        )
+    check_workbook_size(content)
     try:
         workbook = openpyxl.load_workbook(io.BytesIO(content), read_only=True, data_only=True, keep_links=False)
     except Exception as error:
