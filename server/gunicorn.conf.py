@@ -5,6 +5,8 @@ import os
 from typing import Any
 
 import gevent
+from gunicorn.glogging import Logger
+from pythonjsonlogger.json import JsonFormatter
 
 # Each WebSocket stays open for hours, so a request cannot own a thread.
 worker_class = "gevent"
@@ -21,6 +23,18 @@ control_socket_disable = True
 
 # For --access-logfile. The path is logged without its query, which can hold a token.
 access_log_format = '%(t)s %(h)s "%(m)s %(U)s" %(s)s %(B)s %(M)sms %({x-request-id}o)s'
+
+
+class JsonLogger(Logger):
+    """Writes gunicorn's own messages in the application's format. The master must not import the application."""
+
+    def setup(self, cfg: Any) -> None:
+        super().setup(cfg)
+        for handler in self.error_log.handlers:
+            handler.setFormatter(JsonFormatter("%(levelname)s %(name)s %(message)s", timestamp=True))
+
+
+logger_class = JsonLogger
 
 
 def post_worker_init(worker: Any) -> None:
