@@ -15,13 +15,20 @@ const UNTRANSPILED_PACKAGES = [
   '@litertjs',
 ];
 
-function createProject(platform) {
+// The other features have no platform-specific code, so their screens run on one preset.
+const ANDROID_TEST_FILES = [
+  '**/src/App.test.tsx',
+  '**/src/{components,device,services}/**/*.test.ts?(x)',
+  '**/src/features/{auth,face}/**/*.test.ts?(x)',
+];
+
+function createProject(platform, testMatch) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['src', 'dev', 'test'].map((name) => `<rootDir>/${name}`),
-    testMatch: ['**/*.test.ts?(x)'],
+    testMatch,
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
       '^@(assets|dev|test)/(.*)$': '<rootDir>/$1/$2',
@@ -40,7 +47,10 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: [createProject('ios'), createProject('android')],
+  projects: [
+    createProject('ios', ['**/*.test.ts?(x)']),
+    createProject('android', ANDROID_TEST_FILES),
+  ],
   // The first render in a file transpiles the React Native modules that it uses.
   testTimeout: 120_000,
 };
