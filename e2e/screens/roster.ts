@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Event } from '../../src/services/api/generated';
 import {
   DETAIL_STATES,
@@ -7,7 +5,7 @@ import {
   type Scene,
   type SceneContext,
 } from '../screenChecks/scene';
-import { findCurrentShift, pressButton } from '../support/clockIn';
+import { pressButton } from '../support/clockIn';
 
 function selectEvent(name: string, params: object = {}) {
   return async ({ api }: SceneContext) => {
@@ -22,19 +20,6 @@ function selectEvent(name: string, params: object = {}) {
 /** Opens the first person whose row shows `text`. */
 function openPerson({ page }: SceneContext, text: RegExp): Promise<void> {
   return page.getByRole('button', { name: text }).first().click();
-}
-
-/** Adds a second pending clock-in to the one in the demo data. */
-async function requestReview({ server }: SceneContext): Promise<void> {
-  const staffApi = await server.signIn('staff');
-  await staffApi.post('/clock-events', {
-    id: randomUUID(),
-    shiftId: (await findCurrentShift(staffApi)).id,
-    type: 'in',
-    at: new Date().toISOString(),
-    offline: false,
-    reviewReason: 'My phone can’t find a signal',
-  });
 }
 
 const roster = {
@@ -109,11 +94,6 @@ export const scenes: Scene[] = [
     login: 'manager',
     route: 'ReviewClockEvents',
     dataStates: LIST_STATES,
-    changesData: true,
-    getParams: async (context) => {
-      await requestReview(context);
-      return {};
-    },
     prepare: ({ page }) => pressButton(page, 'Select all'),
   },
 ];

@@ -2,14 +2,17 @@ import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '@test/clockEvents';
 import { createFakeServer } from '@test/fakeServer';
+import { fixDateForTests } from '@test/fixedDate';
 import { renderApp } from '@test/renderApp';
-import { LIVE_EVENT } from '@test/rosters';
+import { LIVE_EVENT, ROSTER_NOW } from '@test/rosters';
 import {
   ADMIN_PERMISSIONS,
   buildUser,
   CLIENT_PERMISSIONS,
   MANAGER_PERMISSIONS,
 } from '@test/users';
+
+fixDateForTests(ROSTER_NOW);
 
 const COUNTS = {
   clockedInCount: 1,
@@ -56,22 +59,32 @@ test('a manager gets events without the counts', async () => {
   expect(server.getRequests('GET /dashboard')).toEqual([]);
 });
 
-test('Home shows the next three events that are not cancelled', async () => {
-  const events = [1, 2, 3, 4, 5].map((number) => ({
+const buildMatches = (overrides) =>
+  [1, 2, 3, 4].map((number) => ({
     ...LIVE_EVENT,
     id: `event-${number}`,
     name: `Match ${number}`,
-    cancelledAt: number === 2 ? '2027-01-04T09:00:00Z' : null,
+    ...overrides,
   }));
+
+async function listMatchNames() {
+  const titles = await screen.findAllByText(/^Match \d$/);
+  return titles.map(({ props }) => props.children);
+}
+
+test('Home shows the next two events that are not cancelled', async () => {
+  const events = buildMatches({ start: '2027-01-15T00:00:00Z' });
+  events[1].cancelledAt = '2027-01-04T09:00:00Z';
+
   await renderHome(CLIENT_PERMISSIONS, events);
 
-  const titles = await screen.findAllByText(/^Match \d$/);
+  expect(await listMatchNames()).toEqual(['Match 1', 'Match 3']);
+});
 
-  expect(titles.map(({ props }) => props.children)).toEqual([
-    'Match 1',
-    'Match 3',
-    'Match 4',
-  ]);
+test('Home shows every live event', async () => {
+  await renderHome(CLIENT_PERMISSIONS, buildMatches());
+
+  expect(await listMatchNames()).toHaveLength(4);
 });
 
 test.each([

@@ -8,7 +8,8 @@ import {
   showToast,
   StackHeader,
 } from '@/components';
-import { formatTime, joinDetails } from '@/formatting';
+import { joinDetails, MINUTE_MS, toIsoDate } from '@/formatting';
+import { useNow } from '@/hooks/useNow';
 import { usePagedList } from '@/hooks/usePagedList';
 import { useWrite } from '@/hooks/useWrite';
 import type { ScreenProps } from '@/navigation/routes';
@@ -20,7 +21,7 @@ import {
   type ClockEventBatchResult,
 } from '@/services/api/generated';
 
-import { describeFix, describeFlags } from './clockEventText';
+import { describeFix, describeFlags, describeTime } from './clockEventText';
 import { RejectionSheet } from './components/RejectionSheet';
 import { SelectionList } from './components/SelectionList';
 import { useRefreshAttendance } from './hooks/useRefreshAttendance';
@@ -37,6 +38,7 @@ export function ReviewClockEventsScreen({
 }: ScreenProps<'ReviewClockEvents'>) {
   const { t } = useTranslation(['roster', 'common']);
   const eventId = route.params?.eventId;
+  const nowMs = useNow(MINUTE_MS);
   const query = usePagedList(api.endpoints.listPendingClockEvents, {
     eventId,
     limit: PAGE_SIZE,
@@ -81,7 +83,7 @@ export function ReviewClockEventsScreen({
     name: clockEvent.userName,
     detail: joinDetails(
       eventId === undefined && clockEvent.eventName,
-      formatTime(clockEvent.at, clockEvent.timeZone),
+      describeTime(clockEvent, toIsoDate(nowMs, clockEvent.timeZone)),
       describeFix(clockEvent),
       ...describeFlags(clockEvent),
     ),

@@ -1,9 +1,12 @@
 import type { TimelineEntry } from '@/components';
 import {
+  formatDateTime,
   formatDistance,
   formatDuration,
   formatTime,
   joinDetails,
+  toIsoDate,
+  type IsoDate,
 } from '@/formatting';
 import { i18n } from '@/locales/i18n';
 import type { ClockEvent } from '@/services/api/generated';
@@ -30,6 +33,24 @@ export function describeFlags({ flags, clockSkewS }: ClockEvent): string[] {
   });
 }
 
+/** The time, with the date unless that is `today` at the venue. */
+export function describeTime({ at, timeZone }: ClockEvent, today: IsoDate) {
+  return toIsoDate(at, timeZone) === today
+    ? formatTime(at, timeZone)
+    : formatDateTime(at, timeZone);
+}
+
+/** "Ask my manager" sends a code as its reason. Any other reason is text that someone typed. */
+export function describeReason({ reason }: ClockEvent): string | null {
+  if (
+    reason === 'no_fix' ||
+    reason === 'face_mismatch' ||
+    reason === 'no_face_check'
+  )
+    return i18n.t(`roster:reviewReasons.${reason}`);
+  return reason && i18n.t('roster:clockEvent.quote', { reason });
+}
+
 const STATUS_STYLES = {
   accepted: { icon: 'check', tone: 'success' },
   pending_confirmation: { icon: 'clock', tone: 'warning' },
@@ -48,7 +69,7 @@ export function buildTimelineEntry(clockEvent: ClockEvent): TimelineEntry {
       conflict && i18n.t(`roster:conflicts.${conflict}`),
       describeFix(clockEvent),
       ...describeFlags(clockEvent),
-      clockEvent.reason,
+      describeReason(clockEvent),
       clockEvent.reviewNote,
     ),
   };

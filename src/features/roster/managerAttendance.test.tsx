@@ -74,6 +74,14 @@ describe('reviewing', () => {
     expect(screen.getByText('Phone clock 20 min fast')).toBeOnTheScreen();
   });
 
+  test('a card puts the reason for "Ask my manager" into words', async () => {
+    await renderPending(buildPendingClockEvent('Leo', { reason: 'no_fix' }));
+
+    expect(
+      screen.getByText('Their phone couldn’t find its location.'),
+    ).toBeOnTheScreen();
+  });
+
   test('confirming together leaves out a conflicting clock event', async () => {
     const { server } = await renderPending(
       buildPendingClockEvent('Leo'),

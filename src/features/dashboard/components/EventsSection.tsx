@@ -8,17 +8,21 @@ import {
   SkeletonList,
 } from '@/components';
 import { EventCard } from '@/features/staffing/components/EventCard';
+import { getEventPhase } from '@/features/staffing/eventRules';
+import { MINUTE_MS } from '@/formatting';
+import { useNow } from '@/hooks/useNow';
 import { useHasPermission } from '@/hooks/useSession';
 import { openScreen } from '@/navigation/navigationRef';
 import { useListEventsQuery } from '@/services/api/generated';
 
-const SHOWN_EVENT_COUNT = 3;
+const MIN_SHOWN_EVENT_COUNT = 2;
 /** The list includes cancelled events, which Home leaves out. */
 const REQUESTED_EVENT_COUNT = 10;
 
-/** The user's live and next events. */
+/** Every live event, or else the next few, which keeps Home's to-do list in view. */
 export function EventsSection() {
   const { t } = useTranslation(['dashboard', 'common']);
+  const nowMs = useNow(MINUTE_MS);
   const query = useListEventsQuery({
     period: 'upcoming',
     limit: REQUESTED_EVENT_COUNT,
@@ -39,7 +43,11 @@ export function EventsSection() {
         {({ items }) => {
           const events = items
             .filter(({ cancelledAt }) => cancelledAt === null)
-            .slice(0, SHOWN_EVENT_COUNT);
+            .filter(
+              (event, index) =>
+                index < MIN_SHOWN_EVENT_COUNT ||
+                getEventPhase(event, nowMs) === 'live',
+            );
           if (events.length === 0) return <NoEventsCard />;
           return events.map((event) => (
             <EventCard key={event.id} event={event} />

@@ -12,13 +12,7 @@ import {
   Row,
   Text,
 } from '@/components';
-import {
-  formatDateTime,
-  formatTime,
-  joinDetails,
-  toIsoDate,
-  type IsoDate,
-} from '@/formatting';
+import { joinDetails, type IsoDate } from '@/formatting';
 import { useWrite } from '@/hooks/useWrite';
 import {
   useConfirmClockEventMutation,
@@ -27,7 +21,12 @@ import {
 } from '@/services/api/generated';
 import { spacing } from '@/theme';
 
-import { describeFix, describeFlags } from '../clockEventText';
+import {
+  describeFix,
+  describeFlags,
+  describeReason,
+  describeTime,
+} from '../clockEventText';
 import { useRefreshAttendance } from '../hooks/useRefreshAttendance';
 import { ConflictNotice } from './ConflictNotice';
 import { RejectionSheet } from './RejectionSheet';
@@ -47,9 +46,8 @@ export const PendingClockEventCard = memo(function PendingClockEventCard({
   onPressPerson,
 }: PendingClockEventCardProps) {
   const { t } = useTranslation('roster');
-  const { userName, at, timeZone, type, reason } = clockEvent;
-  const formatAt =
-    toIsoDate(at, timeZone) === today ? formatTime : formatDateTime;
+  const { userName, type } = clockEvent;
+  const reason = describeReason(clockEvent);
   const flagLabels = describeFlags(clockEvent);
 
   return (
@@ -60,7 +58,9 @@ export const PendingClockEventCard = memo(function PendingClockEventCard({
           title={userName}
           subtitle={joinDetails(
             hasEventName ? clockEvent.eventName : clockEvent.role,
-            t(`clockEvent.time.${type}`, { time: formatAt(at, timeZone) }),
+            t(`clockEvent.time.${type}`, {
+              time: describeTime(clockEvent, today),
+            }),
           )}
           onPress={onPressPerson && (() => onPressPerson(clockEvent))}
         />
@@ -73,7 +73,7 @@ export const PendingClockEventCard = memo(function PendingClockEventCard({
           {describeFix(clockEvent)}
         </Text>
       </Row>
-      {reason ? <Text>{t('clockEvent.quote', { reason })}</Text> : null}
+      {reason ? <Text>{reason}</Text> : null}
       <ConflictNotice clockEvent={clockEvent} />
       <ReviewButtons clockEvent={clockEvent} />
     </Card>
