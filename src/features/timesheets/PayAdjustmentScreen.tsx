@@ -129,7 +129,7 @@ function PayAdjustmentForm({ timesheet }: { timesheet: TimesheetDetail }) {
       submitLabel={t('payAdjustment.save')}
       onSubmit={form.handleSubmit(save.run)}
       isDirty={formState.isDirty}
-      isSubmitting={save.isPending}
+      isSubmitting={formState.isSubmitting || save.isPending}
     >
       <Banner message={t('payAdjustment.explanation')} />
       <SegmentedControl

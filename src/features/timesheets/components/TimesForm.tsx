@@ -75,7 +75,7 @@ export function TimesForm({
       submitLabel={t(`${purpose}.save`)}
       onSubmit={form.handleSubmit(saveValues)}
       isDirty={formState.isDirty}
-      isSubmitting={save.isPending}
+      isSubmitting={formState.isSubmitting || save.isPending}
     >
       {banner}
       <FiguresCard

@@ -12,6 +12,7 @@ import { sumAdjustmentHours } from '../workedTime';
 import { ChangedBanner } from './ChangedBanner';
 import { FiguresCard } from './FiguresCard';
 import { FlagBadges } from './FlagBadges';
+import { PayslipRow } from './PayslipRow';
 import { ReviewActions } from './ReviewActions';
 import { TimeRows } from './TimeRows';
 import { TimesheetLayout } from './TimesheetLayout';
@@ -102,6 +103,7 @@ export function TimesheetViewer({ timesheet }: { timesheet: TimesheetDetail }) {
         amountCents={timesheet.amountCents}
       />
       <DetailsCard timesheet={timesheet} />
+      {isOwner && <PayslipRow timesheet={timesheet} />}
     </TimesheetLayout>
   );
 }
