@@ -58,7 +58,8 @@ from crewpin.users import routes as profile_routes
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 # The default random_page_cost models a spinning disk, and makes PostgreSQL scan a whole table to join one page of rows.
-CONNECTION_OPTIONS = "-c timezone=UTC -c jit=off -c random_page_cost=1.1"
+# JIT compilation and parallel workers take longer to start than a request's queries take to run.
+CONNECTION_OPTIONS = "-c timezone=UTC -c random_page_cost=1.1 -c jit=off -c max_parallel_workers_per_gather=0"
 
 BLUEPRINTS: list[ApiBlueprint] = [
     diagnostics_routes.health_blueprint,
