@@ -59,9 +59,7 @@ describe('a venue', () => {
       lng: -0.14,
     });
 
-    expect(screen.getByLabelText('Coordinates')).toHaveDisplayValue(
-      '51.52, -0.14',
-    );
+    expect(await screen.findByDisplayValue('51.52, -0.14')).toBeOnTheScreen();
   });
 
   test('offers the settings when location is denied', async () => {
