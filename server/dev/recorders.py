@@ -32,7 +32,8 @@ class DeliveryRecorder:
         self._record(DeliveryChannel.MAIL, to=to, title=subject, text=text, data={"html": html})
 
     def send_sms(self, *, to: str, text: str) -> None:
-        logger.info("SMS to %s: %s", to, text)
+        # The text holds a sign-in code, which stays out of logs.
+        logger.info("SMS to %s: its text is at /dev/deliveries", to)
         self._record(DeliveryChannel.SMS, to=to, title="", text=text, data={})
 
     def send_push(self, *, token: str, platform: str, title: str, body: str, data: Mapping[str, str]) -> None:
