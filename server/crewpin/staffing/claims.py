@@ -41,6 +41,7 @@ def _build_is_claimable(now: datetime) -> ColumnElement[bool]:
 def select_claimable_shifts(user: ActingUser, *, is_grouped: bool, now: datetime) -> AnySelect:
     """Select the shifts that user can claim. With is_grouped, one shift stands for all those with its terms."""
     is_eligible = build_is_eligible(build_booking_checks(Booking.from_shift_columns(literal(user.id))))
+    slots: AnySelect
     if is_grouped:
         first_id = cast(func.min(cast(Shift.id, Text)), Uuid).label("shift_id")
         slots = select(first_id, Shift.start, func.count().label("open_slot_count")).group_by(*LINE_COLUMNS)
