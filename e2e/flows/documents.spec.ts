@@ -43,3 +43,23 @@ test('a reviewer verifies a certification from the queue', async ({
 
   await expect(page.getByRole('tab', { name: 'To review · 1' })).toBeVisible();
 });
+
+test('the photo of a certification can be enlarged', async ({
+  page,
+  phone,
+}) => {
+  await phone.launchSignedIn('staff');
+  await page.getByRole('button', { name: /^Renew Personal licence/ }).click();
+  await pressButton(page, 'View full screen');
+
+  await pressButton(page, 'Zoom in or out');
+
+  const photo = page.getByRole('img', { name: 'Personal licence' }).last();
+  await expect
+    .poll(() =>
+      photo.evaluate(
+        (image) => image.getBoundingClientRect().width / image.clientWidth,
+      ),
+    )
+    .toBeGreaterThan(2);
+});

@@ -6,6 +6,7 @@ import {
   IconText,
   List,
   Screen,
+  Stack,
   StackHeader,
   type IconName,
 } from '@/components';
@@ -65,9 +66,14 @@ export function OwnItemList({
         }}
         footer={
           list.items.length > 0 && (
-            <IconText icon="lock" variant="detail" color="secondary">
-              {t('list.privacy')}
-            </IconText>
+            <Stack gap="sm">
+              <IconText icon="bell" variant="detail" color="secondary">
+                {t('list.reminders')}
+              </IconText>
+              <IconText icon="lock" variant="detail" color="secondary">
+                {t('list.privacy')}
+              </IconText>
+            </Stack>
           )
         }
       />

@@ -54,7 +54,7 @@ export function PrivateImage({
       {source && (
         <Image
           source={source}
-          alt={label}
+          accessibilityLabel={label}
           cachePolicy="memory"
           contentFit={contentFit}
           // A downscaled bitmap would be blurred when the viewer zooms in.

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import {
   Avatar,
   Badge,
+  Banner,
   Card,
   IconText,
   ListGroup,
@@ -49,6 +50,13 @@ export function IncidentDetails({ incident }: IncidentProps) {
           {incident.description}
         </Text>
       </Card>
+      {incident.resolution && (
+        <Banner
+          tone="success"
+          title={t('resolve.label')}
+          message={incident.resolution}
+        />
+      )}
       {incident.photoRefs.length > 0 && <IncidentPhotos incident={incident} />}
       {subjectUserName && (
         <ListGroup>
@@ -118,7 +126,6 @@ function IncidentHistory({ incident }: IncidentProps) {
               icon: 'check',
               tone: 'success',
               title: t('detail.resolvedBy', { name: resolvedByName }),
-              detail: incident.resolution,
               time: formatDateTime(resolvedAt, timeZone),
             }
           : {
