@@ -1,5 +1,4 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -103,7 +102,6 @@ function PayAdjustmentForm({ timesheet }: { timesheet: TimesheetDetail }) {
   const { control, formState } = form;
   const enteredHours = parseHours(useWatch({ control, name: 'hours' }));
   const hours = direction === 'add' ? enteredHours : 0 - enteredHours;
-  const navigation = useNavigation();
   const [createPayAdjustment] = useCreatePayAdjustmentMutation();
   const save = useTimesheetWrite(
     ({ reason }: { reason: string }) =>
@@ -114,7 +112,6 @@ function PayAdjustmentForm({ timesheet }: { timesheet: TimesheetDetail }) {
     {
       form,
       successMessage: t('payAdjustment.saved'),
-      onSuccess: () => navigation.goBack(),
     },
   );
 
@@ -129,7 +126,8 @@ function PayAdjustmentForm({ timesheet }: { timesheet: TimesheetDetail }) {
       submitLabel={t('payAdjustment.save')}
       onSubmit={form.handleSubmit(save.run)}
       isDirty={formState.isDirty}
-      isSubmitting={formState.isSubmitting || save.isPending}
+      isSubmitting={save.isPending}
+      isSaved={save.isSuccess}
     >
       <Banner message={t('payAdjustment.explanation')} />
       <SegmentedControl

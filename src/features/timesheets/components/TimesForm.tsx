@@ -1,5 +1,4 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -55,11 +54,9 @@ export function TimesForm({
     { ...initialValues, ...useWatch({ control }) },
     shift,
   );
-  const navigation = useNavigation();
   const save = useTimesheetWrite(onSave, {
     form,
     successMessage: t(`${purpose}.saved`),
-    onSuccess: () => navigation.goBack(),
   });
   const saveValues = ({ reason }: TimesFormValues) =>
     times.isValid && save.run({ ...times.workedTime, reason });
@@ -75,7 +72,8 @@ export function TimesForm({
       submitLabel={t(`${purpose}.save`)}
       onSubmit={form.handleSubmit(saveValues)}
       isDirty={formState.isDirty}
-      isSubmitting={formState.isSubmitting || save.isPending}
+      isSubmitting={save.isPending}
+      isSaved={save.isSuccess}
     >
       {banner}
       <FiguresCard
