@@ -85,7 +85,14 @@ export function NewPayRunScreen({ navigation }: ScreenProps<'NewPayRun'>) {
       />
       {isValid && (
         <QueryView query={previewQuery}>
-          {(preview) => <RunPreview preview={preview} />}
+          {(preview) => (
+            <RunPreview
+              preview={preview}
+              onOpenState={(state) =>
+                navigation.navigate('PayRunShifts', { ...dates, state })
+              }
+            />
+          )}
         </QueryView>
       )}
     </Screen>

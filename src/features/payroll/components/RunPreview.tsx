@@ -9,10 +9,13 @@ import {
   Section,
 } from '@/components';
 import { formatHours, formatNumber, joinDetails } from '@/formatting';
-import { openScreen } from '@/navigation/navigationRef';
 import type { PayRunPreview } from '@/services/api/generated';
 
-import { countUnresolvedShifts, STATE_APPEARANCES } from '../bookedShiftStates';
+import {
+  countUnresolvedShifts,
+  STATE_APPEARANCES,
+  type BookedShiftState,
+} from '../bookedShiftStates';
 import { TotalCard } from './TotalCard';
 
 const NOTE_COUNT_KEYS = [
@@ -21,9 +24,14 @@ const NOTE_COUNT_KEYS = [
   'deferredAdjustmentCount',
 ] as const;
 
-function BookedShifts({ preview }: { preview: PayRunPreview }) {
+interface RunPreviewProps {
+  preview: PayRunPreview;
+  onOpenState: (state: BookedShiftState) => void;
+}
+
+function BookedShifts({ preview, onOpenState }: RunPreviewProps) {
   const { t } = useTranslation('payroll');
-  const { from, to, bookedCount, states } = preview;
+  const { bookedCount, states } = preview;
   const title = t('preview.booked', { count: bookedCount });
   return (
     <Section title={title}>
@@ -43,7 +51,7 @@ function BookedShifts({ preview }: { preview: PayRunPreview }) {
             tone={count > 0 ? STATE_APPEARANCES[state].tone : 'neutral'}
             title={t(`states.${state}.title`)}
             value={formatNumber(count)}
-            onPress={() => openScreen('PayRunShifts', { from, to, state })}
+            onPress={() => onOpenState(state)}
           />
         ))}
       </ListGroup>
@@ -51,7 +59,7 @@ function BookedShifts({ preview }: { preview: PayRunPreview }) {
   );
 }
 
-export function RunPreview({ preview }: { preview: PayRunPreview }) {
+export function RunPreview({ preview, onOpenState }: RunPreviewProps) {
   const { t } = useTranslation('payroll');
   const unresolvedCount = countUnresolvedShifts(preview);
   return (
@@ -82,7 +90,7 @@ export function RunPreview({ preview }: { preview: PayRunPreview }) {
           message={t('preview.unresolvedMessage')}
         />
       )}
-      <BookedShifts preview={preview} />
+      <BookedShifts preview={preview} onOpenState={onOpenState} />
     </>
   );
 }
