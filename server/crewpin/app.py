@@ -140,7 +140,7 @@ def register_api(app: Flask) -> Api:
 
 def _build_flask_settings(config: Config) -> dict[str, object]:
     return {
-        "SECRET_KEY": config.secret_key,
+        # Flask's own SECRET_KEY stays unset: it would open a cookie session, which nothing uses, on every request.
         "JWT_SECRET_KEY": jwt.Key.load(config.secret_key, "HS256"),
         "JWT_ENCODE_NBF": False,
         "JWT_COOKIE_CSRF_PROTECT": False,
