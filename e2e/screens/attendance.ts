@@ -1,3 +1,5 @@
+import logins from '../../dev/logins.json';
+import type { Shift } from '../../src/services/api/generated';
 import type { Scene, SceneContext } from '../screenChecks/scene';
 import {
   clockInFromHome,
@@ -6,6 +8,9 @@ import {
   pressButton,
   waitForHeading,
 } from '../support/clockIn';
+import { submitPassword } from '../support/signIn';
+
+const HOUR_MS = 3_600_000;
 
 const CLOCK_IN = {
   screen: 'clock-in',
@@ -30,6 +35,25 @@ function clockInUntil(text: string) {
 async function openClockOut({ page }: SceneContext): Promise<void> {
   await clockInFromHome(page);
   await pressButton(page, 'Clock out');
+}
+
+/** Exempting a user ends their sessions, so the scene starts at Login. */
+async function clockInAsExemptUser(context: SceneContext): Promise<void> {
+  const staffApi = await context.server.signIn('staff');
+  const adminApi = await context.server.signIn('admin');
+  const { id } = await staffApi.get<{ id: string }>('/me');
+  await adminApi.patch(`/users/${id}`, { isFaceExempt: true });
+  await submitPassword(context.page, logins.staff);
+  await clockInUntil('No face check')(context);
+}
+
+async function findLaterShiftParams({ api }: SceneContext) {
+  const shift = await api.findItem<Shift>(
+    '/shifts?period=upcoming',
+    ({ status, start }) =>
+      status === 'assigned' && Date.parse(start) > Date.now() + HOUR_MS,
+  );
+  return { shiftId: shift.id };
 }
 
 export const scenes: Scene[] = [
@@ -89,6 +113,21 @@ export const scenes: Scene[] = [
       await context.phone.setDistanceFromVenue(2000, 20);
       await clockInUntil('You’re too far away')(context);
     },
+  },
+  {
+    ...CLOCK_IN,
+    state: 'too-early',
+    changesData: true,
+    route: 'ClockIn',
+    getParams: findLaterShiftParams,
+    prepare: ({ page }) => waitForHeading(page, 'It’s too early to clock in'),
+  },
+  {
+    ...CLOCK_IN,
+    state: 'exempt',
+    login: null,
+    changesData: true,
+    prepare: clockInAsExemptUser,
   },
   {
     ...CLOCK_IN,

@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 
+import type { SessionEndCause } from '@/services/createServices';
 import {
   hasPermission,
   type CurrentUser,
@@ -24,6 +25,8 @@ export function useHasPermission(requirement: PermissionRequirement): boolean {
 }
 
 /** Calls `listener` on sign-out and on a 401, before the screens unmount. */
-export function useSessionEnd(listener: () => void): void {
+export function useSessionEnd(
+  listener: (cause: SessionEndCause) => void,
+): void {
   useEmitter(useServices().sessionEnded, listener);
 }

@@ -16,6 +16,9 @@ import { SessionRevoker } from './session/sessionRevoker';
 import { SessionTokenStore } from './session/sessionTokenStore';
 import { SocketClient } from './socket/socketClient';
 
+/** `unauthorized` is a 401. */
+export type SessionEndCause = 'signOut' | 'unauthorized';
+
 /** Creates the objects that live as long as the app. None of them starts any work yet. */
 export function createServices(dependencies: Dependencies) {
   const { appVersion, fileDownloader, network, secureStorage } = dependencies;
@@ -31,7 +34,7 @@ export function createServices(dependencies: Dependencies) {
     tokenStore,
     sessionRevoker: new SessionRevoker(http),
     localDescriptor: createDescriptorStore(secureStorage, LOCAL_DESCRIPTOR_KEY),
-    sessionEnded: new Emitter(),
+    sessionEnded: new Emitter<[cause: SessionEndCause]>(),
     socket: new SocketClient(dependencies, apiClient),
     errorReporter: new ErrorReporter(apiClient, AsyncStorage, appVersion),
     offlineQueue: new OfflineQueue({

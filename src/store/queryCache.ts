@@ -15,12 +15,18 @@ const UNCACHED_ENDPOINT_NAME = 'listLiveLocations';
 
 interface CachedQuery {
   endpointName?: string;
+  originalArgs?: { period?: string };
   data?: unknown;
   error?: { status?: number };
   fulfilledTimeStamp?: number;
 }
 
-/** The most recently fetched queries whose data may still be shown, newest first. */
+/** An offline clock-in needs the upcoming shifts, so no newer query may evict them. */
+function isPinned({ endpointName, originalArgs }: CachedQuery): boolean {
+  return endpointName === 'listShifts' && originalArgs?.period === 'upcoming';
+}
+
+/** The queries whose data may still be shown: the pinned ones, then the newest. */
 function listRecentQueries(cache: QueryCacheState): [string, CachedQuery][] {
   return Object.entries(cache.queries as Record<string, CachedQuery>)
     .filter(([, query]) => query.data !== undefined)
@@ -28,6 +34,7 @@ function listRecentQueries(cache: QueryCacheState): [string, CachedQuery][] {
     .filter(([, query]) => !ACCESS_LOST_STATUSES.includes(query.error?.status))
     .sort(
       ([, first], [, second]) =>
+        Number(isPinned(second)) - Number(isPinned(first)) ||
         (second.fulfilledTimeStamp ?? 0) - (first.fulfilledTimeStamp ?? 0),
     )
     .slice(0, MAX_CACHED_QUERY_COUNT);

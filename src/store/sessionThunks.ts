@@ -1,4 +1,5 @@
 import { api } from '@/services/api/generated';
+import type { SessionEndCause } from '@/services/createServices';
 import type { CurrentUser } from '@/services/session/permissions';
 
 import type { AppThunk } from './createStore';
@@ -57,7 +58,10 @@ export function startSession(
 }
 
 /** Clears the token, the local descriptor, downloads and the cache. Unsent queue items are kept. */
-export function endSession(message: string | null): AppThunk {
+export function endSession(
+  message: string | null,
+  cause: SessionEndCause = 'signOut',
+): AppThunk {
   return async (dispatch, _getState, services) => {
     const cleared = Promise.all([
       services.tokenStore.clear(),
@@ -65,7 +69,7 @@ export function endSession(message: string | null): AppThunk {
       services.fileDownloader.deleteDownloads(),
     ]);
     services.offlineQueue.stop();
-    services.sessionEnded.emit();
+    services.sessionEnded.emit(cause);
     dispatch(sessionEnded(message));
     dispatch(api.util.resetApiState());
     await cleared;

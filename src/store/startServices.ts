@@ -92,7 +92,7 @@ export function startServices(
     listenForReadTimeouts(store, services),
     services.apiClient.unauthorized.subscribe((error) => {
       if (!isAwaitingReviewRequest(error)) {
-        void store.dispatch(endSession(error.message));
+        void store.dispatch(endSession(error.message, 'unauthorized'));
       }
     }),
     services.offlineQueue.delivered.subscribe(({ kind }) => {

@@ -2,7 +2,7 @@ import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 
 import { GPS_FIX_TIMEOUT_MS } from '../location';
-import { nativeLocation } from './nativeLocation';
+import { nativeLocation, toGpsFix } from './nativeLocation';
 
 jest.mock('expo-location', () => ({
   Accuracy: { High: 4 },
@@ -61,6 +61,16 @@ test('requests a high-accuracy fix with a maximum age of zero', async () => {
     accuracy: Location.Accuracy.High,
     timeInterval: 0,
   });
+});
+
+test.each([
+  [null, 1_000],
+  [-1, 1_000],
+  [0, 0],
+])('maps the accuracy %p to %d m', (accuracy, expectedAccuracyM) => {
+  const coords = { latitude: 51.5, longitude: 0.02, accuracy };
+
+  expect(toGpsFix(buildLocation({ coords })).accuracyM).toBe(expectedAccuracyM);
 });
 
 test('returns the position, accuracy and mock flag of the fix', async () => {

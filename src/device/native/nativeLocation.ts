@@ -22,7 +22,11 @@ export function toGpsFix({
   return {
     lat: coords.latitude,
     lng: coords.longitude,
-    accuracyM: coords.accuracy ?? UNKNOWN_ACCURACY_M,
+    // iOS gives an invalid fix a negative accuracy, which the server refuses with the whole batch.
+    accuracyM:
+      coords.accuracy === null || coords.accuracy < 0
+        ? UNKNOWN_ACCURACY_M
+        : coords.accuracy,
     timestampMs: Math.round(timestamp),
     isMocked: mocked ?? false,
   };

@@ -1,5 +1,8 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { Button } from '@/components';
+import { useAppDispatch } from '@/store/hooks';
+import { signOut } from '@/store/sessionThunks';
 import { createFakeServer, refuse } from '@test/fakeServer';
 import { renderApp } from '@test/renderApp';
 
@@ -16,10 +19,12 @@ const SHIFT = {
 };
 
 function HomeScreen() {
+  const dispatch = useAppDispatch();
   return (
     <>
       <SharingIndicator shift={SHIFT} />
       <JourneyHomeCard />
+      <Button label="Sign out" onPress={() => dispatch(signOut())} />
     </>
   );
 }
@@ -132,6 +137,31 @@ test('stops the updates when the session ends', async () => {
 
   await waitFor(() =>
     expect(app.device.backgroundLocation.getNotice()).toBeNull(),
+  );
+});
+
+test('a launch in the background leaves the updates running', async () => {
+  const app = await turnSharingOn();
+  await app.setAppState('background');
+  jest
+    .spyOn(app.device.backgroundLocation, 'start')
+    .mockRejectedValue(new Error('The app is not in the foreground'));
+
+  await app.restart();
+
+  expect(app.device.backgroundLocation.getNotice()).not.toBeNull();
+});
+
+test('sign-out deletes the unsent points', async () => {
+  const app = await turnSharingOn();
+  const tracker = getTracker(app.device);
+  await app.setOnline(false);
+  await act(() => tracker.handleFixes([app.device.location.readFix()]));
+
+  await pressButton('Sign out');
+
+  await waitFor(() =>
+    expect(tracker.store.getSnapshot().unsentPoints).toEqual([]),
   );
 });
 

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { useServices } from '@/hooks/useServices';
 
-import { listQueuedClockInShiftIds } from '../queuedClockIns';
+import { listQueuedShiftIds } from '../queuedShiftIds';
 import type { TrackedShift } from '../tracker/trackingState';
 import { useTracker } from './useTracker';
 
@@ -14,7 +14,7 @@ export function useShiftTracking() {
   return useMemo(
     () => ({
       startTracking(shift: TrackedShift): void {
-        const isClockInQueued = listQueuedClockInShiftIds(
+        const isClockInQueued = listQueuedShiftIds(
           offlineQueue.getItems(),
         ).includes(shift.id);
         void tracker.start(shift, { isClockInQueued });

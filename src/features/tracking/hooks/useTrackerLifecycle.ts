@@ -2,10 +2,10 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { useQueueItems } from '@/hooks/useOfflineQueue';
-import { useSessionEnd } from '@/hooks/useSession';
+import { useCurrentUser, useSessionEnd } from '@/hooks/useSession';
 import { useSocketFrame, useSocketResync } from '@/hooks/useSocket';
 
-import { listQueuedClockInShiftIds } from '../queuedClockIns';
+import { listQueuedShiftIds } from '../queuedShiftIds';
 import { getDeadlineMs } from '../tracker/trackingState';
 import { useTracker, useTrackingState } from './useTracker';
 
@@ -15,11 +15,23 @@ const TIMER_MARGIN_MS = 100;
 /** Connects the tracker to the app's launch, resume, sign-out and server events. */
 export function useTrackerLifecycle(): void {
   const tracker = useTracker();
+  const userId = useCurrentUser().id;
   const queueItems = useQueueItems();
   const { sessions } = useTrackingState();
 
+  // The tracker applies its calls in order, so these two precede the first upload.
   useEffect(() => {
-    void tracker.resume();
+    void tracker.setUser(userId);
+  }, [tracker, userId]);
+  useEffect(() => {
+    void tracker.setHeldShifts(listQueuedShiftIds(queueItems));
+  }, [tracker, queueItems]);
+
+  useEffect(() => {
+    // Android refuses a start from the background, and a refusal stops the running updates.
+    if (AppState.currentState !== 'background') {
+      void tracker.resume();
+    }
     const subscription = AppState.addEventListener('change', (status) => {
       if (status === 'active') {
         void tracker.resume();
@@ -40,11 +52,9 @@ export function useTrackerLifecycle(): void {
     }
   }, [tracker, nextDeadlineMs]);
 
-  useEffect(() => {
-    void tracker.releaseHeldShifts(listQueuedClockInShiftIds(queueItems));
-  }, [tracker, queueItems]);
-
-  useSessionEnd(() => void tracker.clear());
+  useSessionEnd((cause) => {
+    void (cause === 'signOut' ? tracker.clear() : tracker.stopAll());
+  });
   useSocketResync(() => void tracker.syncWithServer());
   useSocketFrame('data.changed', ({ tags, id }) => {
     const isTrackedShift = sessions.some(

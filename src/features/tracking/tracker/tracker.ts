@@ -7,6 +7,7 @@ import {
   findSession,
   INITIAL_TRACKING_STATE,
   recordFixes,
+  removeAllSessions,
   setAvailability,
   stopSession,
   updateSession,
@@ -78,19 +79,30 @@ export class Tracker {
     await this.store.update(() => INITIAL_TRACKING_STATE);
   }
 
-  /** Uploads the held points of every shift that is not in `queuedShiftIds`. */
-  async releaseHeldShifts(queuedShiftIds: string[]): Promise<void> {
-    const { heldShiftIds } = await this.store.update();
-    const releasedShiftIds = heldShiftIds.filter(
-      (shiftId) => !queuedShiftIds.includes(shiftId),
+  /** Stops tracking and keeps the unsent points for the same user's next sign-in. */
+  async stopAll(): Promise<void> {
+    await this.store.update(removeAllSessions);
+  }
+
+  /** Deletes the state that another user left on this phone. */
+  async setUser(userId: string): Promise<void> {
+    await this.store.update((state) =>
+      state.userId === null || state.userId === userId
+        ? { ...state, userId }
+        : { ...INITIAL_TRACKING_STATE, userId },
     );
-    if (releasedShiftIds.length > 0) {
-      await this.store.update((state) => ({
-        ...state,
-        heldShiftIds: state.heldShiftIds.filter(
-          (shiftId) => !releasedShiftIds.includes(shiftId),
-        ),
-      }));
+  }
+
+  /** Suspends the uploads of `heldShiftIds`, and resumes those of every other shift. */
+  async setHeldShifts(heldShiftIds: string[]): Promise<void> {
+    let hasReleasedShift = false;
+    await this.store.update((state) => {
+      hasReleasedShift = state.heldShiftIds.some(
+        (shiftId) => !heldShiftIds.includes(shiftId),
+      );
+      return { ...state, heldShiftIds };
+    });
+    if (hasReleasedShift) {
       await this.syncWithServer();
     }
   }

@@ -33,17 +33,20 @@ export interface UnsentPoint {
 }
 
 export interface TrackingState {
+  /** The owner of this state. Null before the first sign-in and after a sign-out. */
+  userId: string | null;
   /** The tracking windows of back-to-back shifts overlap, so there can be several. */
   sessions: TrackingSession[];
   /** False when a permission is missing or the location updates failed to start. */
   isAvailable: boolean;
   unsentPoints: UnsentPoint[];
   unsentStatusByShiftId: Record<string, ReportedStatus>;
-  /** Shifts whose clock-in is in the offline queue. The server would discard their points. */
+  /** Shifts with a queued clock event. The server's tracking window is wrong until it arrives. */
   heldShiftIds: string[];
 }
 
 export const INITIAL_TRACKING_STATE: TrackingState = {
+  userId: null,
   sessions: [],
   isAvailable: true,
   unsentPoints: [],
@@ -93,6 +96,10 @@ export function removeSession(
     ...state,
     sessions: state.sessions.filter((session) => session.shiftId !== shiftId),
   };
+}
+
+export function removeAllSessions(state: TrackingState): TrackingState {
+  return { ...state, sessions: [] };
 }
 
 export function addSession(

@@ -111,6 +111,33 @@ test('stops when the server has ended the session', async () => {
   expect(phone.isTracking()).toBe(false);
 });
 
+describe('after a 401', () => {
+  async function recordPointAndEndSession() {
+    const phone = await startTracking();
+    await phone.tracker.setUser('user-1');
+    phone.server.on(
+      'POST /travel-points',
+      refuse(401, 'unauthorized', 'Sign in again'),
+    );
+    await phone.deliverFixesAt('18:00');
+    phone.acceptPointsUntil(toTestTimestamp('23:59'));
+    return phone;
+  }
+
+  test.each([
+    ['the same user', 'user-1', ['18:00']],
+    ['another user', 'user-2', []],
+  ])('%s (%s) uploads the points %j', async (_name, userId, expectedTimes) => {
+    const phone = await recordPointAndEndSession();
+    const tracker = phone.launchTracker();
+
+    await tracker.setUser(userId);
+    await tracker.resume();
+
+    expect(phone.listStoredTimes()).toEqual(expectedTimes);
+  });
+});
+
 test('stops when the phone has no session token', async () => {
   const phone = await startTracking();
   phone.device.secureStorage.items.clear();
@@ -124,7 +151,7 @@ test('sends nothing for a shift while its clock-in is queued', async () => {
   const phone = await startTracking({ isClockInQueued: true });
 
   await phone.deliverFixesAt('18:00');
-  await phone.tracker.releaseHeldShifts([SHIFT.id]);
+  await phone.tracker.setHeldShifts([SHIFT.id]);
 
   expect(phone.server.getRequests('POST /travel-points')).toEqual([]);
 });
@@ -133,7 +160,7 @@ test('uploads the held points once the clock-in has left the queue', async () =>
   const phone = await startTracking({ isClockInQueued: true });
   await phone.deliverFixesAt('18:00');
 
-  await phone.tracker.releaseHeldShifts([]);
+  await phone.tracker.setHeldShifts([]);
 
   expect(phone.listStoredTimes()).toEqual(['18:00']);
 });

@@ -6,8 +6,8 @@ import { SESSION_TOKEN_KEY } from '@/services/session/sessionTokenStore';
 
 import { createSerialQueue } from './serialQueue';
 import {
-  INITIAL_TRACKING_STATE,
   listShiftIdsToSync,
+  removeAllSessions,
   removeSentPoints,
   removeSentStatus,
   removeSession,
@@ -113,8 +113,8 @@ export class TrackingSync {
         return { status: error.kind === 'refused' ? 'refused' : 'notSent' };
       }
     }
-    // There is no token, or the server has ended its session.
-    await this.store.update(() => INITIAL_TRACKING_STATE);
+    // There is no token, or the server has ended its session. The unsent points wait for the next sign-in.
+    await this.store.update(removeAllSessions);
     return { status: 'notSent' };
   }
 }
