@@ -4,6 +4,7 @@ from contextlib import ExitStack
 
 import psutil
 import pytest
+import requests
 from websockets.sync.client import connect
 
 from crewpin.core.dependencies import read_system_clock
@@ -31,7 +32,10 @@ def open_socket(live_server, create_client):
     with ExitStack() as stack:
 
         def connect_client(client, excluded_worker, options):
-            ticket = client.post("/auth/socket-tickets").json["token"]
+            # A worker issues the ticket: by the test clock, which stands still, it could already have expired.
+            headers = {"Authorization": f"Bearer {client.token}"}
+            response = requests.post(f"{live_server.url}/auth/socket-tickets", headers=headers, timeout=TIMEOUT_S)
+            ticket = response.json()["token"]
             url = f"{live_server.socket_url}?token={ticket}"
             connection = stack.enter_context(
                 connect(url, proxy=None, open_timeout=TIMEOUT_S, close_timeout=1, **options)
