@@ -68,7 +68,9 @@ def _clear_schedule(staff: User, *, start: datetime, end: datetime) -> None:
 
 def _add_crew(event: Event, *, now: datetime) -> None:
     working_ids = set(db.session.scalars(select(Shift.user_id).where(Shift.status == ShiftStatus.IN_PROGRESS)))
-    crew = [user for user in list_free_people(CREW_NAMES, start=event.start, end=event.end) if user.id not in working_ids]
+    crew = [
+        user for user in list_free_people(CREW_NAMES, start=event.start, end=event.end) if user.id not in working_ids
+    ]
     for index, user in enumerate(crew[:CREW_SIZE]):
         shift = add_shift(event, ROLES[index % len(ROLES)], user, confirmed_at=now - timedelta(days=2))
         _add_arrival(shift, index=index, now=now)
@@ -89,7 +91,9 @@ def _add_arrival(shift: Shift, *, index: int, now: datetime) -> None:
         case 4 | 5:
             shift.on_the_way_at = now - timedelta(minutes=35)
         case 6:
-            add_clock_event(shift, ClockEventType.IN, at=at, distance_m=55, offline=True, flags=[ClockEventFlag.OFFLINE])
+            add_clock_event(
+                shift, ClockEventType.IN, at=at, distance_m=55, offline=True, flags=[ClockEventFlag.OFFLINE]
+            )
         case _:
             add_clock_event(shift, ClockEventType.IN, at=at, distance_m=20 + index * 5)
             shift.is_tracking_unavailable = index == 7

@@ -9,11 +9,26 @@ VENUES = [
     ("Dockside Hall", "12 Quay Road, London E16", "Staff gate B", 51.5076, 0.0235, 150, False),
     ("The Glasshouse", "3 Conservatory Walk, London SE1", "Side door on Mill Lane", 51.5031, -0.0812, 100, False),
     ("Northbank Stadium", "Stadium Way, London N7", "Staff turnstile 14", 51.5549, -0.1084, 300, False),
-    ("Eastgate Centre", "80 Eastgate, London E15", "Loading bay 2, then follow the signs", 51.5432, -0.0071, 200, False),
+    (
+        "Eastgate Centre",
+        "80 Eastgate, London E15",
+        "Loading bay 2, then follow the signs",
+        51.5432,
+        -0.0071,
+        200,
+        False,
+    ),
     ("Riverside Park", "Towpath Road, London SW11", "Crew tent by the north gate", 51.4791, -0.1564, 400, False),
     ("The Undercroft", "5 Arch Street, London SE1", "Ring the bell at arch 7", 51.5017, -0.1143, 120, True),
 ]
-RATES_CENTS = {"Bartender": 1550, "Host": 1450, "Server": 1375, "Runner": 1300, "Registration": 1550, "Supervisor": 1900}
+RATES_CENTS = {
+    "Bartender": 1550,
+    "Host": 1450,
+    "Server": 1375,
+    "Runner": 1300,
+    "Registration": 1550,
+    "Supervisor": 1900,
+}
 SUPERVISOR_COUNT = 8
 
 
