@@ -13,6 +13,14 @@ export type OpenScreenArgs<Name extends RouteName> =
     ? [name: Name, params?: RootStackParamList[Name]]
     : [name: Name, params: RootStackParamList[Name]];
 
+/** True when an id in `params`, such as `threadId`, differs from the one in `currentParams`. */
+function hasOtherId(params: object = {}, currentParams: object = {}): boolean {
+  const currentValues = new Map(Object.entries(currentParams));
+  return Object.entries(params).some(
+    ([key, value]) => key.endsWith('Id') && value !== currentValues.get(key),
+  );
+}
+
 /**
  * Opens a stack screen or a tab, from inside or outside React. Whether a work
  * tab is in the tab bar or on the stack depends on the user's permissions.
@@ -20,8 +28,13 @@ export type OpenScreenArgs<Name extends RouteName> =
 export function openScreen<Name extends RouteName>(
   ...[name, params]: OpenScreenArgs<Name>
 ): void {
-  const routeNames = navigationRef.getRootState()?.routeNames ?? [];
-  if (routeNames.includes(name)) {
+  const state = navigationRef.getRootState();
+  const routeNames = state?.routeNames ?? [];
+  const topRoute = state?.routes.at(-1);
+  if (topRoute?.name === name && hasOtherId(params, topRoute.params)) {
+    // navigate would reuse the screen for the other record, and lose or carry over its unsaved input.
+    navigationRef.dispatch(StackActions.push(name, params));
+  } else if (routeNames.includes(name)) {
     navigationRef.dispatch(CommonActions.navigate(name, params));
   } else if (routeNames.includes('Tabs')) {
     navigationRef.dispatch(

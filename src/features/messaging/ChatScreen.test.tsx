@@ -1,5 +1,11 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 
+import { pressButton } from '@test/actions';
 import { createFakeServer, refuse } from '@test/fakeServer';
 import { fixDateForTests } from '@test/fixedDate';
 import { buildMessage, buildMessages, buildThread } from '@test/messages';
@@ -131,6 +137,41 @@ test('a refused message stays, with the reason', async () => {
 
   expect(await screen.findByText('Not sent · Sam has left.')).toBeOnTheScreen();
   expect(screen.getByText('At the gate')).toBeOnTheScreen();
+});
+
+test('a prefilled draft is sent as the first message of a thread', async () => {
+  const server = createFakeServer();
+  server.on('GET /threads/thread-1', buildThread());
+  server.on(LIST_ROUTE, { items: [], nextCursor: null });
+  server.on(SEND_ROUTE, ({ body }) =>
+    buildMessage(1, { ...body, senderId: 'user-1' }),
+  );
+  await renderApp({
+    server,
+    screen: ['Chat', { threadId: 'thread-1', draft: 'About my timesheet' }],
+  });
+
+  await pressButton('Send');
+
+  expect(await screen.findByText(/· Sent$/)).toBeOnTheScreen();
+  expect(screen.getByText('About my timesheet')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+});
+
+test('unsent text survives opening another thread from a notification', async () => {
+  const { server, device } = await renderChat();
+  server.on('GET /threads/thread-2', buildThread({ id: 'thread-2' }));
+  typeMessage('At the gate');
+
+  await act(async () =>
+    device.pushGateway.tapNotification({
+      kind: 'message',
+      threadId: 'thread-2',
+    }),
+  );
+  await pressButton('Back');
+
+  expect(await screen.findByDisplayValue('At the gate')).toBeOnTheScreen();
 });
 
 test.each([
