@@ -33,6 +33,7 @@ export function buildAccount(overrides: Partial<User> = {}): User {
     name: 'Chen Hui',
     email: 'chen@example.com',
     phone: '+447700900010',
+    formattedPhone: '+44 7700 900010',
     status: 'active',
     payrollId: null,
     roleId: 'role-staff',

@@ -44,6 +44,7 @@ export function buildUser(overrides: Partial<CurrentUser> = {}): CurrentUser {
     name: 'Maya Rossi',
     email: 'maya@example.com',
     phone: '+447700900001',
+    formattedPhone: '+44 7700 900001',
     status: 'active',
     payrollId: null,
     roleId: 'role-1',

@@ -1,4 +1,5 @@
 import re
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, case, func, or_, select
@@ -10,7 +11,8 @@ from crewpin.administration.user_schemas import OnboardingState
 from crewpin.core.access import ActingUser
 from crewpin.core.database import JsonObject, db
 from crewpin.core.pagination import AnySelect
-from crewpin.core.serialization import serialize_row
+from crewpin.core.serialization import AnyRow, serialize_rows
+from crewpin.users.contacts import format_phone
 from crewpin.users.models import User
 from crewpin.users.queries import IS_ACTIVE_USER, match_search_terms, select_users
 
@@ -20,7 +22,7 @@ IS_AWAITING_INVITATION = and_(IS_AWAITING_SIGN_IN, User.invited_at.is_(None), Us
 
 
 def select_user_details(actor: ActingUser) -> AnySelect:
-    """Select the fields of UserSchema."""
+    """Select the columns for serialize_users."""
     onboarding_state = case(
         (User.last_sign_in_at.is_not(None), OnboardingState.SIGNED_IN.value),
         (and_(User.invited_at.is_(None), User.password_hash.is_(None)), OnboardingState.NOT_INVITED.value),
@@ -36,11 +38,16 @@ def select_user_details(actor: ActingUser) -> AnySelect:
     )
 
 
+def serialize_users(rows: Sequence[AnyRow]) -> list[JsonObject]:
+    """Return the fields of UserSchema."""
+    return [{**user, "formattedPhone": format_phone(user["phone"])} for user in serialize_rows(rows)]
+
+
 def load_user_details(user_id: UUID, *, actor: ActingUser) -> JsonObject:
     row = db.session.execute(select_user_details(actor).where(User.id == user_id)).one_or_none()
     if row is None:
         raise UserNotFoundError(f"user_id={user_id}")
-    return serialize_row(row)
+    return serialize_users([row])[0]
 
 
 def select_user_list(filters: JsonObject, *, actor: ActingUser) -> AnySelect:

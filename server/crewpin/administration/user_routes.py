@@ -28,7 +28,8 @@ blueprint = ApiBlueprint("Users", __name__)
 @blueprint.response(200, build_page_schema(UserSchema))
 def list_users(arguments: JsonObject) -> Response:
     """q searches names, emails, phones and payroll ids, ignoring case and accents. Deleted users are left out."""
-    return paginate(user_queries.select_user_list(arguments, actor=get_acting_user()), arguments).to_response()
+    query = user_queries.select_user_list(arguments, actor=get_acting_user())
+    return paginate(query, arguments, serialize=user_queries.serialize_users).to_response()
 
 
 @blueprint.get("/users/counts")

@@ -62,3 +62,10 @@ def normalize_phone(text: str, *, region: str) -> str:
     if result != phonenumbers.ValidationResult.IS_POSSIBLE or number.extension:
         raise InvalidPhoneError(f"validation_result={result}")
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
+
+
+def format_phone(phone: str | None) -> str | None:
+    """Group the digits of an E.164 number for reading, as in +44 7700 900123."""
+    if phone is None:
+        return None
+    return phonenumbers.format_number(phonenumbers.parse(phone), phonenumbers.PhoneNumberFormat.INTERNATIONAL)

@@ -7,7 +7,7 @@ from crewpin.core.audit import AuditAction, record_audit_entry
 from crewpin.core.database import JsonObject, db, translate_constraint_errors
 from crewpin.core.realtime import publish_data_changed
 from crewpin.users.agency import get_agency_settings
-from crewpin.users.contacts import CONTACT_CONSTRAINT_ERRORS, normalize_phone
+from crewpin.users.contacts import CONTACT_CONSTRAINT_ERRORS, format_phone, normalize_phone
 from crewpin.users.models import FaceState, OrganizationType, Role, User
 from crewpin.users.queries import lock_user, select_users
 from crewpin.users.roles import compute_permissions
@@ -19,6 +19,7 @@ def load_profile(user_id: UUID) -> JsonObject:
     settings = get_agency_settings()
     return {
         **row._asdict(),
+        "formatted_phone": format_phone(row.phone),
         "face_state": FaceState(row.face_state),
         "permissions": sorted(compute_permissions(row.permissions, is_client=row.org_type is OrganizationType.CLIENT)),
         "agency_name": settings.name,

@@ -20,7 +20,7 @@ IS_AGENCY_USER = User.org_id.not_in(
 
 
 def select_users() -> AnySelect:
-    """Select the fields of BaseUserSchema."""
+    """Select the stored fields of BaseUserSchema."""
     face_state = case(
         (User.is_face_exempt, FaceState.EXEMPT.value),
         (User.face_enrolled_at.is_not(None), FaceState.ENROLLED.value),

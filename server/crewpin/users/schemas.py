@@ -12,6 +12,7 @@ class BaseUserSchema(Schema):
     id = fields.UUID(required=True)
     name = fields.String(required=True)
     phone = fields.String(required=True, allow_none=True)
+    formatted_phone = fields.String(required=True, allow_none=True, metadata={"description": "phone, for display."})
     status = fields.Enum(UserStatus, by_value=True, required=True)
     payroll_id = fields.String(required=True, allow_none=True)
     role_id = fields.UUID(required=True)

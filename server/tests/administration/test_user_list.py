@@ -11,6 +11,14 @@ def list_names(admin_client):
     return list_with
 
 
+def test_listed_user_has_the_phone_formatted_for_display(create_user, admin_client):
+    create_user(name="Leo Okafor", phone="+12125550123")
+
+    (user,) = admin_client.get("/users?q=okafor").json["items"]
+
+    assert user["formattedPhone"] == "+1 212-555-0123"
+
+
 @pytest.mark.parametrize(
     "search", ["zoe", "ZOË", "isik muller", "Zoe\u0308", "zm@harbour", "07700 900123", "+44 7700 9001", "00417"]
 )

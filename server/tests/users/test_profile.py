@@ -38,6 +38,20 @@ def test_user_changes_their_phone(create_user, create_client):
     assert response.json["phone"] == "+12125550123"
 
 
+def test_me_has_the_phone_formatted_for_display(create_user, create_client):
+    me = create_client(create_user(phone="+447700900123")).get("/me").json
+
+    assert me["formattedPhone"] == "+44 7700 900123"
+
+
+def test_saving_the_formatted_phone_keeps_the_number(create_user, create_client):
+    client = create_client(create_user(phone="+447700900123"))
+
+    response = client.patch("/me", json={"phone": client.get("/me").json["formattedPhone"]})
+
+    assert response.json["phone"] == "+447700900123"
+
+
 def test_empty_phone_removes_it(create_user, create_client):
     response = create_client(create_user(phone="+12125550123")).patch("/me", json={"phone": ""})
 

@@ -22,7 +22,7 @@ export function PersonalDetailsScreen() {
   const [updateMe] = useUpdateMeMutation();
   const form = useForm({
     resolver: yupResolver(personalDetailsSchema),
-    defaultValues: { name: user.name, phone: user.phone ?? '' },
+    defaultValues: { name: user.name, phone: user.formattedPhone ?? '' },
   });
   const save = useWrite(
     (meUpdate: MeUpdate) => updateMe({ meUpdate }).unwrap(),

@@ -38,7 +38,7 @@ export function UserFormScreen({ navigation, route }: ScreenProps<'UserForm'>) {
     values: {
       name: user?.name ?? '',
       email: user?.email ?? '',
-      phone: user?.phone ?? '',
+      phone: user?.formattedPhone ?? '',
       payrollId: user?.payrollId ?? '',
       roleId: user?.roleId ?? '',
       orgId: user?.orgId ?? orgId,

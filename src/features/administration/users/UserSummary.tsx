@@ -18,8 +18,11 @@ export function UserSummary({ user }: { user: User }) {
       {user.email !== null && (
         <KeyValueRow label={t('profile:details.email')} value={user.email} />
       )}
-      {user.phone !== null && (
-        <KeyValueRow label={t('profile:details.phone')} value={user.phone} />
+      {user.formattedPhone !== null && (
+        <KeyValueRow
+          label={t('profile:details.phone')}
+          value={user.formattedPhone}
+        />
       )}
       {user.payrollId !== null && (
         <KeyValueRow

@@ -225,6 +225,12 @@ describe('the user page', () => {
     ).toBeNull();
   });
 
+  test('shows the phone number in groups', async () => {
+    await renderUser();
+
+    expect(await screen.findByText('+44 7700 900010')).toBeOnTheScreen();
+  });
+
   test('calls the user', async () => {
     const { device } = await renderUser();
 
