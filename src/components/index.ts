@@ -15,6 +15,7 @@ export * from './forms/SelectField';
 export * from './forms/StepperField';
 export * from './forms/TextField';
 export * from './forms/ToggleField';
+export * from './forms/useCloseWhenSaved';
 export * from './haptics';
 export * from './Header';
 export * from './Icon';

@@ -61,7 +61,7 @@ export function useWrite<
   // A second tap can arrive before `isPending` has been rendered.
   const isRunningRef = useRef(false);
   const [isPending, setIsPending] = useState(false);
-  const [isSuccess, setIsSuccess] = useState(false);
+  const [success, setSuccess] = useState<{ result: Result } | null>(null);
   const [error, setError] = useState<ApiError | null>(null);
 
   function showSuccess(result: Result): void {
@@ -101,7 +101,7 @@ export function useWrite<
     }
     isRunningRef.current = true;
     setIsPending(true);
-    setIsSuccess(false);
+    setSuccess(null);
     setError(null);
     let result: Result;
     try {
@@ -113,10 +113,17 @@ export function useWrite<
       isRunningRef.current = false;
       setIsPending(false);
     }
-    setIsSuccess(true);
+    setSuccess({ result });
     showSuccess(result);
     options.onSuccess?.(result);
   }
 
-  return { run, isPending, isSuccess, isOffline, error };
+  return {
+    run,
+    isPending,
+    isSuccess: success !== null,
+    result: success?.result,
+    isOffline,
+    error,
+  };
 }

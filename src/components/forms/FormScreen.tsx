@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -9,6 +8,7 @@ import { Button } from '../Button';
 import { StackHeader } from '../Header';
 import { Screen } from '../Screen';
 import { DiscardGuard } from './DiscardGuard';
+import { useCloseWhenSaved } from './useCloseWhenSaved';
 
 interface FormScreenProps {
   title: string;
@@ -21,7 +21,9 @@ interface FormScreenProps {
   isDirty: boolean;
   isSubmitting: boolean;
   /** Closes the screen. */
-  isSaved?: boolean;
+  isSaved: boolean;
+  /** Navigates away from the saved form. The default is goBack. */
+  onSaved?: () => void;
   children: ReactNode;
 }
 
@@ -32,17 +34,13 @@ export function FormScreen({
   canSubmit = true,
   isDirty,
   isSubmitting,
-  isSaved = false,
+  isSaved,
+  onSaved,
   children,
   ...header
 }: FormScreenProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-
-  // An effect runs after the render that lifts the discard guard, which a write's callback does not.
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
+  useCloseWhenSaved(isSaved, onSaved);
 
   return (
     <Screen

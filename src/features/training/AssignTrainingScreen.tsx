@@ -8,6 +8,7 @@ import {
   SearchField,
   SegmentedControl,
   StackHeader,
+  useCloseWhenSaved,
 } from '@/components';
 import { addDays, joinDetails } from '@/formatting';
 import { useAgencyDate } from '@/hooks/useAgencyDate';
@@ -36,10 +37,7 @@ function useSelection() {
   return { selectedIds, onToggle };
 }
 
-export function AssignTrainingScreen({
-  route,
-  navigation,
-}: ScreenProps<'AssignTraining'>) {
+export function AssignTrainingScreen({ route }: ScreenProps<'AssignTraining'>) {
   const { t } = useTranslation(['training', 'common']);
   const { moduleId } = route.params;
   const today = useAgencyDate();
@@ -68,9 +66,9 @@ export function AssignTrainingScreen({
     {
       successMessage: ({ createdCount: count }) =>
         count > 0 ? t('assign.done', { count }) : t('assign.nobodyNew'),
-      onSuccess: () => navigation.goBack(),
     },
   );
+  useCloseWhenSaved(assign.isSuccess);
 
   return (
     <Screen
@@ -118,7 +116,9 @@ export function AssignTrainingScreen({
           onClose={() => setIsSheetOpen(false)}
         />
       )}
-      <DiscardGuard isDirty={hasSelection && !assign.isPending} />
+      <DiscardGuard
+        isDirty={hasSelection && !assign.isPending && !assign.isSuccess}
+      />
     </Screen>
   );
 }

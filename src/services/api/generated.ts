@@ -1,42 +1,42 @@
-import { baseApi as api } from './baseApi';
+import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
-  'Health',
-  'ErrorReports',
-  'Auth',
-  'Me',
-  'AuditEntries',
-  'DeletionRequests',
-  'Organizations',
-  'Roles',
-  'Settings',
-  'Users',
-  'SocketTickets',
-  'Notifications',
-  'NotificationSettings',
-  'PushTokens',
-  'Threads',
-  'ThreadMembers',
-  'Messages',
-  'Contacts',
-  'TravelPoints',
-  'LiveLocations',
-  'Venues',
-  'Shifts',
-  'Staffing',
-  'Events',
-  'Roster',
-  'Dashboard',
-  'Availability',
-  'ClockEvents',
-  'Timesheets',
-  'PayRuns',
-  'PayPeriods',
-  'Positions',
-  'Files',
-  'Certifications',
-  'Documents',
-  'Training',
-  'Incidents',
+  "Health",
+  "ErrorReports",
+  "Auth",
+  "Me",
+  "AuditEntries",
+  "DeletionRequests",
+  "Organizations",
+  "Roles",
+  "Settings",
+  "Users",
+  "SocketTickets",
+  "Notifications",
+  "NotificationSettings",
+  "PushTokens",
+  "Threads",
+  "ThreadMembers",
+  "Messages",
+  "Contacts",
+  "TravelPoints",
+  "LiveLocations",
+  "Venues",
+  "Shifts",
+  "Staffing",
+  "Events",
+  "Roster",
+  "Dashboard",
+  "Availability",
+  "ClockEvents",
+  "Timesheets",
+  "PayRuns",
+  "PayPeriods",
+  "Positions",
+  "Files",
+  "Certifications",
+  "Documents",
+  "Training",
+  "Incidents",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -46,11 +46,11 @@ const injectedRtkApi = api
     endpoints: (build) => ({
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
-        providesTags: ['Health'],
+        providesTags: ["Health"],
       }),
       getReadiness: build.query<GetReadinessApiResponse, GetReadinessApiArg>({
         query: () => ({ url: `/ready` }),
-        providesTags: ['Health'],
+        providesTags: ["Health"],
       }),
       createErrorReport: build.mutation<
         CreateErrorReportApiResponse,
@@ -58,10 +58,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/errors`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.errorReportRequest,
         }),
-        invalidatesTags: ['ErrorReports'],
+        invalidatesTags: ["ErrorReports"],
       }),
       listErrorReports: build.query<
         ListErrorReportsApiResponse,
@@ -74,57 +74,57 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ['ErrorReports'],
+        providesTags: ["ErrorReports"],
       }),
       getSignInOptions: build.query<
         GetSignInOptionsApiResponse,
         GetSignInOptionsApiArg
       >({
         query: () => ({ url: `/auth/options` }),
-        providesTags: ['Auth'],
+        providesTags: ["Auth"],
       }),
       logIn: build.mutation<LogInApiResponse, LogInApiArg>({
         query: (queryArg) => ({
           url: `/auth/login`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.loginRequest,
         }),
-        invalidatesTags: ['Auth'],
+        invalidatesTags: ["Auth"],
       }),
       sendCode: build.mutation<SendCodeApiResponse, SendCodeApiArg>({
         query: (queryArg) => ({
           url: `/auth/codes`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.codeRequest,
         }),
-        invalidatesTags: ['Auth'],
+        invalidatesTags: ["Auth"],
       }),
       verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
         query: (queryArg) => ({
           url: `/auth/codes/verify`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.codeVerification,
         }),
-        invalidatesTags: ['Auth'],
+        invalidatesTags: ["Auth"],
       }),
       verifyFace: build.mutation<VerifyFaceApiResponse, VerifyFaceApiArg>({
         query: (queryArg) => ({
           url: `/auth/face`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.faceRequest,
         }),
-        invalidatesTags: ['Auth'],
+        invalidatesTags: ["Auth"],
       }),
       logOut: build.mutation<LogOutApiResponse, LogOutApiArg>({
-        query: () => ({ url: `/auth/logout`, method: 'POST' }),
-        invalidatesTags: ['Auth'],
+        query: () => ({ url: `/auth/logout`, method: "POST" }),
+        invalidatesTags: ["Auth"],
       }),
       logOutEverywhere: build.mutation<
         LogOutEverywhereApiResponse,
         LogOutEverywhereApiArg
       >({
-        query: () => ({ url: `/auth/logout-all`, method: 'POST' }),
-        invalidatesTags: ['Auth'],
+        query: () => ({ url: `/auth/logout-all`, method: "POST" }),
+        invalidatesTags: ["Auth"],
       }),
       requestPasswordReset: build.mutation<
         RequestPasswordResetApiResponse,
@@ -132,18 +132,18 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/auth/reset`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.resetRequest,
         }),
-        invalidatesTags: ['Auth'],
+        invalidatesTags: ["Auth"],
       }),
       setPassword: build.mutation<SetPasswordApiResponse, SetPasswordApiArg>({
         query: (queryArg) => ({
           url: `/auth/password`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.setPasswordRequest,
         }),
-        invalidatesTags: ['Auth'],
+        invalidatesTags: ["Auth"],
       }),
       changePassword: build.mutation<
         ChangePasswordApiResponse,
@@ -151,22 +151,22 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/me/password`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.changePasswordRequest,
         }),
-        invalidatesTags: ['Auth'],
+        invalidatesTags: ["Auth"],
       }),
       getMe: build.query<GetMeApiResponse, GetMeApiArg>({
         query: () => ({ url: `/me` }),
-        providesTags: ['Me'],
+        providesTags: ["Me"],
       }),
       updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
         query: (queryArg) => ({
           url: `/me`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.meUpdate,
         }),
-        invalidatesTags: ['Me'],
+        invalidatesTags: ["Me"],
       }),
       listAuditEntries: build.query<
         ListAuditEntriesApiResponse,
@@ -181,14 +181,14 @@ const injectedRtkApi = api
             subjectId: queryArg.subjectId,
           },
         }),
-        providesTags: ['AuditEntries'],
+        providesTags: ["AuditEntries"],
       }),
       createDeletionRequest: build.mutation<
         CreateDeletionRequestApiResponse,
         CreateDeletionRequestApiArg
       >({
-        query: () => ({ url: `/deletion-requests`, method: 'POST' }),
-        invalidatesTags: ['DeletionRequests'],
+        query: () => ({ url: `/deletion-requests`, method: "POST" }),
+        invalidatesTags: ["DeletionRequests"],
       }),
       listDeletionRequests: build.query<
         ListDeletionRequestsApiResponse,
@@ -202,21 +202,21 @@ const injectedRtkApi = api
             status: queryArg.status,
           },
         }),
-        providesTags: ['DeletionRequests'],
+        providesTags: ["DeletionRequests"],
       }),
       getMyDeletionRequest: build.query<
         GetMyDeletionRequestApiResponse,
         GetMyDeletionRequestApiArg
       >({
         query: () => ({ url: `/deletion-requests/mine` }),
-        providesTags: ['DeletionRequests'],
+        providesTags: ["DeletionRequests"],
       }),
       withdrawDeletionRequest: build.mutation<
         WithdrawDeletionRequestApiResponse,
         WithdrawDeletionRequestApiArg
       >({
-        query: () => ({ url: `/deletion-requests/mine`, method: 'DELETE' }),
-        invalidatesTags: ['DeletionRequests'],
+        query: () => ({ url: `/deletion-requests/mine`, method: "DELETE" }),
+        invalidatesTags: ["DeletionRequests"],
       }),
       completeDeletionRequest: build.mutation<
         CompleteDeletionRequestApiResponse,
@@ -224,9 +224,9 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/deletion-requests/${queryArg.requestId}/complete`,
-          method: 'POST',
+          method: "POST",
         }),
-        invalidatesTags: ['DeletionRequests'],
+        invalidatesTags: ["DeletionRequests"],
       }),
       listOrganizations: build.query<
         ListOrganizationsApiResponse,
@@ -238,10 +238,10 @@ const injectedRtkApi = api
             limit: queryArg.limit,
             cursor: queryArg.cursor,
             q: queryArg.q,
-            type: queryArg['type'],
+            type: queryArg["type"],
           },
         }),
-        providesTags: ['Organizations'],
+        providesTags: ["Organizations"],
       }),
       createOrganization: build.mutation<
         CreateOrganizationApiResponse,
@@ -249,17 +249,17 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/organizations`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.organizationRequest,
         }),
-        invalidatesTags: ['Organizations'],
+        invalidatesTags: ["Organizations"],
       }),
       getOrganization: build.query<
         GetOrganizationApiResponse,
         GetOrganizationApiArg
       >({
         query: (queryArg) => ({ url: `/organizations/${queryArg.orgId}` }),
-        providesTags: ['Organizations'],
+        providesTags: ["Organizations"],
       }),
       updateOrganization: build.mutation<
         UpdateOrganizationApiResponse,
@@ -267,10 +267,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/organizations/${queryArg.orgId}`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.organizationRequest,
         }),
-        invalidatesTags: ['Organizations'],
+        invalidatesTags: ["Organizations"],
       }),
       listRoles: build.query<ListRolesApiResponse, ListRolesApiArg>({
         query: (queryArg) => ({
@@ -280,38 +280,38 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ['Roles'],
+        providesTags: ["Roles"],
       }),
       createRole: build.mutation<CreateRoleApiResponse, CreateRoleApiArg>({
         query: (queryArg) => ({
           url: `/roles`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.roleCreate,
         }),
-        invalidatesTags: ['Roles'],
+        invalidatesTags: ["Roles"],
       }),
       getRole: build.query<GetRoleApiResponse, GetRoleApiArg>({
         query: (queryArg) => ({ url: `/roles/${queryArg.roleId}` }),
-        providesTags: ['Roles'],
+        providesTags: ["Roles"],
       }),
       updateRole: build.mutation<UpdateRoleApiResponse, UpdateRoleApiArg>({
         query: (queryArg) => ({
           url: `/roles/${queryArg.roleId}`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.roleUpdate,
         }),
-        invalidatesTags: ['Roles'],
+        invalidatesTags: ["Roles"],
       }),
       deleteRole: build.mutation<DeleteRoleApiResponse, DeleteRoleApiArg>({
         query: (queryArg) => ({
           url: `/roles/${queryArg.roleId}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['Roles'],
+        invalidatesTags: ["Roles"],
       }),
       getSettings: build.query<GetSettingsApiResponse, GetSettingsApiArg>({
         query: () => ({ url: `/settings` }),
-        providesTags: ['Settings'],
+        providesTags: ["Settings"],
       }),
       updateSettings: build.mutation<
         UpdateSettingsApiResponse,
@@ -319,17 +319,17 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/settings`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.settingsUpdate,
         }),
-        invalidatesTags: ['Settings'],
+        invalidatesTags: ["Settings"],
       }),
       getSettingsOptions: build.query<
         GetSettingsOptionsApiResponse,
         GetSettingsOptionsApiArg
       >({
         query: () => ({ url: `/settings/options` }),
-        providesTags: ['Settings'],
+        providesTags: ["Settings"],
       }),
       listUsers: build.query<ListUsersApiResponse, ListUsersApiArg>({
         query: (queryArg) => ({
@@ -344,40 +344,40 @@ const injectedRtkApi = api
             hasSignedIn: queryArg.hasSignedIn,
           },
         }),
-        providesTags: ['Users'],
+        providesTags: ["Users"],
       }),
       createUser: build.mutation<CreateUserApiResponse, CreateUserApiArg>({
         query: (queryArg) => ({
           url: `/users`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.userCreate,
         }),
-        invalidatesTags: ['Users'],
+        invalidatesTags: ["Users"],
       }),
       getUserCounts: build.query<GetUserCountsApiResponse, GetUserCountsApiArg>(
         {
           query: () => ({ url: `/users/counts` }),
-          providesTags: ['Users'],
+          providesTags: ["Users"],
         },
       ),
       getUser: build.query<GetUserApiResponse, GetUserApiArg>({
         query: (queryArg) => ({ url: `/users/${queryArg.userId}` }),
-        providesTags: ['Users'],
+        providesTags: ["Users"],
       }),
       updateUser: build.mutation<UpdateUserApiResponse, UpdateUserApiArg>({
         query: (queryArg) => ({
           url: `/users/${queryArg.userId}`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.userUpdate,
         }),
-        invalidatesTags: ['Users'],
+        invalidatesTags: ["Users"],
       }),
       inviteUser: build.mutation<InviteUserApiResponse, InviteUserApiArg>({
         query: (queryArg) => ({
           url: `/users/${queryArg.userId}/invite`,
-          method: 'POST',
+          method: "POST",
         }),
-        invalidatesTags: ['Users'],
+        invalidatesTags: ["Users"],
       }),
       resetUserPassword: build.mutation<
         ResetUserPasswordApiResponse,
@@ -385,9 +385,9 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/users/${queryArg.userId}/reset-password`,
-          method: 'POST',
+          method: "POST",
         }),
-        invalidatesTags: ['Users'],
+        invalidatesTags: ["Users"],
       }),
       resetUserFace: build.mutation<
         ResetUserFaceApiResponse,
@@ -395,16 +395,16 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/users/${queryArg.userId}/reset-face`,
-          method: 'POST',
+          method: "POST",
         }),
-        invalidatesTags: ['Users'],
+        invalidatesTags: ["Users"],
       }),
       inviteWaitingUsers: build.mutation<
         InviteWaitingUsersApiResponse,
         InviteWaitingUsersApiArg
       >({
-        query: () => ({ url: `/user-invitations`, method: 'POST' }),
-        invalidatesTags: ['Users'],
+        query: () => ({ url: `/user-invitations`, method: "POST" }),
+        invalidatesTags: ["Users"],
       }),
       createUserImport: build.mutation<
         CreateUserImportApiResponse,
@@ -412,27 +412,27 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/user-imports`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.importFile,
           params: {
             dryRun: queryArg.dryRun,
           },
         }),
-        invalidatesTags: ['Users'],
+        invalidatesTags: ["Users"],
       }),
       downloadUserImportTemplate: build.query<
         DownloadUserImportTemplateApiResponse,
         DownloadUserImportTemplateApiArg
       >({
         query: () => ({ url: `/user-imports/template` }),
-        providesTags: ['Users'],
+        providesTags: ["Users"],
       }),
       createSocketTicket: build.mutation<
         CreateSocketTicketApiResponse,
         CreateSocketTicketApiArg
       >({
-        query: () => ({ url: `/auth/socket-tickets`, method: 'POST' }),
-        invalidatesTags: ['SocketTickets'],
+        query: () => ({ url: `/auth/socket-tickets`, method: "POST" }),
+        invalidatesTags: ["SocketTickets"],
       }),
       listNotifications: build.query<
         ListNotificationsApiResponse,
@@ -445,14 +445,14 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ['Notifications'],
+        providesTags: ["Notifications"],
       }),
       getUnreadNotificationCount: build.query<
         GetUnreadNotificationCountApiResponse,
         GetUnreadNotificationCountApiArg
       >({
         query: () => ({ url: `/notifications/unread-count` }),
-        providesTags: ['Notifications'],
+        providesTags: ["Notifications"],
       }),
       markNotificationRead: build.mutation<
         MarkNotificationReadApiResponse,
@@ -460,23 +460,23 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/notifications/${queryArg.notificationId}/read`,
-          method: 'POST',
+          method: "POST",
         }),
-        invalidatesTags: ['Notifications'],
+        invalidatesTags: ["Notifications"],
       }),
       markAllNotificationsRead: build.mutation<
         MarkAllNotificationsReadApiResponse,
         MarkAllNotificationsReadApiArg
       >({
-        query: () => ({ url: `/notifications/read-all`, method: 'POST' }),
-        invalidatesTags: ['Notifications'],
+        query: () => ({ url: `/notifications/read-all`, method: "POST" }),
+        invalidatesTags: ["Notifications"],
       }),
       listNotificationSettings: build.query<
         ListNotificationSettingsApiResponse,
         ListNotificationSettingsApiArg
       >({
         query: () => ({ url: `/notification-settings` }),
-        providesTags: ['NotificationSettings'],
+        providesTags: ["NotificationSettings"],
       }),
       updateNotificationSetting: build.mutation<
         UpdateNotificationSettingApiResponse,
@@ -484,10 +484,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/notification-settings`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.notificationSetting,
         }),
-        invalidatesTags: ['NotificationSettings'],
+        invalidatesTags: ["NotificationSettings"],
       }),
       registerPushToken: build.mutation<
         RegisterPushTokenApiResponse,
@@ -495,10 +495,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/push-token`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.pushToken,
         }),
-        invalidatesTags: ['PushTokens'],
+        invalidatesTags: ["PushTokens"],
       }),
       listThreads: build.query<ListThreadsApiResponse, ListThreadsApiArg>({
         query: (queryArg) => ({
@@ -509,16 +509,16 @@ const injectedRtkApi = api
             q: queryArg.q,
           },
         }),
-        providesTags: ['Threads'],
+        providesTags: ["Threads"],
       }),
       createThread: build.mutation<CreateThreadApiResponse, CreateThreadApiArg>(
         {
           query: (queryArg) => ({
             url: `/threads`,
-            method: 'POST',
+            method: "POST",
             body: queryArg.threadCreate,
           }),
-          invalidatesTags: ['Threads'],
+          invalidatesTags: ["Threads"],
         },
       ),
       getUnreadMessageCount: build.query<
@@ -526,11 +526,11 @@ const injectedRtkApi = api
         GetUnreadMessageCountApiArg
       >({
         query: () => ({ url: `/threads/unread-count` }),
-        providesTags: ['Threads'],
+        providesTags: ["Threads"],
       }),
       getThread: build.query<GetThreadApiResponse, GetThreadApiArg>({
         query: (queryArg) => ({ url: `/threads/${queryArg.threadId}` }),
-        providesTags: ['Threads'],
+        providesTags: ["Threads"],
       }),
       listThreadMembers: build.query<
         ListThreadMembersApiResponse,
@@ -543,7 +543,7 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ['ThreadMembers'],
+        providesTags: ["ThreadMembers"],
       }),
       markThreadRead: build.mutation<
         MarkThreadReadApiResponse,
@@ -551,10 +551,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/threads/${queryArg.threadId}/read`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.threadRead,
         }),
-        invalidatesTags: ['Threads'],
+        invalidatesTags: ["Threads"],
       }),
       listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
         query: (queryArg) => ({
@@ -565,15 +565,15 @@ const injectedRtkApi = api
             after: queryArg.after,
           },
         }),
-        providesTags: ['Messages'],
+        providesTags: ["Messages"],
       }),
       sendMessage: build.mutation<SendMessageApiResponse, SendMessageApiArg>({
         query: (queryArg) => ({
           url: `/threads/${queryArg.threadId}/messages`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.messageCreate,
         }),
-        invalidatesTags: ['Messages'],
+        invalidatesTags: ["Messages"],
       }),
       listContacts: build.query<ListContactsApiResponse, ListContactsApiArg>({
         query: (queryArg) => ({
@@ -584,7 +584,7 @@ const injectedRtkApi = api
             q: queryArg.q,
           },
         }),
-        providesTags: ['Contacts'],
+        providesTags: ["Contacts"],
       }),
       uploadTravelPoints: build.mutation<
         UploadTravelPointsApiResponse,
@@ -592,10 +592,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/travel-points`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.travelPointBatch,
         }),
-        invalidatesTags: ['TravelPoints'],
+        invalidatesTags: ["TravelPoints"],
       }),
       reportTrackingStatus: build.mutation<
         ReportTrackingStatusApiResponse,
@@ -603,10 +603,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/shifts/${queryArg.shiftId}/tracking-status`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.trackingStatusReport,
         }),
-        invalidatesTags: ['TravelPoints'],
+        invalidatesTags: ["TravelPoints"],
       }),
       listLiveLocations: build.query<
         ListLiveLocationsApiResponse,
@@ -618,7 +618,7 @@ const injectedRtkApi = api
             eventId: queryArg.eventId,
           },
         }),
-        providesTags: ['LiveLocations'],
+        providesTags: ["LiveLocations"],
       }),
       listTravelHistory: build.query<
         ListTravelHistoryApiResponse,
@@ -631,7 +631,7 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ['TravelPoints'],
+        providesTags: ["TravelPoints"],
       }),
       listTravelPoints: build.query<
         ListTravelPointsApiResponse,
@@ -640,7 +640,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/shifts/${queryArg.shiftId}/travel-points`,
         }),
-        providesTags: ['TravelPoints'],
+        providesTags: ["TravelPoints"],
       }),
       listVenues: build.query<ListVenuesApiResponse, ListVenuesApiArg>({
         query: (queryArg) => ({
@@ -651,34 +651,34 @@ const injectedRtkApi = api
             q: queryArg.q,
           },
         }),
-        providesTags: ['Venues'],
+        providesTags: ["Venues"],
       }),
       createVenue: build.mutation<CreateVenueApiResponse, CreateVenueApiArg>({
         query: (queryArg) => ({
           url: `/venues`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.venueCreate,
         }),
-        invalidatesTags: ['Venues'],
+        invalidatesTags: ["Venues"],
       }),
       getVenue: build.query<GetVenueApiResponse, GetVenueApiArg>({
         query: (queryArg) => ({ url: `/venues/${queryArg.venueId}` }),
-        providesTags: ['Venues'],
+        providesTags: ["Venues"],
       }),
       updateVenue: build.mutation<UpdateVenueApiResponse, UpdateVenueApiArg>({
         query: (queryArg) => ({
           url: `/venues/${queryArg.venueId}`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.venueUpdate,
         }),
-        invalidatesTags: ['Venues'],
+        invalidatesTags: ["Venues"],
       }),
       deleteVenue: build.mutation<DeleteVenueApiResponse, DeleteVenueApiArg>({
         query: (queryArg) => ({
           url: `/venues/${queryArg.venueId}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['Venues'],
+        invalidatesTags: ["Venues"],
       }),
       listShifts: build.query<ListShiftsApiResponse, ListShiftsApiArg>({
         query: (queryArg) => ({
@@ -690,76 +690,76 @@ const injectedRtkApi = api
             grouped: queryArg.grouped,
           },
         }),
-        providesTags: ['Shifts'],
+        providesTags: ["Shifts"],
       }),
       createShifts: build.mutation<CreateShiftsApiResponse, CreateShiftsApiArg>(
         {
           query: (queryArg) => ({
             url: `/shifts`,
-            method: 'POST',
+            method: "POST",
             body: queryArg.shiftCreate,
           }),
           invalidatesTags: [
-            'Shifts',
-            'Staffing',
-            'Events',
-            'Roster',
-            'Dashboard',
+            "Shifts",
+            "Staffing",
+            "Events",
+            "Roster",
+            "Dashboard",
           ],
         },
       ),
       getShift: build.query<GetShiftApiResponse, GetShiftApiArg>({
         query: (queryArg) => ({ url: `/shifts/${queryArg.shiftId}` }),
-        providesTags: ['Shifts'],
+        providesTags: ["Shifts"],
       }),
       updateShift: build.mutation<UpdateShiftApiResponse, UpdateShiftApiArg>({
         query: (queryArg) => ({
           url: `/shifts/${queryArg.shiftId}`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.shiftUpdate,
         }),
         invalidatesTags: [
-          'Shifts',
-          'Staffing',
-          'Events',
-          'Roster',
-          'Dashboard',
+          "Shifts",
+          "Staffing",
+          "Events",
+          "Roster",
+          "Dashboard",
         ],
       }),
       claimShift: build.mutation<ClaimShiftApiResponse, ClaimShiftApiArg>({
         query: (queryArg) => ({
           url: `/shifts/${queryArg.shiftId}/claim`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.shiftClaim,
         }),
-        invalidatesTags: ['Shifts'],
+        invalidatesTags: ["Shifts"],
       }),
       confirmShift: build.mutation<ConfirmShiftApiResponse, ConfirmShiftApiArg>(
         {
           query: (queryArg) => ({
             url: `/shifts/${queryArg.shiftId}/confirm`,
-            method: 'POST',
+            method: "POST",
           }),
-          invalidatesTags: ['Shifts'],
+          invalidatesTags: ["Shifts"],
         },
       ),
       releaseShift: build.mutation<ReleaseShiftApiResponse, ReleaseShiftApiArg>(
         {
           query: (queryArg) => ({
             url: `/shifts/${queryArg.shiftId}/release`,
-            method: 'POST',
+            method: "POST",
             body: queryArg.shiftRelease,
           }),
-          invalidatesTags: ['Shifts'],
+          invalidatesTags: ["Shifts"],
         },
       ),
       markOnTheWay: build.mutation<MarkOnTheWayApiResponse, MarkOnTheWayApiArg>(
         {
           query: (queryArg) => ({
             url: `/shifts/${queryArg.shiftId}/on-the-way`,
-            method: 'POST',
+            method: "POST",
           }),
-          invalidatesTags: ['Shifts'],
+          invalidatesTags: ["Shifts"],
         },
       ),
       getUnavailableDates: build.query<
@@ -767,7 +767,7 @@ const injectedRtkApi = api
         GetUnavailableDatesApiArg
       >({
         query: () => ({ url: `/unavailable-dates` }),
-        providesTags: ['Availability'],
+        providesTags: ["Availability"],
       }),
       replaceUnavailableDates: build.mutation<
         ReplaceUnavailableDatesApiResponse,
@@ -775,10 +775,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/unavailable-dates`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.unavailableDates,
         }),
-        invalidatesTags: ['Availability'],
+        invalidatesTags: ["Availability"],
       }),
       createClockEvent: build.mutation<
         CreateClockEventApiResponse,
@@ -786,10 +786,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/clock-events`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.clockEventCreate,
         }),
-        invalidatesTags: ['ClockEvents'],
+        invalidatesTags: ["ClockEvents"],
       }),
       listPendingClockEvents: build.query<
         ListPendingClockEventsApiResponse,
@@ -803,7 +803,7 @@ const injectedRtkApi = api
             eventId: queryArg.eventId,
           },
         }),
-        providesTags: ['ClockEvents'],
+        providesTags: ["ClockEvents"],
       }),
       listShiftClockEvents: build.query<
         ListShiftClockEventsApiResponse,
@@ -816,7 +816,7 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ['ClockEvents'],
+        providesTags: ["ClockEvents"],
       }),
       confirmClockEvent: build.mutation<
         ConfirmClockEventApiResponse,
@@ -824,9 +824,9 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/clock-events/${queryArg.clockEventId}/confirm`,
-          method: 'POST',
+          method: "POST",
         }),
-        invalidatesTags: ['ClockEvents'],
+        invalidatesTags: ["ClockEvents"],
       }),
       rejectClockEvent: build.mutation<
         RejectClockEventApiResponse,
@@ -834,10 +834,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/clock-events/${queryArg.clockEventId}/reject`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.clockEventRejection,
         }),
-        invalidatesTags: ['ClockEvents'],
+        invalidatesTags: ["ClockEvents"],
       }),
       confirmClockEvents: build.mutation<
         ConfirmClockEventsApiResponse,
@@ -845,10 +845,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/clock-events/confirm`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.clockEventBatch,
         }),
-        invalidatesTags: ['ClockEvents'],
+        invalidatesTags: ["ClockEvents"],
       }),
       rejectClockEvents: build.mutation<
         RejectClockEventsApiResponse,
@@ -856,24 +856,24 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/clock-events/reject`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.clockEventBatchRejection,
         }),
-        invalidatesTags: ['ClockEvents'],
+        invalidatesTags: ["ClockEvents"],
       }),
       markNoShow: build.mutation<MarkNoShowApiResponse, MarkNoShowApiArg>({
         query: (queryArg) => ({
           url: `/shifts/${queryArg.shiftId}/no-show`,
-          method: 'POST',
+          method: "POST",
         }),
-        invalidatesTags: ['ClockEvents'],
+        invalidatesTags: ["ClockEvents"],
       }),
       clearNoShow: build.mutation<ClearNoShowApiResponse, ClearNoShowApiArg>({
         query: (queryArg) => ({
           url: `/shifts/${queryArg.shiftId}/no-show`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['ClockEvents'],
+        invalidatesTags: ["ClockEvents"],
       }),
       listTimesheets: build.query<
         ListTimesheetsApiResponse,
@@ -891,7 +891,7 @@ const injectedRtkApi = api
             toSubmit: queryArg.toSubmit,
           },
         }),
-        providesTags: ['Timesheets'],
+        providesTags: ["Timesheets"],
       }),
       createTimesheet: build.mutation<
         CreateTimesheetApiResponse,
@@ -899,21 +899,21 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/timesheets`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.timesheetCreate,
         }),
-        invalidatesTags: ['Timesheets'],
+        invalidatesTags: ["Timesheets"],
       }),
       getTimesheetSummary: build.query<
         GetTimesheetSummaryApiResponse,
         GetTimesheetSummaryApiArg
       >({
         query: () => ({ url: `/timesheets/summary` }),
-        providesTags: ['Timesheets'],
+        providesTags: ["Timesheets"],
       }),
       getTimesheet: build.query<GetTimesheetApiResponse, GetTimesheetApiArg>({
         query: (queryArg) => ({ url: `/timesheets/${queryArg.timesheetId}` }),
-        providesTags: ['Timesheets'],
+        providesTags: ["Timesheets"],
       }),
       updateTimesheet: build.mutation<
         UpdateTimesheetApiResponse,
@@ -921,10 +921,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/timesheets/${queryArg.timesheetId}`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.timesheetUpdate,
         }),
-        invalidatesTags: ['Timesheets'],
+        invalidatesTags: ["Timesheets"],
       }),
       submitTimesheet: build.mutation<
         SubmitTimesheetApiResponse,
@@ -932,10 +932,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/timesheets/${queryArg.timesheetId}/submit`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.timesheetVersion,
         }),
-        invalidatesTags: ['Timesheets'],
+        invalidatesTags: ["Timesheets"],
       }),
       approveTimesheet: build.mutation<
         ApproveTimesheetApiResponse,
@@ -943,10 +943,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/timesheets/${queryArg.timesheetId}/approve`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.timesheetVersion,
         }),
-        invalidatesTags: ['Timesheets'],
+        invalidatesTags: ["Timesheets"],
       }),
       rejectTimesheet: build.mutation<
         RejectTimesheetApiResponse,
@@ -954,10 +954,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/timesheets/${queryArg.timesheetId}/reject`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.timesheetRejection,
         }),
-        invalidatesTags: ['Timesheets'],
+        invalidatesTags: ["Timesheets"],
       }),
       adjustTimesheet: build.mutation<
         AdjustTimesheetApiResponse,
@@ -965,10 +965,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/timesheets/${queryArg.timesheetId}/adjust`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.timesheetAdjust,
         }),
-        invalidatesTags: ['Timesheets'],
+        invalidatesTags: ["Timesheets"],
       }),
       createPayAdjustment: build.mutation<
         CreatePayAdjustmentApiResponse,
@@ -976,10 +976,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/timesheets/${queryArg.timesheetId}/pay-adjustments`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.payAdjustmentCreate,
         }),
-        invalidatesTags: ['Timesheets'],
+        invalidatesTags: ["Timesheets"],
       }),
       listTimesheetQueue: build.query<
         ListTimesheetQueueApiResponse,
@@ -993,7 +993,7 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ['Timesheets'],
+        providesTags: ["Timesheets"],
       }),
       listMissingTimesheets: build.query<
         ListMissingTimesheetsApiResponse,
@@ -1007,7 +1007,7 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ['Timesheets'],
+        providesTags: ["Timesheets"],
       }),
       getTimesheetQueueSummary: build.query<
         GetTimesheetQueueSummaryApiResponse,
@@ -1019,7 +1019,7 @@ const injectedRtkApi = api
             eventId: queryArg.eventId,
           },
         }),
-        providesTags: ['Timesheets'],
+        providesTags: ["Timesheets"],
       }),
       approveTimesheetsAsScheduled: build.mutation<
         ApproveTimesheetsAsScheduledApiResponse,
@@ -1027,10 +1027,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/timesheet-queue/approve`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.bulkApproval,
         }),
-        invalidatesTags: ['Timesheets'],
+        invalidatesTags: ["Timesheets"],
       }),
       listPayRuns: build.query<ListPayRunsApiResponse, ListPayRunsApiArg>({
         query: (queryArg) => ({
@@ -1040,16 +1040,16 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ['PayRuns'],
+        providesTags: ["PayRuns"],
       }),
       createPayRun: build.mutation<CreatePayRunApiResponse, CreatePayRunApiArg>(
         {
           query: (queryArg) => ({
             url: `/pay-runs`,
-            method: 'POST',
+            method: "POST",
             body: queryArg.payRunDates,
           }),
-          invalidatesTags: ['PayRuns'],
+          invalidatesTags: ["PayRuns"],
         },
       ),
       previewPayRun: build.query<PreviewPayRunApiResponse, PreviewPayRunApiArg>(
@@ -1057,11 +1057,11 @@ const injectedRtkApi = api
           query: (queryArg) => ({
             url: `/pay-runs/preview`,
             params: {
-              from: queryArg['from'],
+              from: queryArg["from"],
               to: queryArg.to,
             },
           }),
-          providesTags: ['PayRuns'],
+          providesTags: ["PayRuns"],
         },
       ),
       listPayRunPreviewShifts: build.query<
@@ -1071,26 +1071,26 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/pay-runs/preview/shifts`,
           params: {
-            from: queryArg['from'],
+            from: queryArg["from"],
             to: queryArg.to,
             limit: queryArg.limit,
             cursor: queryArg.cursor,
             state: queryArg.state,
           },
         }),
-        providesTags: ['PayRuns'],
+        providesTags: ["PayRuns"],
       }),
       getPayRun: build.query<GetPayRunApiResponse, GetPayRunApiArg>({
         query: (queryArg) => ({ url: `/pay-runs/${queryArg.payRunId}` }),
-        providesTags: ['PayRuns'],
+        providesTags: ["PayRuns"],
       }),
       deletePayRun: build.mutation<DeletePayRunApiResponse, DeletePayRunApiArg>(
         {
           query: (queryArg) => ({
             url: `/pay-runs/${queryArg.payRunId}`,
-            method: 'DELETE',
+            method: "DELETE",
           }),
-          invalidatesTags: ['PayRuns'],
+          invalidatesTags: ["PayRuns"],
         },
       ),
       markPayRunPaid: build.mutation<
@@ -1099,10 +1099,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/pay-runs/${queryArg.payRunId}/mark-paid`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.payRunPayment,
         }),
-        invalidatesTags: ['PayRuns'],
+        invalidatesTags: ["PayRuns"],
       }),
       listPayRunPeriods: build.query<
         ListPayRunPeriodsApiResponse,
@@ -1115,7 +1115,7 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ['PayRuns'],
+        providesTags: ["PayRuns"],
       }),
       exportPayRun: build.query<ExportPayRunApiResponse, ExportPayRunApiArg>({
         query: (queryArg) => ({
@@ -1124,7 +1124,7 @@ const injectedRtkApi = api
             format: queryArg.format,
           },
         }),
-        providesTags: ['PayRuns'],
+        providesTags: ["PayRuns"],
       }),
       listPayPeriods: build.query<
         ListPayPeriodsApiResponse,
@@ -1137,17 +1137,17 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ['PayPeriods'],
+        providesTags: ["PayPeriods"],
       }),
       getPaySummary: build.query<GetPaySummaryApiResponse, GetPaySummaryApiArg>(
         {
           query: () => ({ url: `/pay-periods/summary` }),
-          providesTags: ['PayPeriods'],
+          providesTags: ["PayPeriods"],
         },
       ),
       getPayPeriod: build.query<GetPayPeriodApiResponse, GetPayPeriodApiArg>({
         query: (queryArg) => ({ url: `/pay-periods/${queryArg.payPeriodId}` }),
-        providesTags: ['PayPeriods'],
+        providesTags: ["PayPeriods"],
       }),
       downloadPayslip: build.query<
         DownloadPayslipApiResponse,
@@ -1156,7 +1156,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/pay-periods/${queryArg.payPeriodId}/payslip`,
         }),
-        providesTags: ['PayPeriods'],
+        providesTags: ["PayPeriods"],
       }),
       listPositions: build.query<ListPositionsApiResponse, ListPositionsApiArg>(
         {
@@ -1167,7 +1167,7 @@ const injectedRtkApi = api
               cursor: queryArg.cursor,
             },
           }),
-          providesTags: ['Positions'],
+          providesTags: ["Positions"],
         },
       ),
       createPosition: build.mutation<
@@ -1176,14 +1176,14 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/positions`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.positionCreate,
         }),
-        invalidatesTags: ['Positions'],
+        invalidatesTags: ["Positions"],
       }),
       getPosition: build.query<GetPositionApiResponse, GetPositionApiArg>({
         query: (queryArg) => ({ url: `/positions/${queryArg.positionId}` }),
-        providesTags: ['Positions'],
+        providesTags: ["Positions"],
       }),
       updatePosition: build.mutation<
         UpdatePositionApiResponse,
@@ -1191,10 +1191,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/positions/${queryArg.positionId}`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.positionUpdate,
         }),
-        invalidatesTags: ['Positions'],
+        invalidatesTags: ["Positions"],
       }),
       deletePosition: build.mutation<
         DeletePositionApiResponse,
@@ -1202,9 +1202,9 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/positions/${queryArg.positionId}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['Positions'],
+        invalidatesTags: ["Positions"],
       }),
       listPositionWorkers: build.query<
         ListPositionWorkersApiResponse,
@@ -1219,7 +1219,7 @@ const injectedRtkApi = api
             membersOnly: queryArg.membersOnly,
           },
         }),
-        providesTags: ['Positions'],
+        providesTags: ["Positions"],
       }),
       addPositionMember: build.mutation<
         AddPositionMemberApiResponse,
@@ -1227,9 +1227,9 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/positions/${queryArg.positionId}/members/${queryArg.userId}`,
-          method: 'PUT',
+          method: "PUT",
         }),
-        invalidatesTags: ['Positions'],
+        invalidatesTags: ["Positions"],
       }),
       removePositionMember: build.mutation<
         RemovePositionMemberApiResponse,
@@ -1237,9 +1237,9 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/positions/${queryArg.positionId}/members/${queryArg.userId}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['Positions'],
+        invalidatesTags: ["Positions"],
       }),
       listEvents: build.query<ListEventsApiResponse, ListEventsApiArg>({
         query: (queryArg) => ({
@@ -1248,43 +1248,43 @@ const injectedRtkApi = api
             limit: queryArg.limit,
             cursor: queryArg.cursor,
             period: queryArg.period,
-            from: queryArg['from'],
+            from: queryArg["from"],
             to: queryArg.to,
             q: queryArg.q,
           },
         }),
-        providesTags: ['Events'],
+        providesTags: ["Events"],
       }),
       createEvent: build.mutation<CreateEventApiResponse, CreateEventApiArg>({
         query: (queryArg) => ({
           url: `/events`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.eventCreate,
         }),
         invalidatesTags: [
-          'Shifts',
-          'Staffing',
-          'Events',
-          'Roster',
-          'Dashboard',
+          "Shifts",
+          "Staffing",
+          "Events",
+          "Roster",
+          "Dashboard",
         ],
       }),
       getEvent: build.query<GetEventApiResponse, GetEventApiArg>({
         query: (queryArg) => ({ url: `/events/${queryArg.eventId}` }),
-        providesTags: ['Events'],
+        providesTags: ["Events"],
       }),
       updateEvent: build.mutation<UpdateEventApiResponse, UpdateEventApiArg>({
         query: (queryArg) => ({
           url: `/events/${queryArg.eventId}`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.eventUpdate,
         }),
         invalidatesTags: [
-          'Shifts',
-          'Staffing',
-          'Events',
-          'Roster',
-          'Dashboard',
+          "Shifts",
+          "Staffing",
+          "Events",
+          "Roster",
+          "Dashboard",
         ],
       }),
       getEventOptions: build.query<
@@ -1292,19 +1292,19 @@ const injectedRtkApi = api
         GetEventOptionsApiArg
       >({
         query: () => ({ url: `/event-options` }),
-        providesTags: ['Events', 'Organizations', 'Users'],
+        providesTags: ["Events", "Organizations", "Users"],
       }),
       cancelEvent: build.mutation<CancelEventApiResponse, CancelEventApiArg>({
         query: (queryArg) => ({
           url: `/events/${queryArg.eventId}/cancel`,
-          method: 'POST',
+          method: "POST",
         }),
         invalidatesTags: [
-          'Shifts',
-          'Staffing',
-          'Events',
-          'Roster',
-          'Dashboard',
+          "Shifts",
+          "Staffing",
+          "Events",
+          "Roster",
+          "Dashboard",
         ],
       }),
       duplicateEvent: build.mutation<
@@ -1313,28 +1313,28 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/events/${queryArg.eventId}/duplicate`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.eventDuplicate,
         }),
         invalidatesTags: [
-          'Shifts',
-          'Staffing',
-          'Events',
-          'Roster',
-          'Dashboard',
+          "Shifts",
+          "Staffing",
+          "Events",
+          "Roster",
+          "Dashboard",
         ],
       }),
       cancelShift: build.mutation<CancelShiftApiResponse, CancelShiftApiArg>({
         query: (queryArg) => ({
           url: `/shifts/${queryArg.shiftId}/cancel`,
-          method: 'POST',
+          method: "POST",
         }),
         invalidatesTags: [
-          'Shifts',
-          'Staffing',
-          'Events',
-          'Roster',
-          'Dashboard',
+          "Shifts",
+          "Staffing",
+          "Events",
+          "Roster",
+          "Dashboard",
         ],
       }),
       replaceAssignee: build.mutation<
@@ -1343,30 +1343,30 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/shifts/${queryArg.shiftId}/replace`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.assignee,
         }),
         invalidatesTags: [
-          'Shifts',
-          'Staffing',
-          'Events',
-          'Roster',
-          'Dashboard',
+          "Shifts",
+          "Staffing",
+          "Events",
+          "Roster",
+          "Dashboard",
         ],
       }),
       updateShifts: build.mutation<UpdateShiftsApiResponse, UpdateShiftsApiArg>(
         {
           query: (queryArg) => ({
             url: `/events/${queryArg.eventId}/shifts`,
-            method: 'PATCH',
+            method: "PATCH",
             body: queryArg.shiftBatchUpdate,
           }),
           invalidatesTags: [
-            'Shifts',
-            'Staffing',
-            'Events',
-            'Roster',
-            'Dashboard',
+            "Shifts",
+            "Staffing",
+            "Events",
+            "Roster",
+            "Dashboard",
           ],
         },
       ),
@@ -1374,30 +1374,30 @@ const injectedRtkApi = api
         {
           query: (queryArg) => ({
             url: `/events/${queryArg.eventId}/shifts/cancel`,
-            method: 'POST',
+            method: "POST",
             body: queryArg.shiftBatch,
           }),
           invalidatesTags: [
-            'Shifts',
-            'Staffing',
-            'Events',
-            'Roster',
-            'Dashboard',
+            "Shifts",
+            "Staffing",
+            "Events",
+            "Roster",
+            "Dashboard",
           ],
         },
       ),
       fillShifts: build.mutation<FillShiftsApiResponse, FillShiftsApiArg>({
         query: (queryArg) => ({
           url: `/events/${queryArg.eventId}/assignments`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.assignmentBatch,
         }),
         invalidatesTags: [
-          'Shifts',
-          'Staffing',
-          'Events',
-          'Roster',
-          'Dashboard',
+          "Shifts",
+          "Staffing",
+          "Events",
+          "Roster",
+          "Dashboard",
         ],
       }),
       listCandidates: build.query<
@@ -1412,14 +1412,14 @@ const injectedRtkApi = api
             q: queryArg.q,
           },
         }),
-        providesTags: ['Staffing'],
+        providesTags: ["Staffing"],
       }),
       listProposals: build.query<ListProposalsApiResponse, ListProposalsApiArg>(
         {
           query: (queryArg) => ({
             url: `/events/${queryArg.eventId}/proposals`,
           }),
-          providesTags: ['Staffing'],
+          providesTags: ["Staffing"],
         },
       ),
       listReadinessGaps: build.query<
@@ -1427,7 +1427,7 @@ const injectedRtkApi = api
         ListReadinessGapsApiArg
       >({
         query: (queryArg) => ({ url: `/events/${queryArg.eventId}/readiness` }),
-        providesTags: ['Staffing'],
+        providesTags: ["Staffing"],
       }),
       remindUnconfirmedWorkers: build.mutation<
         RemindUnconfirmedWorkersApiResponse,
@@ -1435,25 +1435,25 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/events/${queryArg.eventId}/confirmation-reminders`,
-          method: 'POST',
+          method: "POST",
         }),
-        invalidatesTags: ['Staffing'],
+        invalidatesTags: ["Staffing"],
       }),
       getRoster: build.query<GetRosterApiResponse, GetRosterApiArg>({
         query: (queryArg) => ({ url: `/events/${queryArg.eventId}/roster` }),
-        providesTags: ['Roster'],
+        providesTags: ["Roster"],
       }),
       addWalkIn: build.mutation<AddWalkInApiResponse, AddWalkInApiArg>({
         query: (queryArg) => ({
           url: `/events/${queryArg.eventId}/walk-ins`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.walkIn,
         }),
-        invalidatesTags: ['Roster'],
+        invalidatesTags: ["Roster"],
       }),
       getDashboard: build.query<GetDashboardApiResponse, GetDashboardApiArg>({
         query: () => ({ url: `/dashboard` }),
-        providesTags: ['Dashboard'],
+        providesTags: ["Dashboard"],
       }),
       listClockedInShifts: build.query<
         ListClockedInShiftsApiResponse,
@@ -1466,7 +1466,7 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ['Dashboard'],
+        providesTags: ["Dashboard"],
       }),
       listUnfilledShifts: build.query<
         ListUnfilledShiftsApiResponse,
@@ -1479,19 +1479,19 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ['Dashboard'],
+        providesTags: ["Dashboard"],
       }),
       uploadFile: build.mutation<UploadFileApiResponse, UploadFileApiArg>({
         query: (queryArg) => ({
           url: `/files`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.fileUpload,
         }),
-        invalidatesTags: ['Files'],
+        invalidatesTags: ["Files"],
       }),
       downloadFile: build.query<DownloadFileApiResponse, DownloadFileApiArg>({
         query: (queryArg) => ({ url: `/files/${queryArg.fileId}` }),
-        providesTags: ['Files'],
+        providesTags: ["Files"],
       }),
       listCertifications: build.query<
         ListCertificationsApiResponse,
@@ -1506,7 +1506,7 @@ const injectedRtkApi = api
             reviewStatus: queryArg.reviewStatus,
           },
         }),
-        providesTags: ['Certifications'],
+        providesTags: ["Certifications"],
       }),
       createCertification: build.mutation<
         CreateCertificationApiResponse,
@@ -1514,10 +1514,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/certifications`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.certificationCreate,
         }),
-        invalidatesTags: ['Certifications'],
+        invalidatesTags: ["Certifications"],
       }),
       listLapsingCertifications: build.query<
         ListLapsingCertificationsApiResponse,
@@ -1530,14 +1530,14 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ['Certifications'],
+        providesTags: ["Certifications"],
       }),
       listCertificationNames: build.query<
         ListCertificationNamesApiResponse,
         ListCertificationNamesApiArg
       >({
         query: () => ({ url: `/certifications/names` }),
-        providesTags: ['Certifications'],
+        providesTags: ["Certifications"],
       }),
       getCertification: build.query<
         GetCertificationApiResponse,
@@ -1546,7 +1546,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/certifications/${queryArg.certificationId}`,
         }),
-        providesTags: ['Certifications'],
+        providesTags: ["Certifications"],
       }),
       updateCertification: build.mutation<
         UpdateCertificationApiResponse,
@@ -1554,10 +1554,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/certifications/${queryArg.certificationId}`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.certificationUpdate,
         }),
-        invalidatesTags: ['Certifications'],
+        invalidatesTags: ["Certifications"],
       }),
       deleteCertification: build.mutation<
         DeleteCertificationApiResponse,
@@ -1565,9 +1565,9 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/certifications/${queryArg.certificationId}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['Certifications'],
+        invalidatesTags: ["Certifications"],
       }),
       verifyCertification: build.mutation<
         VerifyCertificationApiResponse,
@@ -1575,10 +1575,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/certifications/${queryArg.certificationId}/verify`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.certificationVerification,
         }),
-        invalidatesTags: ['Certifications'],
+        invalidatesTags: ["Certifications"],
       }),
       rejectCertification: build.mutation<
         RejectCertificationApiResponse,
@@ -1586,10 +1586,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/certifications/${queryArg.certificationId}/reject`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.certificationRejection,
         }),
-        invalidatesTags: ['Certifications'],
+        invalidatesTags: ["Certifications"],
       }),
       listDocuments: build.query<ListDocumentsApiResponse, ListDocumentsApiArg>(
         {
@@ -1601,7 +1601,7 @@ const injectedRtkApi = api
               userId: queryArg.userId,
             },
           }),
-          providesTags: ['Documents'],
+          providesTags: ["Documents"],
         },
       ),
       createDocument: build.mutation<
@@ -1610,14 +1610,14 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/documents`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.documentCreate,
         }),
-        invalidatesTags: ['Documents'],
+        invalidatesTags: ["Documents"],
       }),
       getDocument: build.query<GetDocumentApiResponse, GetDocumentApiArg>({
         query: (queryArg) => ({ url: `/documents/${queryArg.documentId}` }),
-        providesTags: ['Documents'],
+        providesTags: ["Documents"],
       }),
       updateDocument: build.mutation<
         UpdateDocumentApiResponse,
@@ -1625,10 +1625,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/documents/${queryArg.documentId}`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.documentUpdate,
         }),
-        invalidatesTags: ['Documents'],
+        invalidatesTags: ["Documents"],
       }),
       deleteDocument: build.mutation<
         DeleteDocumentApiResponse,
@@ -1636,9 +1636,9 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/documents/${queryArg.documentId}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['Documents'],
+        invalidatesTags: ["Documents"],
       }),
       listTrainingModules: build.query<
         ListTrainingModulesApiResponse,
@@ -1651,7 +1651,7 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ['Training'],
+        providesTags: ["Training"],
       }),
       createTrainingModule: build.mutation<
         CreateTrainingModuleApiResponse,
@@ -1659,10 +1659,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/training-modules`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.trainingModuleCreate,
         }),
-        invalidatesTags: ['Training'],
+        invalidatesTags: ["Training"],
       }),
       getTrainingModule: build.query<
         GetTrainingModuleApiResponse,
@@ -1671,7 +1671,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/training-modules/${queryArg.moduleId}`,
         }),
-        providesTags: ['Training'],
+        providesTags: ["Training"],
       }),
       updateTrainingModule: build.mutation<
         UpdateTrainingModuleApiResponse,
@@ -1679,10 +1679,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/training-modules/${queryArg.moduleId}`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.trainingModuleUpdate,
         }),
-        invalidatesTags: ['Training'],
+        invalidatesTags: ["Training"],
       }),
       deleteTrainingModule: build.mutation<
         DeleteTrainingModuleApiResponse,
@@ -1690,9 +1690,9 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/training-modules/${queryArg.moduleId}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['Training'],
+        invalidatesTags: ["Training"],
       }),
       listTrainingCandidates: build.query<
         ListTrainingCandidatesApiResponse,
@@ -1706,7 +1706,7 @@ const injectedRtkApi = api
             q: queryArg.q,
           },
         }),
-        providesTags: ['Training'],
+        providesTags: ["Training"],
       }),
       assignTrainingModule: build.mutation<
         AssignTrainingModuleApiResponse,
@@ -1714,10 +1714,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/training-modules/${queryArg.moduleId}/assign`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.moduleAssignment,
         }),
-        invalidatesTags: ['Training'],
+        invalidatesTags: ["Training"],
       }),
       listTrainingAssignments: build.query<
         ListTrainingAssignmentsApiResponse,
@@ -1733,7 +1733,7 @@ const injectedRtkApi = api
             status: queryArg.status,
           },
         }),
-        providesTags: ['Training'],
+        providesTags: ["Training"],
       }),
       createTrainingAssignment: build.mutation<
         CreateTrainingAssignmentApiResponse,
@@ -1741,17 +1741,17 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/training-assignments`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.trainingAssignmentCreate,
         }),
-        invalidatesTags: ['Training'],
+        invalidatesTags: ["Training"],
       }),
       getTrainingSummary: build.query<
         GetTrainingSummaryApiResponse,
         GetTrainingSummaryApiArg
       >({
         query: () => ({ url: `/training-assignments/summary` }),
-        providesTags: ['Training'],
+        providesTags: ["Training"],
       }),
       getTrainingAssignment: build.query<
         GetTrainingAssignmentApiResponse,
@@ -1760,7 +1760,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/training-assignments/${queryArg.assignmentId}`,
         }),
-        providesTags: ['Training'],
+        providesTags: ["Training"],
       }),
       updateTrainingAssignment: build.mutation<
         UpdateTrainingAssignmentApiResponse,
@@ -1768,10 +1768,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/training-assignments/${queryArg.assignmentId}`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.trainingDueDate,
         }),
-        invalidatesTags: ['Training'],
+        invalidatesTags: ["Training"],
       }),
       deleteTrainingAssignment: build.mutation<
         DeleteTrainingAssignmentApiResponse,
@@ -1779,9 +1779,9 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/training-assignments/${queryArg.assignmentId}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['Training'],
+        invalidatesTags: ["Training"],
       }),
       completeTrainingAssignment: build.mutation<
         CompleteTrainingAssignmentApiResponse,
@@ -1789,10 +1789,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/training-assignments/${queryArg.assignmentId}/complete`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.trainingAttempt,
         }),
-        invalidatesTags: ['Training'],
+        invalidatesTags: ["Training"],
       }),
       getPositionRequirements: build.query<
         GetPositionRequirementsApiResponse,
@@ -1801,7 +1801,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/positions/${queryArg.positionId}/requirements`,
         }),
-        providesTags: ['Positions'],
+        providesTags: ["Positions"],
       }),
       setPositionRequirements: build.mutation<
         SetPositionRequirementsApiResponse,
@@ -1809,10 +1809,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/positions/${queryArg.positionId}/requirements`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.positionRequirementsUpdate,
         }),
-        invalidatesTags: ['Positions'],
+        invalidatesTags: ["Positions"],
       }),
       listIncidents: build.query<ListIncidentsApiResponse, ListIncidentsApiArg>(
         {
@@ -1825,7 +1825,7 @@ const injectedRtkApi = api
               status: queryArg.status,
             },
           }),
-          providesTags: ['Incidents'],
+          providesTags: ["Incidents"],
         },
       ),
       createIncident: build.mutation<
@@ -1834,14 +1834,14 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/incidents`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.incidentCreate,
         }),
-        invalidatesTags: ['Incidents'],
+        invalidatesTags: ["Incidents"],
       }),
       getIncident: build.query<GetIncidentApiResponse, GetIncidentApiArg>({
         query: (queryArg) => ({ url: `/incidents/${queryArg.incidentId}` }),
-        providesTags: ['Incidents'],
+        providesTags: ["Incidents"],
       }),
       resolveIncident: build.mutation<
         ResolveIncidentApiResponse,
@@ -1849,10 +1849,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/incidents/${queryArg.incidentId}/resolve`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.incidentResolution,
         }),
-        invalidatesTags: ['Incidents'],
+        invalidatesTags: ["Incidents"],
       }),
       reopenIncident: build.mutation<
         ReopenIncidentApiResponse,
@@ -1860,9 +1860,9 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/incidents/${queryArg.incidentId}/reopen`,
-          method: 'POST',
+          method: "POST",
         }),
-        invalidatesTags: ['Incidents'],
+        invalidatesTags: ["Incidents"],
       }),
     }),
     overrideExisting: false,
@@ -1927,20 +1927,20 @@ export type ListAuditEntriesApiArg = {
   limit?: number;
   cursor?: string;
   action?:
-    | 'settings_changed'
-    | 'user_created'
-    | 'user_changed'
-    | 'user_deleted'
-    | 'users_imported'
-    | 'password_reset'
-    | 'role_created'
-    | 'role_changed'
-    | 'role_deleted'
-    | 'face_enrolled'
-    | 'face_reset'
-    | 'rate_changed'
-    | 'worked_time_changed'
-    | 'own_time_reviewed';
+    | "settings_changed"
+    | "user_created"
+    | "user_changed"
+    | "user_deleted"
+    | "users_imported"
+    | "password_reset"
+    | "role_created"
+    | "role_changed"
+    | "role_deleted"
+    | "face_enrolled"
+    | "face_reset"
+    | "rate_changed"
+    | "worked_time_changed"
+    | "own_time_reviewed";
   subjectId?: string;
 };
 export type CreateDeletionRequestApiResponse =
@@ -1951,7 +1951,7 @@ export type ListDeletionRequestsApiResponse =
 export type ListDeletionRequestsApiArg = {
   limit?: number;
   cursor?: string;
-  status?: 'pending' | 'done';
+  status?: "pending" | "done";
 };
 export type GetMyDeletionRequestApiResponse =
   /** status 200 OK */ DeletionRequest;
@@ -1969,7 +1969,7 @@ export type ListOrganizationsApiArg = {
   limit?: number;
   cursor?: string;
   q?: string;
-  type?: 'agency' | 'client';
+  type?: "agency" | "client";
 };
 export type CreateOrganizationApiResponse =
   /** status 201 Created */ Organization;
@@ -2021,7 +2021,7 @@ export type ListUsersApiArg = {
   limit?: number;
   cursor?: string;
   q?: string;
-  status?: 'active' | 'deactivated' | 'deletion_requested';
+  status?: "active" | "deactivated" | "deletion_requested";
   roleId?: string;
   orgId?: string;
   /** False lists the active users who have never signed in. */
@@ -2195,7 +2195,7 @@ export type ListShiftsApiResponse = /** status 200 OK */ ShiftPage;
 export type ListShiftsApiArg = {
   limit?: number;
   cursor?: string;
-  period?: 'upcoming' | 'past' | 'open';
+  period?: "upcoming" | "past" | "open";
   /** In the open list, one item with openSlotCount for all shifts with the same terms. */
   grouped?: boolean;
 };
@@ -2289,7 +2289,7 @@ export type ListTimesheetsApiResponse = /** status 200 OK */ TimesheetPage;
 export type ListTimesheetsApiArg = {
   limit?: number;
   cursor?: string;
-  status?: 'draft' | 'submitted' | 'approved' | 'rejected';
+  status?: "draft" | "submitted" | "approved" | "rejected";
   shiftId?: string;
   eventId?: string;
   userId?: string;
@@ -2385,13 +2385,13 @@ export type ListPayRunPreviewShiftsApiArg = {
   limit?: number;
   cursor?: string;
   state:
-    | 'to_be_paid'
-    | 'awaiting_approval'
-    | 'not_submitted'
-    | 'no_record'
-    | 'no_show'
-    | 'cancelled'
-    | 'in_pay_run';
+    | "to_be_paid"
+    | "awaiting_approval"
+    | "not_submitted"
+    | "no_record"
+    | "no_show"
+    | "cancelled"
+    | "in_pay_run";
 };
 export type GetPayRunApiResponse = /** status 200 OK */ PayRun;
 export type GetPayRunApiArg = {
@@ -2416,7 +2416,7 @@ export type ListPayRunPeriodsApiArg = {
 export type ExportPayRunApiResponse = /** status 200 The file */ Blob;
 export type ExportPayRunApiArg = {
   payRunId: string;
-  format?: 'csv' | 'xlsx';
+  format?: "csv" | "xlsx";
 };
 export type ListPayPeriodsApiResponse = /** status 200 OK */ PayPeriodPage;
 export type ListPayPeriodsApiArg = {
@@ -2478,7 +2478,7 @@ export type ListEventsApiResponse = /** status 200 OK */ EventPage;
 export type ListEventsApiArg = {
   limit?: number;
   cursor?: string;
-  period?: 'upcoming' | 'past';
+  period?: "upcoming" | "past";
   /** Only events that end after this. */
   from?: string;
   /** Only events that start before this. */
@@ -2591,7 +2591,7 @@ export type ListCertificationsApiArg = {
   limit?: number;
   cursor?: string;
   userId?: string;
-  reviewStatus?: 'pending' | 'verified' | 'rejected';
+  reviewStatus?: "pending" | "verified" | "rejected";
 };
 export type CreateCertificationApiResponse =
   /** status 201 Created */ Certification;
@@ -2700,7 +2700,7 @@ export type ListTrainingAssignmentsApiArg = {
   cursor?: string;
   userId?: string;
   moduleId?: string;
-  status?: 'assigned' | 'completed';
+  status?: "assigned" | "completed";
 };
 export type CreateTrainingAssignmentApiResponse =
   /** status 201 Created */ TrainingAssignmentDetail;
@@ -2747,7 +2747,7 @@ export type ListIncidentsApiArg = {
   limit?: number;
   cursor?: string;
   eventId?: string;
-  status?: 'open' | 'resolved';
+  status?: "open" | "resolved";
 };
 export type CreateIncidentApiResponse = /** status 201 Created */ Incident;
 export type CreateIncidentApiArg = {
@@ -2804,7 +2804,7 @@ export type SignInOptions = {
 };
 export type SignIn = {
   token: string;
-  faceStep: 'enrol' | 'verify' | 'none';
+  faceStep: "enrol" | "verify" | "none";
 };
 export type LoginRequest = {
   email: string;
@@ -2823,39 +2823,39 @@ export type Me = {
   phone: string | null;
   /** phone, for display. */
   formattedPhone: string | null;
-  status: 'active' | 'deactivated' | 'deletion_requested';
+  status: "active" | "deactivated" | "deletion_requested";
   payrollId: string | null;
   roleId: string;
   roleName: string;
   orgId: string;
   orgName: string;
-  orgType: 'agency' | 'client';
-  faceState: 'not_enrolled' | 'enrolled' | 'exempt';
+  orgType: "agency" | "client";
+  faceState: "not_enrolled" | "enrolled" | "exempt";
   faceEnrolledAt: string | null;
   createdAt: string;
   email: string;
   permissions: (
-    | 'shifts.view'
-    | 'timesheets.submit'
-    | 'pay.view'
-    | 'messages.send'
-    | 'training.view'
-    | 'documents.upload'
-    | 'events.view'
-    | 'shifts.manage'
-    | 'attendance.confirm'
-    | 'timesheets.approve'
-    | 'incidents.report'
-    | 'map.view'
-    | 'events.manage'
-    | 'events.all'
-    | 'dashboard.view'
-    | 'users.manage'
-    | 'roles.manage'
-    | 'training.manage'
-    | 'documents.review'
-    | 'payroll.run'
-    | 'settings.manage'
+    | "shifts.view"
+    | "timesheets.submit"
+    | "pay.view"
+    | "messages.send"
+    | "training.view"
+    | "documents.upload"
+    | "events.view"
+    | "shifts.manage"
+    | "attendance.confirm"
+    | "timesheets.approve"
+    | "incidents.report"
+    | "map.view"
+    | "events.manage"
+    | "events.all"
+    | "dashboard.view"
+    | "users.manage"
+    | "roles.manage"
+    | "training.manage"
+    | "documents.review"
+    | "payroll.run"
+    | "settings.manage"
   )[];
   agencyName: string;
   timeZone: string;
@@ -2894,20 +2894,20 @@ export type AuditEntry = {
   id: string;
   at: string;
   action:
-    | 'settings_changed'
-    | 'user_created'
-    | 'user_changed'
-    | 'user_deleted'
-    | 'users_imported'
-    | 'password_reset'
-    | 'role_created'
-    | 'role_changed'
-    | 'role_deleted'
-    | 'face_enrolled'
-    | 'face_reset'
-    | 'rate_changed'
-    | 'worked_time_changed'
-    | 'own_time_reviewed';
+    | "settings_changed"
+    | "user_created"
+    | "user_changed"
+    | "user_deleted"
+    | "users_imported"
+    | "password_reset"
+    | "role_created"
+    | "role_changed"
+    | "role_deleted"
+    | "face_enrolled"
+    | "face_reset"
+    | "rate_changed"
+    | "worked_time_changed"
+    | "own_time_reviewed";
   actorId: string | null;
   /** Null for the server itself. */
   actorName: string | null;
@@ -2924,7 +2924,7 @@ export type DeletionRequest = {
   id: string;
   userId: string;
   userName: string;
-  status: 'pending' | 'done';
+  status: "pending" | "done";
   requestedAt: string;
   dueAt: string;
   completedAt: string | null;
@@ -2936,7 +2936,7 @@ export type DeletionRequestPage = {
 export type Organization = {
   id: string;
   name: string;
-  type: 'agency' | 'client';
+  type: "agency" | "client";
   userCount: number;
 };
 export type OrganizationPage = {
@@ -2945,33 +2945,33 @@ export type OrganizationPage = {
 };
 export type OrganizationRequest = {
   name: string;
-  type?: 'client';
+  type?: "client";
 };
 export type Role = {
   id: string;
   name: string;
   permissions: (
-    | 'shifts.view'
-    | 'timesheets.submit'
-    | 'pay.view'
-    | 'messages.send'
-    | 'training.view'
-    | 'documents.upload'
-    | 'events.view'
-    | 'shifts.manage'
-    | 'attendance.confirm'
-    | 'timesheets.approve'
-    | 'incidents.report'
-    | 'map.view'
-    | 'events.manage'
-    | 'events.all'
-    | 'dashboard.view'
-    | 'users.manage'
-    | 'roles.manage'
-    | 'training.manage'
-    | 'documents.review'
-    | 'payroll.run'
-    | 'settings.manage'
+    | "shifts.view"
+    | "timesheets.submit"
+    | "pay.view"
+    | "messages.send"
+    | "training.view"
+    | "documents.upload"
+    | "events.view"
+    | "shifts.manage"
+    | "attendance.confirm"
+    | "timesheets.approve"
+    | "incidents.report"
+    | "map.view"
+    | "events.manage"
+    | "events.all"
+    | "dashboard.view"
+    | "users.manage"
+    | "roles.manage"
+    | "training.manage"
+    | "documents.review"
+    | "payroll.run"
+    | "settings.manage"
   )[];
   userCount: number;
   /** Whether the caller may edit or assign it. */
@@ -2984,53 +2984,53 @@ export type RolePage = {
 export type RoleCreate = {
   name: string;
   permissions: (
-    | 'shifts.view'
-    | 'timesheets.submit'
-    | 'pay.view'
-    | 'messages.send'
-    | 'training.view'
-    | 'documents.upload'
-    | 'events.view'
-    | 'shifts.manage'
-    | 'attendance.confirm'
-    | 'timesheets.approve'
-    | 'incidents.report'
-    | 'map.view'
-    | 'events.manage'
-    | 'events.all'
-    | 'dashboard.view'
-    | 'users.manage'
-    | 'roles.manage'
-    | 'training.manage'
-    | 'documents.review'
-    | 'payroll.run'
-    | 'settings.manage'
+    | "shifts.view"
+    | "timesheets.submit"
+    | "pay.view"
+    | "messages.send"
+    | "training.view"
+    | "documents.upload"
+    | "events.view"
+    | "shifts.manage"
+    | "attendance.confirm"
+    | "timesheets.approve"
+    | "incidents.report"
+    | "map.view"
+    | "events.manage"
+    | "events.all"
+    | "dashboard.view"
+    | "users.manage"
+    | "roles.manage"
+    | "training.manage"
+    | "documents.review"
+    | "payroll.run"
+    | "settings.manage"
   )[];
 };
 export type RoleUpdate = {
   name?: string;
   permissions?: (
-    | 'shifts.view'
-    | 'timesheets.submit'
-    | 'pay.view'
-    | 'messages.send'
-    | 'training.view'
-    | 'documents.upload'
-    | 'events.view'
-    | 'shifts.manage'
-    | 'attendance.confirm'
-    | 'timesheets.approve'
-    | 'incidents.report'
-    | 'map.view'
-    | 'events.manage'
-    | 'events.all'
-    | 'dashboard.view'
-    | 'users.manage'
-    | 'roles.manage'
-    | 'training.manage'
-    | 'documents.review'
-    | 'payroll.run'
-    | 'settings.manage'
+    | "shifts.view"
+    | "timesheets.submit"
+    | "pay.view"
+    | "messages.send"
+    | "training.view"
+    | "documents.upload"
+    | "events.view"
+    | "shifts.manage"
+    | "attendance.confirm"
+    | "timesheets.approve"
+    | "incidents.report"
+    | "map.view"
+    | "events.manage"
+    | "events.all"
+    | "dashboard.view"
+    | "users.manage"
+    | "roles.manage"
+    | "training.manage"
+    | "documents.review"
+    | "payroll.run"
+    | "settings.manage"
   )[];
 };
 export type Settings = {
@@ -3060,19 +3060,19 @@ export type User = {
   phone: string | null;
   /** phone, for display. */
   formattedPhone: string | null;
-  status: 'active' | 'deactivated' | 'deletion_requested';
+  status: "active" | "deactivated" | "deletion_requested";
   payrollId: string | null;
   roleId: string;
   roleName: string;
   orgId: string;
   orgName: string;
-  orgType: 'agency' | 'client';
-  faceState: 'not_enrolled' | 'enrolled' | 'exempt';
+  orgType: "agency" | "client";
+  faceState: "not_enrolled" | "enrolled" | "exempt";
   faceEnrolledAt: string | null;
   createdAt: string;
   /** Null once the user is deleted. */
   email: string | null;
-  onboardingState: 'not_invited' | 'invited' | 'signed_in';
+  onboardingState: "not_invited" | "invited" | "signed_in";
   hasPassword: boolean;
   /** Whether the caller may change the account. */
   isEditable: boolean;
@@ -3106,7 +3106,7 @@ export type UserUpdate = {
   name?: string;
   email?: string;
   roleId?: string;
-  status?: 'active' | 'deactivated';
+  status?: "active" | "deactivated";
   isFaceExempt?: boolean;
 };
 export type InvitationBatch = {
@@ -3115,7 +3115,7 @@ export type InvitationBatch = {
 };
 export type ImportRow = {
   rowNumber: number;
-  action: 'create' | 'update' | 'unchanged';
+  action: "create" | "update" | "unchanged";
   name: string;
   email: string;
   phone: string | null;
@@ -3144,43 +3144,43 @@ export type SocketTicket = {
 export type Notification = {
   id: string;
   kind:
-    | 'message'
-    | 'shift_assigned'
-    | 'shift_changed'
-    | 'shift_cancelled'
-    | 'shift_unassigned'
-    | 'shift_confirmation_reminder'
-    | 'event_changed'
-    | 'shift_opened'
-    | 'clock_in_confirmed'
-    | 'clock_in_rejected'
-    | 'clock_event_recorded'
-    | 'clock_out_reminder'
-    | 'shift_auto_closed'
-    | 'no_show_marked'
-    | 'timesheet_reminder'
-    | 'timesheet_approved'
-    | 'timesheet_rejected'
-    | 'timesheet_adjusted'
-    | 'pay_adjusted'
-    | 'pay_paid'
-    | 'training_assigned'
-    | 'training_due'
-    | 'certification_expiring'
-    | 'certification_verified'
-    | 'certification_rejected'
-    | 'clock_in_pending'
-    | 'staff_not_arrived'
-    | 'shift_released'
-    | 'shift_claimed'
-    | 'event_assigned'
-    | 'timesheet_submitted'
-    | 'certification_submitted'
-    | 'requirement_lapsed'
-    | 'incident_reported'
-    | 'incident_resolved'
-    | 'deletion_requested'
-    | 'deletion_due';
+    | "message"
+    | "shift_assigned"
+    | "shift_changed"
+    | "shift_cancelled"
+    | "shift_unassigned"
+    | "shift_confirmation_reminder"
+    | "event_changed"
+    | "shift_opened"
+    | "clock_in_confirmed"
+    | "clock_in_rejected"
+    | "clock_event_recorded"
+    | "clock_out_reminder"
+    | "shift_auto_closed"
+    | "no_show_marked"
+    | "timesheet_reminder"
+    | "timesheet_approved"
+    | "timesheet_rejected"
+    | "timesheet_adjusted"
+    | "pay_adjusted"
+    | "pay_paid"
+    | "training_assigned"
+    | "training_due"
+    | "certification_expiring"
+    | "certification_verified"
+    | "certification_rejected"
+    | "clock_in_pending"
+    | "staff_not_arrived"
+    | "shift_released"
+    | "shift_claimed"
+    | "event_assigned"
+    | "timesheet_submitted"
+    | "certification_submitted"
+    | "requirement_lapsed"
+    | "incident_reported"
+    | "incident_resolved"
+    | "deletion_requested"
+    | "deletion_due";
   title: string;
   body: string;
   /** Ids that identify the screen to open, such as shiftId, eventId or threadId. */
@@ -3200,14 +3200,14 @@ export type UnreadCount = {
 };
 export type NotificationSetting = {
   group:
-    | 'messages'
-    | 'shifts'
-    | 'open_shifts'
-    | 'attendance'
-    | 'pay'
-    | 'training'
-    | 'team'
-    | 'administration';
+    | "messages"
+    | "shifts"
+    | "open_shifts"
+    | "attendance"
+    | "pay"
+    | "training"
+    | "team"
+    | "administration";
   isEnabled: boolean;
 };
 export type NotificationSettingList = {
@@ -3215,7 +3215,7 @@ export type NotificationSettingList = {
 };
 export type PushToken = {
   token: string;
-  platform: 'ios' | 'android';
+  platform: "ios" | "android";
 };
 export type MessagePreview = {
   id: string;
@@ -3226,7 +3226,7 @@ export type MessagePreview = {
 export type Thread = {
   /** A team thread has the id of its event. */
   id: string;
-  type: 'direct' | 'event';
+  type: "direct" | "event";
   /** The other person's name, or the event's. */
   title: string;
   eventId: string | null;
@@ -3242,7 +3242,7 @@ export type ThreadPage = {
   nextCursor: string | null;
 };
 export type ThreadCreate = {
-  type: 'direct';
+  type: "direct";
   memberIds: string[];
 };
 export type ThreadMember = {
@@ -3317,7 +3317,7 @@ export type TrackingEnd = {
   trackingEndsAt: string;
 };
 export type TrackingStatusReport = {
-  status: 'active' | 'unavailable' | 'stopped';
+  status: "active" | "unavailable" | "stopped";
 };
 export type LiveLocation = {
   at: string;
@@ -3332,7 +3332,7 @@ export type LiveLocation = {
   phone: string | null;
   isTrackingUnavailable: boolean;
   distanceM: number;
-  state: 'travelling' | 'on_site' | 'off_site';
+  state: "travelling" | "on_site" | "off_site";
   isStale: boolean;
 };
 export type TrackedPerson = {
@@ -3379,7 +3379,7 @@ export type TravelPoint = {
   accuracyM: number;
   shiftId: string;
   userId: string;
-  phase: 'to_venue' | 'on_site' | 'from_venue';
+  phase: "to_venue" | "on_site" | "from_venue";
 };
 export type TravelVenue = {
   name: string;
@@ -3450,7 +3450,7 @@ export type Shift = {
   start: string;
   end: string;
   workDate: string;
-  status: 'open' | 'assigned' | 'in_progress' | 'completed' | 'cancelled';
+  status: "open" | "assigned" | "in_progress" | "completed" | "cancelled";
   rateCents: number;
   breakMin: number;
   claimable: boolean;
@@ -3458,7 +3458,7 @@ export type Shift = {
   onTheWayAt: string | null;
   noShowAt: string | null;
   clockInAt: string | null;
-  clockInStatus: 'accepted' | 'pending_confirmation' | 'rejected' | null;
+  clockInStatus: "accepted" | "pending_confirmation" | "rejected" | null;
   clockOutAt: string | null;
   isTrackingUnavailable: boolean;
   trackingStoppedAt: string | null;
@@ -3518,7 +3518,7 @@ export type ClockEventResult = {
   id: string;
   shiftId: string;
   userId: string;
-  type: 'in' | 'out';
+  type: "in" | "out";
   at: string;
   offline: boolean;
   clockSkewS: number | null;
@@ -3527,35 +3527,35 @@ export type ClockEventResult = {
   accuracyM: number | null;
   distanceM: number | null;
   faceMatch: boolean | null;
-  status: 'accepted' | 'pending_confirmation' | 'rejected';
+  status: "accepted" | "pending_confirmation" | "rejected";
   rejectReason:
-    | 'outside_geofence'
-    | 'outside_window'
-    | 'face_mismatch'
-    | 'rejected_by_manager'
+    | "outside_geofence"
+    | "outside_window"
+    | "face_mismatch"
+    | "rejected_by_manager"
     | null;
   flags: (
-    | 'weak_gps'
-    | 'mocked_location'
-    | 'no_location'
-    | 'no_face_check'
-    | 'face_mismatch'
-    | 'review_requested'
-    | 'outside_window'
-    | 'marked_no_show'
-    | 'offline'
-    | 'clock_skew'
-    | 'off_site'
-    | 'auto_closed'
-    | 'interrupted'
-    | 'recorded_by_manager'
-    | 'self_reviewed'
+    | "weak_gps"
+    | "mocked_location"
+    | "no_location"
+    | "no_face_check"
+    | "face_mismatch"
+    | "review_requested"
+    | "outside_window"
+    | "marked_no_show"
+    | "offline"
+    | "clock_skew"
+    | "off_site"
+    | "auto_closed"
+    | "interrupted"
+    | "recorded_by_manager"
+    | "self_reviewed"
   )[];
   conflict:
-    | 'shift_reassigned'
-    | 'shift_cancelled'
-    | 'already_recorded'
-    | 'no_clock_in'
+    | "shift_reassigned"
+    | "shift_cancelled"
+    | "already_recorded"
+    | "no_clock_in"
     | null;
   reason: string | null;
   recordedBy: string | null;
@@ -3570,7 +3570,7 @@ export type ClockEventResult = {
 export type ClockEventCreate = {
   id: string;
   shiftId: string;
-  type: 'in' | 'out';
+  type: "in" | "out";
   at: string;
   offline: boolean;
   lat?: number | null;
@@ -3584,10 +3584,10 @@ export type ClockEventCreate = {
   reviewReason?: string | null;
   /** Reports a clock-in that the app refused offline. It is stored as rejected. */
   deviceRejectReason?:
-    | 'outside_geofence'
-    | 'outside_window'
-    | 'face_mismatch'
-    | 'rejected_by_manager';
+    | "outside_geofence"
+    | "outside_window"
+    | "face_mismatch"
+    | "rejected_by_manager";
   /** For a manager: the worker whose time this records. */
   userId?: string;
   /** Required with userId. */
@@ -3597,7 +3597,7 @@ export type ClockEvent = {
   id: string;
   shiftId: string;
   userId: string;
-  type: 'in' | 'out';
+  type: "in" | "out";
   at: string;
   offline: boolean;
   clockSkewS: number | null;
@@ -3606,35 +3606,35 @@ export type ClockEvent = {
   accuracyM: number | null;
   distanceM: number | null;
   faceMatch: boolean | null;
-  status: 'accepted' | 'pending_confirmation' | 'rejected';
+  status: "accepted" | "pending_confirmation" | "rejected";
   rejectReason:
-    | 'outside_geofence'
-    | 'outside_window'
-    | 'face_mismatch'
-    | 'rejected_by_manager'
+    | "outside_geofence"
+    | "outside_window"
+    | "face_mismatch"
+    | "rejected_by_manager"
     | null;
   flags: (
-    | 'weak_gps'
-    | 'mocked_location'
-    | 'no_location'
-    | 'no_face_check'
-    | 'face_mismatch'
-    | 'review_requested'
-    | 'outside_window'
-    | 'marked_no_show'
-    | 'offline'
-    | 'clock_skew'
-    | 'off_site'
-    | 'auto_closed'
-    | 'interrupted'
-    | 'recorded_by_manager'
-    | 'self_reviewed'
+    | "weak_gps"
+    | "mocked_location"
+    | "no_location"
+    | "no_face_check"
+    | "face_mismatch"
+    | "review_requested"
+    | "outside_window"
+    | "marked_no_show"
+    | "offline"
+    | "clock_skew"
+    | "off_site"
+    | "auto_closed"
+    | "interrupted"
+    | "recorded_by_manager"
+    | "self_reviewed"
   )[];
   conflict:
-    | 'shift_reassigned'
-    | 'shift_cancelled'
-    | 'already_recorded'
-    | 'no_clock_in'
+    | "shift_reassigned"
+    | "shift_cancelled"
+    | "already_recorded"
+    | "no_clock_in"
     | null;
   reason: string | null;
   recordedBy: string | null;
@@ -3689,25 +3689,25 @@ export type Timesheet = {
   breakMin: number;
   hours: number;
   notes: string;
-  status: 'draft' | 'submitted' | 'approved' | 'rejected';
+  status: "draft" | "submitted" | "approved" | "rejected";
   version: number;
   flags: (
-    | 'offline'
-    | 'clock_skew'
-    | 'auto_closed'
-    | 'off_site'
-    | 'recorded_by_manager'
-    | 'interrupted'
-    | 'self_reviewed'
-    | 'corrected'
-    | 'off_schedule'
-    | 'own_rate'
-    | 'overlap'
+    | "offline"
+    | "clock_skew"
+    | "auto_closed"
+    | "off_site"
+    | "recorded_by_manager"
+    | "interrupted"
+    | "self_reviewed"
+    | "corrected"
+    | "off_schedule"
+    | "own_rate"
+    | "overlap"
   )[];
   /** The device's clock minus the server's. */
   clockSkewS: number | null;
   correctionReason: string | null;
-  clockInBlock: 'pending' | 'rejected' | null;
+  clockInBlock: "pending" | "rejected" | null;
   isNoShow: boolean;
   reviewerId: string | null;
   rejectReason: string | null;
@@ -3726,23 +3726,23 @@ export type TimesheetHistoryEntry = {
   sequence: number;
   at: string;
   action:
-    | 'clocked_in'
-    | 'clocked_out'
-    | 'auto_closed'
-    | 'clock_out_synced'
-    | 'clock_in_confirmed'
-    | 'clock_in_rejected'
-    | 'added_by_manager'
-    | 'edited'
-    | 'corrected'
-    | 'submitted'
-    | 'rejected'
-    | 'adjusted'
-    | 'approved'
-    | 'marked_no_show'
-    | 'no_show_cleared'
-    | 'pay_adjusted'
-    | 'paid';
+    | "clocked_in"
+    | "clocked_out"
+    | "auto_closed"
+    | "clock_out_synced"
+    | "clock_in_confirmed"
+    | "clock_in_rejected"
+    | "added_by_manager"
+    | "edited"
+    | "corrected"
+    | "submitted"
+    | "rejected"
+    | "adjusted"
+    | "approved"
+    | "marked_no_show"
+    | "no_show_cleared"
+    | "pay_adjusted"
+    | "paid";
   actorId: string | null;
   actorName: string | null;
   reason: string | null;
@@ -3770,25 +3770,25 @@ export type TimesheetDetail = {
   breakMin: number;
   hours: number;
   notes: string;
-  status: 'draft' | 'submitted' | 'approved' | 'rejected';
+  status: "draft" | "submitted" | "approved" | "rejected";
   version: number;
   flags: (
-    | 'offline'
-    | 'clock_skew'
-    | 'auto_closed'
-    | 'off_site'
-    | 'recorded_by_manager'
-    | 'interrupted'
-    | 'self_reviewed'
-    | 'corrected'
-    | 'off_schedule'
-    | 'own_rate'
-    | 'overlap'
+    | "offline"
+    | "clock_skew"
+    | "auto_closed"
+    | "off_site"
+    | "recorded_by_manager"
+    | "interrupted"
+    | "self_reviewed"
+    | "corrected"
+    | "off_schedule"
+    | "own_rate"
+    | "overlap"
   )[];
   /** The device's clock minus the server's. */
   clockSkewS: number | null;
   correctionReason: string | null;
-  clockInBlock: 'pending' | 'rejected' | null;
+  clockInBlock: "pending" | "rejected" | null;
   isNoShow: boolean;
   reviewerId: string | null;
   rejectReason: string | null;
@@ -3870,25 +3870,25 @@ export type QueuedTimesheet = {
   breakMin: number;
   hours: number;
   notes: string;
-  status: 'draft' | 'submitted' | 'approved' | 'rejected';
+  status: "draft" | "submitted" | "approved" | "rejected";
   version: number;
   flags: (
-    | 'offline'
-    | 'clock_skew'
-    | 'auto_closed'
-    | 'off_site'
-    | 'recorded_by_manager'
-    | 'interrupted'
-    | 'self_reviewed'
-    | 'corrected'
-    | 'off_schedule'
-    | 'own_rate'
-    | 'overlap'
+    | "offline"
+    | "clock_skew"
+    | "auto_closed"
+    | "off_site"
+    | "recorded_by_manager"
+    | "interrupted"
+    | "self_reviewed"
+    | "corrected"
+    | "off_schedule"
+    | "own_rate"
+    | "overlap"
   )[];
   /** The device's clock minus the server's. */
   clockSkewS: number | null;
   correctionReason: string | null;
-  clockInBlock: 'pending' | 'rejected' | null;
+  clockInBlock: "pending" | "rejected" | null;
   isNoShow: boolean;
   reviewerId: string | null;
   rejectReason: string | null;
@@ -3916,7 +3916,7 @@ export type MissingTimesheet = {
   scheduledStart: string;
   scheduledEnd: string;
   scheduledBreakMin: number;
-  state: 'no_record' | 'clocked_in' | 'draft' | 'rejected';
+  state: "no_record" | "clocked_in" | "draft" | "rejected";
   timesheetId: string | null;
   version: number | null;
   hours: number | null;
@@ -3976,13 +3976,13 @@ export type PayRunDates = {
 };
 export type BookedShiftCount = {
   state:
-    | 'to_be_paid'
-    | 'awaiting_approval'
-    | 'not_submitted'
-    | 'no_record'
-    | 'no_show'
-    | 'cancelled'
-    | 'in_pay_run';
+    | "to_be_paid"
+    | "awaiting_approval"
+    | "not_submitted"
+    | "no_record"
+    | "no_show"
+    | "cancelled"
+    | "in_pay_run";
   count: number;
 };
 export type PayRunPreview = {
@@ -4014,13 +4014,13 @@ export type BookedShift = {
   scheduledEnd: string;
   scheduledBreakMin: number;
   state:
-    | 'to_be_paid'
-    | 'awaiting_approval'
-    | 'not_submitted'
-    | 'no_record'
-    | 'no_show'
-    | 'cancelled'
-    | 'in_pay_run';
+    | "to_be_paid"
+    | "awaiting_approval"
+    | "not_submitted"
+    | "no_record"
+    | "no_show"
+    | "cancelled"
+    | "in_pay_run";
   timesheetId: string | null;
   hours: number | null;
   amountCents: number | null;
@@ -4053,7 +4053,7 @@ export type PayLine = {
   id: string;
   timesheetId: string;
   payPeriodId: string | null;
-  kind: 'timesheet' | 'adjustment';
+  kind: "timesheet" | "adjustment";
   workDate: string;
   clientName: string;
   eventName: string;
@@ -4282,11 +4282,11 @@ export type Candidate = {
   /** Booked from Monday to Sunday of the shift's week. */
   weekHours: number;
   reason:
-    | 'already_booked'
-    | 'unavailable'
-    | 'not_in_position'
-    | 'certification_missing'
-    | 'training_incomplete'
+    | "already_booked"
+    | "unavailable"
+    | "not_in_position"
+    | "certification_missing"
+    | "training_incomplete"
     | null;
   hasSignedIn: boolean;
 };
@@ -4316,13 +4316,13 @@ export type ReadinessItem = {
   userId: string | null;
   userName: string | null;
   phone: string | null;
-  gap: 'unfilled' | 'ineligible' | 'never_signed_in' | 'unconfirmed';
+  gap: "unfilled" | "ineligible" | "never_signed_in" | "unconfirmed";
   reason:
-    | 'already_booked'
-    | 'unavailable'
-    | 'not_in_position'
-    | 'certification_missing'
-    | 'training_incomplete'
+    | "already_booked"
+    | "unavailable"
+    | "not_in_position"
+    | "certification_missing"
+    | "training_incomplete"
     | null;
 };
 export type ReadinessItemPage = {
@@ -4340,49 +4340,49 @@ export type RosterItem = {
   role: string;
   start: string;
   end: string;
-  status: 'open' | 'assigned' | 'in_progress' | 'completed' | 'cancelled';
+  status: "open" | "assigned" | "in_progress" | "completed" | "cancelled";
   state:
-    | 'to_confirm'
-    | 'not_arrived'
-    | 'unfilled'
-    | 'travelling'
-    | 'clocked_in'
-    | 'expected'
-    | 'finished'
-    | 'no_show';
+    | "to_confirm"
+    | "not_arrived"
+    | "unfilled"
+    | "travelling"
+    | "clocked_in"
+    | "expected"
+    | "finished"
+    | "no_show";
   claimable: boolean;
   confirmedAt: string | null;
   onTheWayAt: string | null;
   clockInAt: string | null;
-  clockInStatus: 'accepted' | 'pending_confirmation' | 'rejected' | null;
+  clockInStatus: "accepted" | "pending_confirmation" | "rejected" | null;
   clockOutAt: string | null;
   isTrackingUnavailable: boolean;
-  locationState: 'travelling' | 'on_site' | 'off_site' | null;
+  locationState: "travelling" | "on_site" | "off_site" | null;
   /** When locationState was true. */
   locationAt: string | null;
   flags: (
-    | 'weak_gps'
-    | 'mocked_location'
-    | 'no_location'
-    | 'no_face_check'
-    | 'face_mismatch'
-    | 'review_requested'
-    | 'outside_window'
-    | 'marked_no_show'
-    | 'offline'
-    | 'clock_skew'
-    | 'off_site'
-    | 'auto_closed'
-    | 'interrupted'
-    | 'recorded_by_manager'
-    | 'self_reviewed'
+    | "weak_gps"
+    | "mocked_location"
+    | "no_location"
+    | "no_face_check"
+    | "face_mismatch"
+    | "review_requested"
+    | "outside_window"
+    | "marked_no_show"
+    | "offline"
+    | "clock_skew"
+    | "off_site"
+    | "auto_closed"
+    | "interrupted"
+    | "recorded_by_manager"
+    | "self_reviewed"
   )[];
   rejectedAttemptCount: number;
   lastRejectReason:
-    | 'outside_geofence'
-    | 'outside_window'
-    | 'face_mismatch'
-    | 'rejected_by_manager'
+    | "outside_geofence"
+    | "outside_window"
+    | "face_mismatch"
+    | "rejected_by_manager"
     | null;
 };
 export type Roster = {
@@ -4417,7 +4417,7 @@ export type ClockedInShift = {
   userId: string;
   userName: string;
   clockInAt: string;
-  clockInStatus: 'accepted' | 'pending_confirmation' | 'rejected';
+  clockInStatus: "accepted" | "pending_confirmation" | "rejected";
 };
 export type ClockedInShiftPage = {
   items: ClockedInShift[];
@@ -4442,7 +4442,7 @@ export type StoredFile = {
   /** The fileRef. */
   id: string;
   name: string;
-  contentType: 'image/jpeg' | 'image/png' | 'image/webp' | 'application/pdf';
+  contentType: "image/jpeg" | "image/png" | "image/webp" | "application/pdf";
   sizeBytes: number;
 };
 export type FileUpload = {
@@ -4453,17 +4453,17 @@ export type Certification = {
   userId: string;
   fileRef: string;
   fileName: string;
-  contentType: 'image/jpeg' | 'image/png' | 'image/webp' | 'application/pdf';
+  contentType: "image/jpeg" | "image/png" | "image/webp" | "application/pdf";
   sizeBytes: number;
   userName: string;
   name: string;
   issuedAt: string | null;
   expiresAt: string;
-  status: 'valid' | 'expiring' | 'expired';
+  status: "valid" | "expiring" | "expired";
   /** 0 on the expiry date, negative after it. */
   daysLeft: number;
   version: number;
-  reviewStatus: 'pending' | 'verified' | 'rejected';
+  reviewStatus: "pending" | "verified" | "rejected";
   reviewedAt: string | null;
   rejectReason: string | null;
 };
@@ -4484,17 +4484,17 @@ export type LapsingCertification = {
   userId: string;
   fileRef: string;
   fileName: string;
-  contentType: 'image/jpeg' | 'image/png' | 'image/webp' | 'application/pdf';
+  contentType: "image/jpeg" | "image/png" | "image/webp" | "application/pdf";
   sizeBytes: number;
   userName: string;
   name: string;
   issuedAt: string | null;
   expiresAt: string;
-  status: 'valid' | 'expiring' | 'expired';
+  status: "valid" | "expiring" | "expired";
   /** 0 on the expiry date, negative after it. */
   daysLeft: number;
   version: number;
-  reviewStatus: 'pending' | 'verified' | 'rejected';
+  reviewStatus: "pending" | "verified" | "rejected";
   reviewedAt: string | null;
   rejectReason: string | null;
   shiftId: string;
@@ -4532,12 +4532,12 @@ export type Document = {
   userId: string;
   fileRef: string;
   fileName: string;
-  contentType: 'image/jpeg' | 'image/png' | 'image/webp' | 'application/pdf';
+  contentType: "image/jpeg" | "image/png" | "image/webp" | "application/pdf";
   sizeBytes: number;
   type: string;
   uploadedAt: string;
   expiresAt: string | null;
-  status: 'valid' | 'expiring' | 'expired' | null;
+  status: "valid" | "expiring" | "expired" | null;
   daysLeft: number | null;
 };
 export type DocumentPage = {
@@ -4633,7 +4633,7 @@ export type TrainingAssignment = {
   questionCount: number;
   dueDate: string;
   isOverdue: boolean;
-  status: 'assigned' | 'completed';
+  status: "assigned" | "completed";
   /** The passing score, 0 to 100. */
   score: number | null;
   /** Also of a failed attempt. */
@@ -4660,7 +4660,7 @@ export type TrainingAssignmentDetail = {
   questionCount: number;
   dueDate: string;
   isOverdue: boolean;
-  status: 'assigned' | 'completed';
+  status: "assigned" | "completed";
   /** The passing score, 0 to 100. */
   score: number | null;
   /** Also of a failed attempt. */
@@ -4712,11 +4712,11 @@ export type Incident = {
   reporterName: string;
   subjectUserId: string | null;
   subjectUserName: string | null;
-  severity: 'low' | 'medium' | 'high';
+  severity: "low" | "medium" | "high";
   description: string;
   photoRefs: string[];
   createdAt: string;
-  status: 'open' | 'resolved';
+  status: "open" | "resolved";
   resolution: string | null;
   resolvedByName: string | null;
   resolvedAt: string | null;
@@ -4731,7 +4731,7 @@ export type IncidentCreate = {
   id?: string;
   eventId: string;
   subjectUserId?: string | null;
-  severity: 'low' | 'medium' | 'high';
+  severity: "low" | "medium" | "high";
   description: string;
   photoRefs?: string[];
 };

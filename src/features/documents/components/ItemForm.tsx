@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import {
   useFormState,
   type FieldValues,
@@ -15,6 +14,7 @@ import {
   Screen,
   StackHeader,
   type QueryState,
+  useCloseWhenSaved,
 } from '@/components';
 import type { PickedFile } from '@/device';
 import {
@@ -52,7 +52,6 @@ export function ItemForm<Values extends FieldValues>({
   children,
 }: ItemFormProps<Values>) {
   const { t } = useTranslation(['documents', 'common']);
-  const navigation = useNavigation();
   const { isDirty } = useFormState({ control: form.control });
   const [file, setFile] = useState(initialFile);
   const [isSourceOpen, setIsSourceOpen] = useState(false);
@@ -69,10 +68,7 @@ export function ItemForm<Values extends FieldValues>({
     onSuccess: () => setIsSaved(true),
   });
 
-  // DiscardGuard must have rendered as clean before the screen is removed.
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
+  useCloseWhenSaved(isSaved);
 
   const changeButton = (
     <Button

@@ -112,15 +112,16 @@ function EventEditor({
     {
       form,
       successMessage: t(event ? 'eventForm.saved' : 'eventForm.created'),
-      onSuccess: ({ id }) =>
-        event
-          ? navigation.goBack()
-          : navigation.replace('Event', { eventId: id, tab: 'details' }),
       onError({ fields }) {
         if (fields) showInvalidFormToast();
       },
     },
   );
+
+  const closeForm = () =>
+    !event && save.result
+      ? navigation.replace('Event', { eventId: save.result.id, tab: 'details' })
+      : navigation.goBack();
 
   return (
     <FormScreen
@@ -133,6 +134,8 @@ function EventEditor({
       )}
       isDirty={form.formState.isDirty}
       isSubmitting={save.isPending}
+      isSaved={save.isSuccess}
+      onSaved={closeForm}
     >
       <TextField
         control={control}

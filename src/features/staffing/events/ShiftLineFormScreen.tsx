@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -52,7 +51,6 @@ interface LineEditorProps {
 
 function LineEditor({ title, event, line }: LineEditorProps) {
   const { t } = useTranslation('staffing');
-  const navigation = useNavigation();
   const saveLine = useSaveLine(event.id, line);
   const [isChoosing, setIsChoosing] = useState(!line);
   const { timeZone } = event.venue;
@@ -73,7 +71,6 @@ function LineEditor({ title, event, line }: LineEditorProps) {
     {
       form,
       successMessage: t(line ? 'lineForm.saved' : 'lineForm.added'),
-      onSuccess: navigation.goBack,
     },
   );
 
@@ -104,6 +101,7 @@ function LineEditor({ title, event, line }: LineEditorProps) {
       onSubmit={submit}
       isDirty={form.formState.isDirty}
       isSubmitting={save.isPending}
+      isSaved={save.isSuccess}
     >
       <Field label={t('lineForm.position')}>
         <Touchable

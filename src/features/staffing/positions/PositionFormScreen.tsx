@@ -96,11 +96,12 @@ function PositionEditor({
   const save = useWrite(savePosition, {
     form,
     successMessage: t('positions.saved'),
-    onSuccess: (saved) =>
-      position || saved.isOpenToAll
-        ? navigation.goBack()
-        : navigation.replace('PositionMembers', { positionId: saved.id }),
   });
+
+  const closeForm = () =>
+    !position && save.result && !save.result.isOpenToAll
+      ? navigation.replace('PositionMembers', { positionId: save.result.id })
+      : navigation.goBack();
 
   return (
     <FormScreen
@@ -111,6 +112,8 @@ function PositionEditor({
         form.formState.isDirty && !deletion.isLoading && !deletion.isSuccess
       }
       isSubmitting={save.isPending}
+      isSaved={save.isSuccess}
+      onSaved={closeForm}
     >
       <TextField
         control={control}

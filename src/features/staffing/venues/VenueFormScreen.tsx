@@ -72,12 +72,17 @@ function VenueEditor({ route, navigation, title, venue }: VenueEditorProps) {
     {
       form,
       successMessage: t('venues.saved'),
-      onSuccess: ({ id }) =>
-        route.params?.isForEvent
-          ? navigation.popTo('EventForm', { venueId: id }, { merge: true })
-          : navigation.goBack(),
     },
   );
+
+  const closeForm = () =>
+    route.params?.isForEvent
+      ? navigation.popTo(
+          'EventForm',
+          { venueId: save.result?.id },
+          { merge: true },
+        )
+      : navigation.goBack();
 
   return (
     <FormScreen
@@ -91,6 +96,8 @@ function VenueEditor({ route, navigation, title, venue }: VenueEditorProps) {
         form.formState.isDirty && !deletion.isLoading && !deletion.isSuccess
       }
       isSubmitting={save.isPending}
+      isSaved={save.isSuccess}
+      onSaved={closeForm}
     >
       <TextField
         control={control}

@@ -4,10 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
-  DiscardGuard,
-  Screen,
+  FormScreen,
   Section,
-  StackHeader,
   StepperField,
   Text,
   TextField,
@@ -58,22 +56,17 @@ export function ModuleForm({ module, onSaved }: ModuleFormProps) {
   const save = useWrite(saveModule, {
     form,
     successMessage: t('form.saved'),
-    onSuccess: onSaved,
   });
 
   return (
-    <Screen
-      header={
-        <StackHeader title={t(module ? 'form.editTitle' : 'form.newTitle')} />
-      }
-      footer={
-        <Button
-          label={t('form.save')}
-          isLoading={save.isPending}
-          requiresConnection
-          onPress={form.handleSubmit(save.run)}
-        />
-      }
+    <FormScreen
+      title={t(module ? 'form.editTitle' : 'form.newTitle')}
+      submitLabel={t('form.save')}
+      onSubmit={form.handleSubmit(save.run)}
+      isDirty={formState.isDirty}
+      isSubmitting={save.isPending}
+      isSaved={save.isSuccess}
+      onSaved={() => save.result && onSaved(save.result)}
     >
       <TextField
         control={control}
@@ -121,7 +114,6 @@ export function ModuleForm({ module, onSaved }: ModuleFormProps) {
           onPress={() => questions.append(createEmptyQuestion())}
         />
       </Section>
-      <DiscardGuard isDirty={formState.isDirty && !save.isPending} />
-    </Screen>
+    </FormScreen>
   );
 }

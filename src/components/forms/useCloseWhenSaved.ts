@@ -1,0 +1,16 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+
+/**
+ * Closes a form's screen with `close`, by default goBack. A write's callback is unsafe for this: it runs before the
+ * render that lifts the discard guard, and also when another screen is on top, which goBack would remove instead.
+ */
+export function useCloseWhenSaved(isSaved: boolean, close?: () => void): void {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const closeScreen = useEffectEvent(close ?? (() => navigation.goBack()));
+
+  useEffect(() => {
+    if (isSaved && isFocused) closeScreen();
+  }, [isFocused, isSaved]);
+}
