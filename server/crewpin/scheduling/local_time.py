@@ -32,3 +32,8 @@ def format_local_start(start: datetime, time_zone: str) -> str:
     """Format start for a notification, as in "Thu 14 Jan, 18:00"."""
     local_time = convert_to_local_time(start, time_zone)
     return f"{local_time:%a} {local_time.day} {local_time:%b, %H:%M}"
+
+
+def format_work_date(work_date: date) -> str:
+    """Format work_date for a permanent record, as in "Thu 14 Jan 2027"."""
+    return f"{work_date:%a} {work_date.day} {work_date:%b %Y}"

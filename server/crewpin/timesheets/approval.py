@@ -64,12 +64,17 @@ def add_pay_adjustment(
     now: datetime,
     adjustment_id: UUID | None = None,
 ) -> None:
-    """Add signed hours at the timesheet's rate. A repeated adjustment_id changes nothing."""
+    """Add signed hours at the timesheet's rate. A retry with the same adjustment_id and hours changes nothing."""
     timesheet = lock_timesheet(timesheet_id, scope=build_reviewer_scope(reviewer))
     if timesheet.status is not TimesheetStatus.APPROVED:
         raise errors.TimesheetNotApprovedError(f"timesheet_id={timesheet_id} status={timesheet.status}")
     lines = db.session.scalars(select(PayLine).where(PayLine.timesheet_id == timesheet_id)).all()
-    if any(line.id == adjustment_id for line in lines):
+    if stored_line := next((line for line in lines if line.id == adjustment_id), None):
+        if stored_line.hours != hours:
+            raise errors.AdjustmentIdConflictError(
+                f"adjustment_id={adjustment_id} hours={hours} stored_hours={stored_line.hours}",
+                message=f"This was already saved as {stored_line.hours:+.2f} h. Go back and check the history.",
+            )
         return
     checks.authorize_self_review(timesheet, reviewer=reviewer, now=now)
     net_hours = sum(line.hours for line in lines)

@@ -10,6 +10,7 @@ from sqlalchemy import select
 
 from crewpin.core.audit import AuditAction, record_audit_entry
 from crewpin.core.database import db
+from crewpin.scheduling.local_time import format_work_date
 from crewpin.scheduling.models import Shift
 from crewpin.timesheets import rules
 from crewpin.timesheets.enums import HistoryAction, TimesheetFlag, TimesheetStatus
@@ -129,7 +130,7 @@ def audit_timesheet(
         action,
         actor_id=actor_id,
         subject_id=timesheet.user_id,
-        subject_name=f"{user_name}, {timesheet.role} on {timesheet.work_date}",
+        subject_name=f"{user_name}, {timesheet.role} on {format_work_date(timesheet.work_date)}",
         changes=changes,
         reason=reason,
         now=now,

@@ -99,6 +99,13 @@ def test_correction_is_audited_with_old_and_new_values(client, draft):
     ]
 
 
+def test_audit_entry_names_the_owner_the_role_and_the_work_date(client, draft, owner):
+    client.patch(f"/timesheets/{draft.id}", json=build_correction(draft))
+
+    (entry,) = load_all(AuditEntry)
+    assert entry.subject_name == f"{owner.name}, {draft.role} on Sun 28 Feb 2027"
+
+
 def test_correction_without_a_reason_is_refused(client, draft):
     response = client.patch(f"/timesheets/{draft.id}", json={"clockOut": "2027-02-28T20:10:00Z"})
 

@@ -35,6 +35,16 @@ def test_repeated_id_stores_one_adjustment(post_adjustment, approved):
     assert count_rows(PayLine) == 2
 
 
+def test_repeated_id_with_other_hours_gets_409_that_names_the_stored_hours(post_adjustment, approved):
+    adjustment_id = uuid4()
+    post_adjustment(approved, id=adjustment_id, hours=1)
+
+    response = post_adjustment(approved, id=adjustment_id, hours=2)
+
+    assert response.status_code == 409
+    assert "already saved as +1.00 h" in response.json["message"]
+
+
 @pytest.mark.parametrize(("hours", "expected_status_code"), [(-5, 201), (-5.01, 422)])
 def test_adjustments_cannot_take_off_more_than_was_worked(post_adjustment, approved, hours, expected_status_code):
     post_adjustment(approved, hours=-3)
