@@ -48,6 +48,8 @@ export const scenes: Scene[] = [
     screen: 'new-pay-run',
     login: 'admin',
     route: 'NewPayRun',
+    // The preview is requested only after the list of runs has loaded.
+    prepare: ({ page }) => page.getByText(/^\d+ booked shifts$/).waitFor(),
     dataStates: DETAIL_STATES,
   },
   {
