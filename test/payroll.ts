@@ -1,4 +1,5 @@
 import type {
+  BookedShift,
   PayLine,
   PayPeriod,
   PayRun,
@@ -93,6 +94,29 @@ export function buildPayRunPreview(
       { state: 'no_record', count: 1 },
       { state: 'cancelled', count: 3 },
     ],
+    ...overrides,
+  };
+}
+
+export function buildBookedShift(
+  overrides: Partial<BookedShift> = {},
+): BookedShift {
+  return {
+    shiftId: 'shift-1',
+    userId: 'user-2',
+    userName: 'Ada Novak',
+    eventId: 'event-1',
+    eventName: 'Winter Gala',
+    timeZone: 'Europe/London',
+    role: 'Bartender',
+    workDate: '2027-01-08',
+    scheduledStart: '2027-01-08T18:00:00Z',
+    scheduledEnd: '2027-01-09T02:00:00Z',
+    scheduledBreakMin: 30,
+    state: 'no_record',
+    timesheetId: null,
+    hours: null,
+    amountCents: null,
     ...overrides,
   };
 }

@@ -3,15 +3,29 @@
 from collections import Counter
 from datetime import date
 from enum import StrEnum
+from uuid import UUID
 
-from sqlalchemy import Subquery, and_, case, exists, func, null, select, union_all
+from sqlalchemy import (
+    ColumnElement,
+    SQLColumnExpression,
+    Subquery,
+    and_,
+    case,
+    exists,
+    func,
+    literal,
+    null,
+    select,
+    union_all,
+)
 
+from crewpin.attendance.models import ClockEvent
 from crewpin.core.database import JsonObject, db
 from crewpin.core.pagination import AnySelect
 from crewpin.payroll.rules import filter_payable_lines
 from crewpin.payroll.runs import load_unpaid_lines
-from crewpin.scheduling.enums import ShiftStatus
-from crewpin.scheduling.models import Event, Shift, Venue
+from crewpin.scheduling.enums import ClockEventStatus, ShiftStatus
+from crewpin.scheduling.models import Event, FormerAssignee, Shift, Venue
 from crewpin.timesheets.enums import PayLineKind, TimesheetStatus
 from crewpin.timesheets.models import PayLine, Timesheet
 from crewpin.users.agency import get_agency_settings
@@ -64,7 +78,11 @@ def select_booked_shifts(*, from_date: date, to_date: date, state: BookedShiftSt
 
 
 def _build_booked_subquery(from_date: date, to_date: date) -> Subquery:
-    """One row for each timesheet, and one for each assigned shift whose assignee has none."""
+    """One row for each timesheet, and one for each assigned shift whose assignee has none.
+
+    A queued clock event that syncs after a cancellation or a reassignment creates no timesheet. Its sender may have
+    worked, so their state is no_record unless the event was rejected.
+    """
     timesheet_state = case(
         (Timesheet.is_no_show, BookedShiftState.NO_SHOW.value),
         (Timesheet.status == TimesheetStatus.SUBMITTED, BookedShiftState.AWAITING_APPROVAL.value),
@@ -90,27 +108,47 @@ def _build_booked_subquery(from_date: date, to_date: date) -> Subquery:
         .outerjoin(PayLine, and_(PayLine.timesheet_id == Timesheet.id, PayLine.kind == PayLineKind.TIMESHEET))
         .where(Timesheet.work_date.between(from_date, to_date))
     )
-    shift_state = case(
+    assignee_state = case(
         (Shift.no_show_at.is_not(None), BookedShiftState.NO_SHOW.value),
-        (Shift.status == ShiftStatus.CANCELLED, BookedShiftState.CANCELLED.value),
+        (
+            and_(Shift.status == ShiftStatus.CANCELLED, ~_has_clock_event(Shift.user_id)),
+            BookedShiftState.CANCELLED.value,
+        ),
         else_=BookedShiftState.NO_RECORD.value,
     )
-    shifts_without_timesheet = select(
+    is_in_dates = Shift.work_date.between(from_date, to_date)
+    assignees = _select_without_timesheet(Shift.user_id, state=assignee_state).where(
+        is_in_dates, Shift.user_id.is_not(None)
+    )
+    former_assignees = _select_without_timesheet(
+        FormerAssignee.user_id, state=literal(BookedShiftState.NO_RECORD.value)
+    ).where(
+        is_in_dates,
+        FormerAssignee.shift_id == Shift.id,
+        FormerAssignee.user_id.is_distinct_from(Shift.user_id),
+        _has_clock_event(FormerAssignee.user_id),
+    )
+    return union_all(timesheets, assignees, former_assignees).subquery()
+
+
+def _select_without_timesheet(user_id: SQLColumnExpression[UUID | None], *, state: ColumnElement[str]) -> AnySelect:
+    return select(
         Shift.id,
-        Shift.user_id,
+        user_id,
         Shift.event_id,
         Shift.role,
         Shift.work_date,
         Shift.start,
         Shift.end,
         Shift.break_min,
-        shift_state,
+        state,
         null(),
         null(),
         null(),
-    ).where(
-        Shift.work_date.between(from_date, to_date),
-        Shift.user_id.is_not(None),
-        ~exists().where(Timesheet.shift_id == Shift.id, Timesheet.user_id == Shift.user_id),
+    ).where(~exists().where(Timesheet.shift_id == Shift.id, Timesheet.user_id == user_id))
+
+
+def _has_clock_event(user_id: SQLColumnExpression[UUID | None]) -> ColumnElement[bool]:
+    return exists().where(
+        ClockEvent.shift_id == Shift.id, ClockEvent.user_id == user_id, ClockEvent.status != ClockEventStatus.REJECTED
     )
-    return union_all(timesheets, shifts_without_timesheet).subquery()

@@ -1,59 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  Avatar,
-  Banner,
-  List,
-  ListRow,
-  Screen,
-  StackHeader,
-} from '@/components';
-import {
-  formatDate,
-  formatDateRange,
-  formatHours,
-  formatMoney,
-  formatTimeRange,
-  joinDetails,
-} from '@/formatting';
-import { useCanOpenScreen } from '@/hooks/useCanOpenScreen';
+import { Banner, List, Screen, StackHeader } from '@/components';
+import { formatDate, formatDateRange } from '@/formatting';
+import { useNow } from '@/hooks/useNow';
 import { usePagedList } from '@/hooks/usePagedList';
-import { useCurrentUser } from '@/hooks/useSession';
-import { openScreen } from '@/navigation/navigationRef';
 import type { ScreenProps } from '@/navigation/routes';
-import { api, type BookedShift } from '@/services/api/generated';
+import { api } from '@/services/api/generated';
 
 import { STATE_APPEARANCES } from './bookedShiftStates';
-
-/** Opens the timesheet, or the event when there is none. Undefined when the user may not open it. */
-function useOpenShift({ timesheetId, eventId }: BookedShift) {
-  const canOpen = useCanOpenScreen(timesheetId ? 'Timesheet' : 'Event');
-  if (!canOpen) return undefined;
-  return timesheetId
-    ? () => openScreen('Timesheet', { timesheetId })
-    : () => openScreen('Event', { eventId });
-}
-
-function BookedShiftRow({ shift }: { shift: BookedShift }) {
-  const { currency } = useCurrentUser();
-  const openShift = useOpenShift(shift);
-  const { hours, amountCents, scheduledStart, scheduledEnd } = shift;
-  const hasAmount = amountCents !== null && shift.state !== 'no_show';
-  return (
-    <ListRow
-      leading={<Avatar name={shift.userName} />}
-      title={shift.userName}
-      subtitle={joinDetails(
-        shift.role,
-        hours === null
-          ? formatTimeRange(scheduledStart, scheduledEnd, shift.timeZone)
-          : formatHours(hours),
-      )}
-      value={hasAmount ? formatMoney(amountCents, currency) : undefined}
-      onPress={openShift}
-    />
-  );
-}
+import { BookedShiftRow } from './components/BookedShiftRow';
 
 export function PayRunShiftsScreen({ route }: ScreenProps<'PayRunShifts'>) {
   const { t } = useTranslation('payroll');
@@ -62,6 +17,7 @@ export function PayRunShiftsScreen({ route }: ScreenProps<'PayRunShifts'>) {
     api.endpoints.listPayRunPreviewShifts,
     route.params,
   );
+  const nowMs = useNow();
   const { icon } = STATE_APPEARANCES[state];
   return (
     <Screen
@@ -87,7 +43,7 @@ export function PayRunShiftsScreen({ route }: ScreenProps<'PayRunShifts'>) {
           title: shift.eventName,
           detail: formatDate(shift.workDate),
         })}
-        renderItem={(shift) => <BookedShiftRow shift={shift} />}
+        renderItem={(shift) => <BookedShiftRow shift={shift} nowMs={nowMs} />}
         empty={{
           icon,
           title: t('shifts.emptyTitle'),

@@ -4,6 +4,7 @@ import { navigationRef } from '@/navigation/navigationRef';
 import { createFakeServer, refuse } from '@test/fakeServer';
 import { fixDateForTests } from '@test/fixedDate';
 import {
+  buildBookedShift,
   buildPayLine,
   buildPayPeriod,
   buildPayRun,
@@ -67,6 +68,24 @@ describe('staff', () => {
     expect(await screen.findByText(/Left early/)).toBeOnTheScreen();
   });
 
+  test('a period shows separately rounded lines and their sum', async () => {
+    const lines = [
+      buildPayLine({ hours: 7.83, rateCents: 2150, amountCents: 16835 }),
+      buildPayLine({
+        id: 'line-2',
+        hours: 4.1,
+        rateCents: 1525,
+        amountCents: 6253,
+      }),
+    ];
+    const period = buildPayPeriod({ lines, hours: 11.93, grossCents: 23088 });
+    await renderPay(PERIOD_SCREEN, { periods: [period] });
+
+    expect(await screen.findByText('£230.88')).toBeOnTheScreen();
+    expect(screen.getByText('£168.35')).toBeOnTheScreen();
+    expect(screen.getByText('£62.53')).toBeOnTheScreen();
+  });
+
   test('a line item opens its timesheet', async () => {
     await renderPay(PERIOD_SCREEN);
 
@@ -94,14 +113,21 @@ describe('staff', () => {
 
 describe('admin', () => {
   const RUN_SCREEN = ['PayRun', { payRunId: 'run-1' }];
+  const SHIFTS_SCREEN = [
+    'PayRunShifts',
+    { from: '2027-01-04', to: '2027-01-17', state: 'no_record' },
+  ];
 
-  function renderRuns(route, { run = buildPayRun(), preview } = {}) {
+  function renderRuns(
+    route,
+    { run = buildPayRun(), preview, shifts = [] } = {},
+  ) {
     const server = createFakeServer();
     server.on('GET /pay-runs', buildPage(run));
     server.on('GET /pay-runs/run-1', run);
     server.on('GET /pay-runs/run-1/pay-periods', buildPage(buildPayPeriod()));
     server.on('GET /pay-runs/preview', buildPayRunPreview(preview));
-    server.on('GET /pay-runs/preview/shifts', buildPage());
+    server.on('GET /pay-runs/preview/shifts', buildPage(...shifts));
     server.on('POST /pay-runs', run);
     server.on('POST /pay-runs/run-1/mark-paid', run);
     server.on('DELETE /pay-runs/run-1', null);
@@ -139,6 +165,28 @@ describe('admin', () => {
     expect(server.getRequests('GET /pay-runs/preview/shifts')).toMatchObject([
       { query: { from: '2026-12-01', to: '2026-12-31', state: 'no_record' } },
     ]);
+  });
+
+  test('an ended shift without a timesheet leads to adding one', async () => {
+    const shift = buildBookedShift();
+    await renderRuns(SHIFTS_SCREEN, { shifts: [shift] });
+
+    await pressButton(/Ada Novak/);
+    await pressButton(/Add timesheet/);
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'AddTimesheet',
+      params: { shift },
+    });
+  });
+
+  test('a shift that has not ended opens its event', async () => {
+    const shift = buildBookedShift({ scheduledEnd: '2027-01-14T13:00:00Z' });
+    await renderRuns(SHIFTS_SCREEN, { shifts: [shift] });
+
+    await pressButton(/Ada Novak/);
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'Event' });
   });
 
   test('a first day after the last day shows an error', async () => {
