@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import type { ClockEvent, RosterItem } from '@/services/api/generated';
+import type {
+  ClockEvent,
+  RosterItem,
+  ShiftLine,
+} from '@/services/api/generated';
 import type { CurrentUser } from '@/services/session/permissions';
 
 import { createFakeServer } from './fakeServer';
@@ -104,17 +108,22 @@ export function buildPendingClockEvent(
 
 interface RosterOptions {
   pendingClockEvents?: ClockEvent[];
+  lines?: ShiftLine[];
   user?: CurrentUser;
 }
 
 /** Opens the live event. Changing the returned `roster` changes what the server answers. */
 export async function renderRoster(
   items: RosterItem[],
-  { pendingClockEvents = [], user = MANAGER }: RosterOptions = {},
+  {
+    pendingClockEvents = [],
+    lines = LIVE_EVENT.lines,
+    user = MANAGER,
+  }: RosterOptions = {},
 ) {
   const roster = { items, pendingClockEvents };
   const server = createFakeServer();
-  server.on('GET /events/:id', LIVE_EVENT);
+  server.on('GET /events/:id', { ...LIVE_EVENT, lines });
   server.on('GET /events/:id/roster', () => roster);
   server.on('GET /clock-events/pending', () => ({
     items: roster.pendingClockEvents,

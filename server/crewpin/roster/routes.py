@@ -24,7 +24,7 @@ def get_roster(event_id: UUID) -> Response:
     return jsonify(queries.load_roster(event_id, viewer=get_acting_user(), now=get_now()))
 
 
-@blueprint.post("/events/<uuid:event_id>/walk-ins")
+@blueprint.post("/events/<uuid:event_id>/walk-ins", tags=["Roster", "Staffing", "Events", "Dashboard"])
 @require_permission(Permission.SHIFTS_MANAGE)
 @blueprint.arguments(WalkInSchema)
 @blueprint.response(201, ShiftSchema)

@@ -5,6 +5,7 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 
+import { pressSheetButton } from '@test/actions';
 import { pressButton, replyWithClockEvent } from '@test/clockEvents';
 import { refuse } from '@test/fakeServer';
 import { fixDateForTests } from '@test/fixedDate';
@@ -53,9 +54,7 @@ describe('reviewing', () => {
 
     await pressButton('Reject Leo');
     await pressButton('Not at the venue');
-    await userEvent.press(
-      screen.getAllByRole('button', { name: 'Reject' }).at(-1),
-    );
+    await pressSheetButton('Reject Leo’s time?', 'Reject');
 
     await screen.findByText('Leo’s time rejected');
     expect(listBodies(server, 'POST /clock-events/clock-Leo/reject')).toEqual([
@@ -116,6 +115,27 @@ describe('reviewing', () => {
     expect(
       await screen.findByText('1 was already reviewed, or is your own.'),
     ).toBeOnTheScreen();
+  });
+
+  test('rejecting together sends one reason for the selected people', async () => {
+    const { server } = await renderPending(
+      ...['Leo', 'Jun', 'Ada'].map((name) => buildPendingClockEvent(name)),
+    );
+    server.on('POST /clock-events/reject', ({ body }) => ({
+      reviewedIds: body.ids,
+    }));
+
+    await pressButton('Review together');
+    await pressButton('Select all');
+    await userEvent.press(screen.getByRole('checkbox', { name: /Jun/ }));
+    await pressButton('Reject');
+    await pressButton('Not at the venue');
+    await pressSheetButton('Reject 2 clock-ins?', 'Reject');
+
+    await screen.findByText('2 clock-ins rejected');
+    expect(listBodies(server, 'POST /clock-events/reject')).toEqual([
+      { ids: ['clock-Leo', 'clock-Ada'], reason: 'Not at the venue' },
+    ]);
   });
 
   test('a conflicting clock event leads to adding a timesheet', async () => {

@@ -11,7 +11,7 @@ import type { Event, EventDetail, ShiftLine } from '@/services/api/generated';
 
 /** Returns the line that has any of shiftIds. */
 export function findLine(
-  event: EventDetail,
+  event: Pick<EventDetail, 'lines'>,
   shiftIds: readonly string[],
 ): ShiftLine | undefined {
   const idSet = new Set(shiftIds);

@@ -1449,7 +1449,7 @@ const injectedRtkApi = api
           method: "POST",
           body: queryArg.walkIn,
         }),
-        invalidatesTags: ["Roster"],
+        invalidatesTags: ["Roster", "Staffing", "Events", "Dashboard"],
       }),
       getDashboard: build.query<GetDashboardApiResponse, GetDashboardApiArg>({
         query: () => ({ url: `/dashboard` }),

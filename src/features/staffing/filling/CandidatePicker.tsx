@@ -56,6 +56,7 @@ export function CandidatePicker({
   const hasTooMany = chosen.length > slotCount;
   const overrideCount = chosen.filter(({ reason }) => reason !== null).length;
   const onlyName = chosen.length === 1 ? chosen[0]?.name : undefined;
+  const personKey = params.mode === 'walkIn' ? 'walkIn' : 'person';
 
   const book = useWrite(
     () =>
@@ -65,7 +66,7 @@ export function CandidatePicker({
       ),
     {
       successMessage: onlyName
-        ? t('picker.bookedPerson', { name: onlyName })
+        ? t(`picker.${personKey}.booked`, { name: onlyName })
         : t('picker.booked', { count: chosen.length }),
       onSuccess: navigation.goBack,
     },
@@ -134,7 +135,7 @@ export function CandidatePicker({
           <Button
             label={
               onlyName
-                ? t('picker.bookPerson', { name: onlyName })
+                ? t(`picker.${personKey}.book`, { name: onlyName })
                 : t('picker.book', { count: chosen.length })
             }
             requiresConnection

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, FilterChips, Screen, StackHeader } from '@/components';
-import { joinDetails } from '@/formatting';
+import { joinDetails, MINUTE_MS } from '@/formatting';
+import { useNow } from '@/hooks/useNow';
 import type { ScreenProps } from '@/navigation/routes';
 import { useGetEventQuery, type ShiftLine } from '@/services/api/generated';
 
@@ -28,19 +29,24 @@ function getTargetShiftIds(
   }
 }
 
+const getLineKey = ({ shiftIds }: ShiftLine) => shiftIds[0] ?? '';
+
 export function PersonPickerScreen({
   route: { params },
 }: ScreenProps<'PersonPicker'>) {
   const { t } = useTranslation('staffing');
   const query = useGetEventQuery({ eventId: params.eventId });
-  const [walkInLineIndex, setWalkInLineIndex] = useState(0);
+  const nowMs = useNow(MINUTE_MS);
+  // A shift id, because another walk-in can add a line and change the indexes.
+  const [walkInShiftId, setWalkInShiftId] = useState('');
   const event = query.currentData;
   const title = t(`picker.titles.${params.mode}`);
   if (!event) return <PendingScreen title={title} queries={[query]} />;
 
+  const walkInLines = event.lines.filter(({ end }) => Date.parse(end) > nowMs);
   const line =
     params.mode === 'walkIn'
-      ? event.lines[walkInLineIndex]
+      ? (findLine({ lines: walkInLines }, [walkInShiftId]) ?? walkInLines[0])
       : findLine(event, [params.shiftId]);
   if (!line && params.mode !== 'walkIn')
     return <MissingLineScreen title={title} />;
@@ -52,7 +58,7 @@ export function PersonPickerScreen({
       <Screen header={<StackHeader title={title} subtitle={event.name} />}>
         <EmptyState
           icon="users"
-          title={t(line ? 'picker.fullTitle' : 'lines.emptyTitle')}
+          title={t(line ? 'picker.fullTitle' : 'picker.noLinesTitle')}
           message={t(line ? 'picker.fullMessage' : 'picker.noLinesMessage')}
         />
       </Screen>
@@ -69,12 +75,12 @@ export function PersonPickerScreen({
       header={<StackHeader title={title} subtitle={describeLine(line)} />}
       filter={
         params.mode === 'walkIn' &&
-        event.lines.length > 1 && (
+        walkInLines.length > 1 && (
           <FilterChips
-            value={String(walkInLineIndex)}
-            onChange={(value) => setWalkInLineIndex(Number(value))}
-            options={event.lines.map((each, index) => ({
-              value: String(index),
+            value={getLineKey(line)}
+            onChange={setWalkInShiftId}
+            options={walkInLines.map((each) => ({
+              value: getLineKey(each),
               label: describeLine(each),
             }))}
           />

@@ -105,9 +105,9 @@ describe('the picker', () => {
     server.on('POST /events/:id/walk-ins', {});
 
     await pressControl('radio', /Ada/);
-    await pressControl('button', 'Book Ada');
+    await pressControl('button', 'Book and clock in Ada');
 
-    await screen.findByText('Ada is booked');
+    await screen.findByText('Ada is booked and clocked in');
     expect(server.getRequests('POST /events/:id/walk-ins')).toMatchObject([
       { body: { userId: 'Ada', shiftId: 'open-1' } },
     ]);
