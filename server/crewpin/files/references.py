@@ -63,4 +63,4 @@ def purge_files(now: datetime) -> None:
         .values(is_deleted=True)
     )
     remove_deleted_files()
-    storage.remove_partial_files(get_config().file_storage_directory, modified_before=cutoff)
+    storage.purge_partial_files(get_config().file_storage_directory, modified_before=cutoff)

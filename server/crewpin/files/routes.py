@@ -2,7 +2,6 @@ from typing import IO, cast
 from uuid import UUID
 
 from flask import Response, request, send_file
-from sqlalchemy.exc import SQLAlchemyError
 
 from crewpin.core.access import get_acting_user, require_permission, require_sign_in
 from crewpin.core.blueprint import ApiBlueprint
@@ -43,12 +42,7 @@ def upload_file(files: JsonObject) -> StoredFile:
     stored_file = uploads.store_upload(
         upload.stream, file_name=upload.filename or "", owner_id=get_acting_user().id, now=get_now()
     )
-    file_id = stored_file.id
-    try:
-        db.session.commit()
-    except SQLAlchemyError:
-        uploads.discard_upload(file_id)
-        raise
+    uploads.commit_upload(stored_file)
     return stored_file
 
 

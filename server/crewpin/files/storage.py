@@ -22,27 +22,36 @@ def get_file_path(directory: Path, file_id: UUID) -> Path:
     return directory / file_id.hex[:2] / file_id.hex
 
 
-def write_file(directory: Path, file_id: UUID, content: bytes) -> None:
-    """Write durably and atomically: the final path never holds part of a file."""
-    partial_path = directory / PARTIAL_DIRECTORY_NAME / file_id.hex
-    final_path = get_file_path(directory, file_id)
+def write_partial_file(directory: Path, file_id: UUID, content: bytes) -> None:
+    """Write durably to the partial directory, where the file stays until its row is committed."""
+    partial_path = _get_partial_path(directory, file_id)
+    partial_path.parent.mkdir(mode=PRIVATE_DIRECTORY_MODE, parents=True, exist_ok=True)
     try:
-        for path in (partial_path, final_path):
-            path.parent.mkdir(mode=PRIVATE_DIRECTORY_MODE, parents=True, exist_ok=True)
         with partial_path.open("xb") as output:
             output.write(content)
             output.flush()
             os.fsync(output.fileno())
-        partial_path.rename(final_path)
-    finally:
-        partial_path.unlink(missing_ok=True)
+    except OSError:
+        remove_partial_file(directory, file_id)
+        raise
+
+
+def finalize_file(directory: Path, file_id: UUID) -> None:
+    """Rename atomically, so that the final path never holds part of a file."""
+    final_path = get_file_path(directory, file_id)
+    final_path.parent.mkdir(mode=PRIVATE_DIRECTORY_MODE, exist_ok=True)
+    _get_partial_path(directory, file_id).rename(final_path)
+
+
+def remove_partial_file(directory: Path, file_id: UUID) -> None:
+    _get_partial_path(directory, file_id).unlink(missing_ok=True)
 
 
 def remove_file(directory: Path, file_id: UUID) -> None:
     get_file_path(directory, file_id).unlink(missing_ok=True)
 
 
-def remove_partial_files(directory: Path, *, modified_before: datetime) -> None:
+def purge_partial_files(directory: Path, *, modified_before: datetime) -> None:
     """Remove what a killed worker left behind."""
     for path in (directory / PARTIAL_DIRECTORY_NAME).glob("*"):
         if path.stat().st_mtime < modified_before.timestamp():
@@ -58,3 +67,7 @@ def translate_full_disk_error() -> Iterator[None]:
             raise
         logger.exception("No disk space for an upload")
         raise StorageFullError(f"errno={error.errno}") from error
+
+
+def _get_partial_path(directory: Path, file_id: UUID) -> Path:
+    return directory / PARTIAL_DIRECTORY_NAME / file_id.hex

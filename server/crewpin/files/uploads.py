@@ -12,7 +12,7 @@ from crewpin.core.dependencies import get_config
 from crewpin.core.thread_pool import run_in_thread_pool
 from crewpin.files import storage
 from crewpin.files.content import FILE_EXTENSIONS, ContentType, sanitize_upload
-from crewpin.files.errors import TooManyUploadsError
+from crewpin.files.errors import StorageFullError, TooManyUploadsError
 from crewpin.files.models import StoredFile
 
 MAX_UNREFERENCED_FILE_COUNT = 100
@@ -31,7 +31,7 @@ def check_upload_quota(owner_id: UUID) -> None:
 
 
 def store_upload(stream: IO[bytes], *, file_name: str, owner_id: UUID, now: datetime) -> StoredFile:
-    """Check and write the bytes, and add their row. If the commit fails, the caller calls discard_upload."""
+    """Check the bytes, write them as a partial file and add their row. The caller then calls commit_upload."""
     file_id = uuid4()
     safe_name = secure_filename(file_name)
     with _processing_lock, storage.translate_full_disk_error():
@@ -51,11 +51,25 @@ def store_upload(stream: IO[bytes], *, file_name: str, owner_id: UUID, now: date
     return stored_file
 
 
-def discard_upload(file_id: UUID) -> None:
-    storage.remove_file(get_config().file_storage_directory, file_id)
+def commit_upload(stored_file: StoredFile) -> None:
+    """Commit the row before the file gets its final path.
+
+    A killed worker then leaves only a partial file or an unreferenced row, and purge_files removes both.
+    """
+    directory, file_id = get_config().file_storage_directory, stored_file.id
+    try:
+        db.session.commit()
+        with storage.translate_full_disk_error():
+            storage.finalize_file(directory, file_id)
+    except StorageFullError:
+        db.session.delete(stored_file)
+        db.session.commit()
+        raise
+    finally:
+        storage.remove_partial_file(directory, file_id)
 
 
 def _sanitize_and_write(stream: IO[bytes], file_name: str, directory: Path, file_id: UUID) -> tuple[ContentType, int]:
     content_type, content = sanitize_upload(stream, file_name=file_name)
-    storage.write_file(directory, file_id, content)
+    storage.write_partial_file(directory, file_id, content)
     return content_type, len(content)

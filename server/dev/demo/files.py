@@ -9,6 +9,8 @@ from reportlab.lib.pagesizes import A4
 from reportlab.pdfgen.canvas import Canvas
 
 from crewpin.core.database import db
+from crewpin.core.dependencies import get_config
+from crewpin.files.storage import finalize_file
 from crewpin.files.uploads import store_upload
 from crewpin.payroll.payslip import BOLD_FONT, FONT_DIRECTORY, REGULAR_FONT
 from crewpin.users.models import User
@@ -19,6 +21,7 @@ def add_file(owner: User, file_name: str, content: bytes, *, now: datetime) -> U
     stored_file = store_upload(io.BytesIO(content), file_name=file_name, owner_id=owner.id, now=now)
     stored_file.reference_count = 1
     db.session.flush()
+    finalize_file(get_config().file_storage_directory, stored_file.id)
     return stored_file.id
 
 

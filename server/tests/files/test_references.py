@@ -1,3 +1,4 @@
+import io
 import os
 from datetime import timedelta
 
@@ -5,8 +6,10 @@ import pytest
 
 from crewpin.core.database import db
 from crewpin.documents.models import Certification, Document
+from crewpin.files.models import StoredFile
 from crewpin.files.references import purge_files
-from tests.factories.files import upload_pdf, upload_photo
+from crewpin.files.uploads import store_upload
+from tests.factories.files import PDF_CONTENT, upload_pdf, upload_photo
 from tests.support.database import count_rows
 
 
@@ -24,8 +27,8 @@ def run_purge(clock):
     return run
 
 
-def add_document(client, file_id):
-    return client.post("/documents", json={"type": "Passport", "fileRef": file_id}).json["id"]
+def add_document(client, file_id, document_type="Passport"):
+    return client.post("/documents", json={"type": document_type, "fileRef": file_id}).json["id"]
 
 
 def test_reviewer_can_read_the_file_of_a_document(client, create_client, create_admin):
@@ -48,7 +51,7 @@ def test_manager_cannot_read_the_file_of_a_document(client, create_client, creat
 
 def test_file_is_removed_with_its_last_reference(client, list_stored_paths):
     file_id = upload_pdf(client)
-    document_ids = [add_document(client, file_id) for _ in range(2)]
+    document_ids = [add_document(client, file_id, document_type) for document_type in ("Passport", "Photo ID")]
 
     path_counts = []
     for document_id in document_ids:
@@ -85,6 +88,22 @@ def test_partial_file_of_a_killed_worker_is_purged(config, clock, list_stored_pa
     run_purge(hours=age_h)
 
     assert len(list_stored_paths()) == expected_count
+
+
+@pytest.mark.parametrize("is_row_committed", [False, True])
+def test_upload_of_a_killed_worker_is_purged(create_user, clock, list_stored_paths, run_purge, is_row_committed):
+    owner_id = create_user().id
+    db.session.commit()
+    store_upload(io.BytesIO(PDF_CONTENT), file_name="licence.pdf", owner_id=owner_id, now=clock.now)
+    if is_row_committed:
+        db.session.commit()
+    db.session.rollback()
+    (path,) = list_stored_paths()
+    os.utime(path, (clock.now.timestamp(), clock.now.timestamp()))
+
+    run_purge(hours=25)
+
+    assert (count_rows(StoredFile), list_stored_paths()) == (0, [])
 
 
 def test_completed_deletion_removes_the_files_of_that_person_only(

@@ -167,7 +167,7 @@ def test_interrupted_upload_stores_nothing(client, assert_nothing_stored):
     assert_nothing_stored()
 
 
-@pytest.mark.parametrize("failing_function", ["tempfile.SpooledTemporaryFile.write", "os.fsync"])
+@pytest.mark.parametrize("failing_function", ["tempfile.SpooledTemporaryFile.write", "os.fsync", "pathlib.Path.rename"])
 def test_full_disk_gets_507_and_stores_nothing(client, assert_nothing_stored, failing_function):
     with patch(failing_function, side_effect=DISK_FULL_ERROR):
         response = post_file(client)
