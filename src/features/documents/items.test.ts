@@ -49,6 +49,13 @@ describe('listProblemItems', () => {
     expect(listProblemItems([expired, renewal])).toEqual([]);
   });
 
+  test('leaves out a rejected item that was uploaded again', () => {
+    const rejected = buildCertification({ reviewStatus: 'rejected' });
+    const replacement = buildCertification({ reviewStatus: 'pending' });
+
+    expect(listProblemItems([rejected, replacement])).toEqual([]);
+  });
+
   test('keeps an item whose renewal was rejected', () => {
     const renewal = buildCertification({ reviewStatus: 'rejected' });
 

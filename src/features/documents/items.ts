@@ -85,13 +85,14 @@ export function describeItem(item: Item): string {
   );
 }
 
+/** A rejected item is also superseded by a new upload with the same expiry, such as a sharper photo of it. */
 function isRenewalOf(candidate: Item, item: Item): boolean {
-  return (
-    getItemTitle(candidate).toLowerCase() ===
-      getItemTitle(item).toLowerCase() &&
-    getItemState(candidate) !== 'rejected' &&
-    (candidate.expiresAt ?? '') > (item.expiresAt ?? '')
-  );
+  const isSameTitle =
+    getItemTitle(candidate).toLowerCase() === getItemTitle(item).toLowerCase();
+  if (!isSameTitle || getItemState(candidate) === 'rejected') return false;
+  return candidate.expiresAt === item.expiresAt
+    ? getItemState(item) === 'rejected'
+    : (candidate.expiresAt ?? '') > (item.expiresAt ?? '');
 }
 
 /** The items that their owner must act on, most urgent first. One that has been renewed is left out. */

@@ -54,6 +54,7 @@ export function PrivateImage({
       {source && (
         <Image
           source={source}
+          accessible
           accessibilityLabel={label}
           cachePolicy="memory"
           contentFit={contentFit}
