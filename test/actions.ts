@@ -1,7 +1,14 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
 
+export async function pressControl(
+  role: 'button' | 'checkbox' | 'radio' | 'switch' | 'tab',
+  name: string | RegExp,
+): Promise<void> {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
 export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
+  await pressControl('button', name);
 }
 
 /** Presses a button of the open sheet. A control behind the sheet may have the same name. */

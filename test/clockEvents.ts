@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type {
   ClockEventCreate,
@@ -35,10 +35,6 @@ export function replyWithClockEvent(overrides: Partial<ClockEventResult> = {}) {
     timesheetId: null,
     ...overrides,
   });
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 /** Renders Home with `shift` on its card, for a user whose face is person-1's. */

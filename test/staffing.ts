@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type {
   Candidate,
@@ -109,13 +109,6 @@ export function renderAsAdmin(options: Parameters<typeof renderApp>[0]) {
     user: buildUser({ permissions: ADMIN_PERMISSIONS }),
     ...options,
   });
-}
-
-export async function pressControl(
-  role: 'button' | 'checkbox' | 'radio' | 'switch' | 'tab',
-  name: string | RegExp,
-): Promise<void> {
-  await userEvent.press(await screen.findByRole(role, { name }));
 }
 
 export async function setField(label: string, text: string): Promise<void> {

@@ -2,11 +2,8 @@ import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
 import type { PaySummary } from '../../src/services/api/generated';
+import { pressButton } from '../support/clockIn';
 import { expect, test } from '../support/fixtures';
-
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
 
 async function downloadExport(page: Page, format: RegExp): Promise<Buffer> {
   await pressButton(page, 'Export');

@@ -1,12 +1,7 @@
-import type { Page } from '@playwright/test';
-
 import type { Shift, UnavailableDates } from '../../src/services/api/generated';
 import type { ApiClient } from '../support/apiClient';
+import { pressButton } from '../support/clockIn';
 import { expect, test } from '../support/fixtures';
-
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
 
 async function findUpcomingShift(
   api: ApiClient,

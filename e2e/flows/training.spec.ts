@@ -1,16 +1,11 @@
-import type { Page } from '@playwright/test';
-
 import type { TrainingAssignment } from '../../src/services/api/generated';
+import { pressButton } from '../support/clockIn';
 import { expect, test } from '../support/fixtures';
 import {
   answerQuiz,
   CORRECT_ANSWER_INDEXES,
   WRONG_ANSWER_INDEXES,
 } from '../support/training';
-
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
 
 test('staff fail a quiz, try again and pass with a score', async ({
   page,

@@ -8,7 +8,10 @@ export function findCurrentShift(api: ApiClient): Promise<Shift> {
   return api.findItem<Shift>('/shifts?period=upcoming');
 }
 
-export async function pressButton(page: Page, name: string): Promise<void> {
+export async function pressButton(
+  page: Page,
+  name: string | RegExp,
+): Promise<void> {
   await page.getByRole('button', { name, exact: true }).click();
 }
 

@@ -7,7 +7,7 @@ export type Instant = string | number | Date;
 /** A calendar date without a time zone, as YYYY-MM-DD. */
 export type IsoDate = string;
 
-export const ISO_DATE_FORMAT = 'YYYY-MM-DD';
+const ISO_DATE_FORMAT = 'YYYY-MM-DD';
 export const ISO_TIME_FORMAT = 'HH:mm';
 export const MINUTE_MS = 60_000;
 export const DAYS_PER_WEEK = 7;

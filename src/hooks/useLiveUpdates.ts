@@ -1,17 +1,12 @@
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useMemo } from 'react';
 
 import { createDataChangeHandler, invalidateTags } from '@/store/cacheUpdates';
 import { useAppStore } from '@/store/hooks';
 
+import { useIsInBackground } from './useIsInBackground';
 import { useIsOnline } from './useIsOnline';
 import { useServices } from './useServices';
 import { useSocketFrame, useSocketResync } from './useSocket';
-
-function subscribeToAppState(listener: () => void) {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
 
 /** Returns a function that patches a cached row, or invalidates tags at a limited rate. */
 export function useDataChangeHandler() {
@@ -26,15 +21,12 @@ export function useLiveUpdates(): void {
   const { socket } = useServices();
   const store = useAppStore();
   const isOnline = useIsOnline();
-  const isInForeground = useSyncExternalStore(
-    subscribeToAppState,
-    () => AppState.currentState !== 'background',
-  );
+  const isInBackground = useIsInBackground();
   const handleChange = useDataChangeHandler();
 
   useEffect(
-    () => (isOnline && isInForeground ? socket.connect() : undefined),
-    [isOnline, isInForeground, socket],
+    () => (isOnline && !isInBackground ? socket.connect() : undefined),
+    [isOnline, isInBackground, socket],
   );
   useSocketFrame('data.changed', handleChange);
   useSocketResync(() => store.dispatch(invalidateTags()));

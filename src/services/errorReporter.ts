@@ -4,7 +4,7 @@ import type { KeyValueStorage } from './offlineQueue/queueStorage';
 
 const STORAGE_KEY = 'unsentErrorReports';
 export const MAX_UNSENT_REPORT_COUNT = 10;
-export const DUPLICATE_WINDOW_MS = 60_000;
+const DUPLICATE_WINDOW_MS = 60_000;
 const MAX_MESSAGE_LENGTH = 1_000;
 const MAX_STACK_LENGTH = 8_000;
 

@@ -9,6 +9,7 @@ from crewpin.core.database import JsonObject, db
 from crewpin.core.dependencies import get_now
 from crewpin.core.pagination import PageQuerySchema, build_page_schema, paginate
 from crewpin.core.permissions import Permission
+from crewpin.core.responses import commit_and_respond
 from crewpin.documents import certifications, items, requirements, schemas
 
 blueprint = ApiBlueprint("Certifications", __name__)
@@ -98,7 +99,5 @@ def reject_certification(values: JsonObject, certification_id: UUID) -> Response
 
 
 def _commit_and_respond(certification_id: UUID, *, status: HTTPStatus = HTTPStatus.OK) -> Response:
-    response = jsonify(certifications.load_certification(certification_id, viewer=get_acting_user(), now=get_now()))
-    response.status_code = status
-    db.session.commit()
-    return response
+    certification = certifications.load_certification(certification_id, viewer=get_acting_user(), now=get_now())
+    return commit_and_respond(certification, status=status)

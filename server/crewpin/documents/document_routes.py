@@ -9,6 +9,7 @@ from crewpin.core.database import JsonObject, db
 from crewpin.core.dependencies import get_now
 from crewpin.core.pagination import build_page_schema, paginate
 from crewpin.core.permissions import Permission
+from crewpin.core.responses import commit_and_respond
 from crewpin.documents import documents, items, schemas
 
 blueprint = ApiBlueprint("Documents", __name__)
@@ -59,7 +60,5 @@ def delete_document(document_id: UUID) -> None:
 
 
 def _commit_and_respond(document_id: UUID, *, status: HTTPStatus = HTTPStatus.OK) -> Response:
-    response = jsonify(documents.load_document(document_id, viewer=get_acting_user(), now=get_now()))
-    response.status_code = status
-    db.session.commit()
-    return response
+    document = documents.load_document(document_id, viewer=get_acting_user(), now=get_now())
+    return commit_and_respond(document, status=status)

@@ -5,10 +5,11 @@ from flask import Response, jsonify
 
 from crewpin.core.access import get_acting_user, require_permission
 from crewpin.core.blueprint import ApiBlueprint
-from crewpin.core.database import JsonObject, db
+from crewpin.core.database import JsonObject
 from crewpin.core.dependencies import get_now
 from crewpin.core.pagination import build_page_schema, paginate
 from crewpin.core.permissions import Permission
+from crewpin.core.responses import commit_and_respond
 from crewpin.incidents import queries, schemas, service
 
 blueprint = ApiBlueprint("Incidents", __name__)
@@ -57,7 +58,5 @@ def reopen_incident(incident_id: UUID) -> Response:
 
 
 def _commit_and_respond(incident_id: UUID, *, status: HTTPStatus = HTTPStatus.OK) -> Response:
-    response = jsonify(queries.load_incident(incident_id, viewer=get_acting_user()))
-    response.status_code = status
-    db.session.commit()
-    return response
+    incident = queries.load_incident(incident_id, viewer=get_acting_user())
+    return commit_and_respond(incident, status=status)

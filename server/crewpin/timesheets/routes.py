@@ -9,6 +9,7 @@ from crewpin.core.database import JsonObject, db
 from crewpin.core.dependencies import get_now
 from crewpin.core.pagination import build_page_schema, paginate
 from crewpin.core.permissions import Permission
+from crewpin.core.responses import commit_and_respond
 from crewpin.timesheets import approval, editing, listing, request_schemas, review, review_queue, schemas
 from crewpin.timesheets.editing import TimesheetEdit
 
@@ -145,7 +146,5 @@ def approve_timesheets_as_scheduled(values: JsonObject) -> JsonObject:
 
 
 def _commit_and_respond(timesheet_id: UUID, *, status: HTTPStatus = HTTPStatus.OK) -> Response:
-    response = jsonify(listing.load_timesheet_detail(timesheet_id, viewer=get_acting_user()))
-    response.status_code = status
-    db.session.commit()
-    return response
+    timesheet = listing.load_timesheet_detail(timesheet_id, viewer=get_acting_user())
+    return commit_and_respond(timesheet, status=status)

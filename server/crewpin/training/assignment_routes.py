@@ -9,6 +9,7 @@ from crewpin.core.database import JsonObject, db
 from crewpin.core.dependencies import get_now
 from crewpin.core.pagination import build_page_schema, paginate
 from crewpin.core.permissions import Permission
+from crewpin.core.responses import commit_and_respond
 from crewpin.training import assignments, listing, modules, request_schemas, schemas
 
 blueprint = ApiBlueprint("TrainingAssignments", __name__, tag="Training")
@@ -77,7 +78,5 @@ def complete_training_assignment(values: JsonObject, assignment_id: UUID) -> Res
 
 
 def _commit_and_respond(assignment_id: UUID, *, status: HTTPStatus = HTTPStatus.OK) -> Response:
-    response = jsonify(listing.load_assignment_detail(assignment_id, viewer=get_acting_user(), now=get_now()))
-    response.status_code = status
-    db.session.commit()
-    return response
+    assignment = listing.load_assignment_detail(assignment_id, viewer=get_acting_user(), now=get_now())
+    return commit_and_respond(assignment, status=status)

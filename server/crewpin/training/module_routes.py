@@ -9,6 +9,7 @@ from crewpin.core.database import JsonObject, db
 from crewpin.core.dependencies import get_now
 from crewpin.core.pagination import PageQuerySchema, build_page_schema, paginate
 from crewpin.core.permissions import Permission
+from crewpin.core.responses import commit_and_respond
 from crewpin.training import assignments, modules, request_schemas, schemas
 
 blueprint = ApiBlueprint("TrainingModules", __name__, tag="Training")
@@ -76,7 +77,5 @@ def assign_training_module(values: JsonObject, module_id: UUID) -> JsonObject:
 
 
 def _commit_and_respond(module_id: UUID, *, status: HTTPStatus = HTTPStatus.OK) -> Response:
-    response = jsonify(modules.load_module_detail(module_id, now=get_now()))
-    response.status_code = status
-    db.session.commit()
-    return response
+    module = modules.load_module_detail(module_id, now=get_now())
+    return commit_and_respond(module, status=status)

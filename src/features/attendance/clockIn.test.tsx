@@ -3,9 +3,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { isSamePerson } from '@/features/face/pipeline/descriptor';
 import { LOCAL_DESCRIPTOR_KEY } from '@/services/session/descriptorStore';
 import descriptors from '@dev/faces/descriptors.json';
+import { pressButton } from '@test/actions';
 import {
   buildFix,
-  pressButton,
   renderHomeWithShift,
   replyWithClockEvent,
 } from '@test/clockEvents';

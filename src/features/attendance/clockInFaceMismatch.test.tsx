@@ -1,10 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  pressButton,
-  renderHomeWithShift,
-  replyWithClockEvent,
-} from '@test/clockEvents';
+import { pressButton } from '@test/actions';
+import { renderHomeWithShift, replyWithClockEvent } from '@test/clockEvents';
 import { refuse } from '@test/fakeServer';
 
 const SIGNED_OUT_MESSAGE =

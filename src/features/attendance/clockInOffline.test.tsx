@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { LOCAL_DESCRIPTOR_KEY } from '@/services/session/descriptorStore';
+import { pressButton } from '@test/actions';
 import {
   buildFix,
-  pressButton,
   renderHomeWithShift,
   replyWithClockEvent,
 } from '@test/clockEvents';

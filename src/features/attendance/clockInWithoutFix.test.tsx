@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { GPS_FIX_TIMEOUT_MS } from '@/device';
-import { buildFix, pressButton, renderHomeWithShift } from '@test/clockEvents';
+import { pressButton } from '@test/actions';
+import { buildFix, renderHomeWithShift } from '@test/clockEvents';
 import { buildShift } from '@test/shifts';
 import { buildUser } from '@test/users';
 

@@ -1,9 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@/formatting';
+import { pressButton } from '@test/actions';
 import {
   buildFix,
-  pressButton,
   renderHomeWithShift,
   replyWithClockEvent,
 } from '@test/clockEvents';

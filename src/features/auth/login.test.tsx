@@ -1,13 +1,12 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressControl } from '@test/actions';
 import { createFakeServer, refuse } from '@test/fakeServer';
 import { renderApp } from '@test/renderApp';
 import { buildFeatures } from '@test/testFeatures';
 
 const PHONE = '07700 900001';
 
-const press = async (role, name) =>
-  userEvent.press(await screen.findByRole(role, { name }));
 const fill = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 
@@ -24,13 +23,13 @@ function renderLogin({ isPhoneSignInAvailable = true } = {}) {
 async function signIn() {
   await fill('Email', ' maya@example.com ');
   await fill('Password', 'correct horse');
-  await press('button', 'Sign in');
+  await pressControl('button', 'Sign in');
 }
 
 async function requestCode() {
-  await press('tab', 'Phone');
+  await pressControl('tab', 'Phone');
   await fill('Mobile number', PHONE);
-  await press('button', 'Send code');
+  await pressControl('button', 'Send code');
 }
 
 describe('email', () => {
@@ -49,7 +48,7 @@ describe('email', () => {
   test('empty fields get errors and no request', async () => {
     const { server } = await renderLogin();
 
-    await press('button', 'Sign in');
+    await pressControl('button', 'Sign in');
 
     expect(await screen.findByText('Enter your email')).toBeOnTheScreen();
     expect(screen.getByText('Enter your password')).toBeOnTheScreen();
@@ -95,7 +94,7 @@ describe('phone', () => {
     await requestCode();
 
     await fill('6-digit code', '12345');
-    await press('button', 'Continue');
+    await pressControl('button', 'Continue');
 
     expect(await screen.findByText('Enter the 6 digits')).toBeOnTheScreen();
     expect(server.getRequests('POST /auth/codes/verify')).toEqual([]);
@@ -126,7 +125,7 @@ describe('phone', () => {
   test('says so when the agency has no SMS', async () => {
     await renderLogin({ isPhoneSignInAvailable: false });
 
-    await press('tab', 'Phone');
+    await pressControl('tab', 'Phone');
 
     expect(screen.getByText('Phone sign-in isn’t available')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Send code' })).toBeNull();
@@ -157,7 +156,7 @@ describe('phone', () => {
       await requestCode();
       advanceClock(60_000);
 
-      await press('button', 'Resend code');
+      await pressControl('button', 'Resend code');
 
       expect(await screen.findByText('Resend code in 60 s')).toBeOnTheScreen();
       expect(server.getRequests('POST /auth/codes')).toHaveLength(2);
@@ -168,9 +167,9 @@ describe('phone', () => {
 test('Forgot password sends a link to the email typed on Login', async () => {
   const { server } = await renderLogin();
   await fill('Email', 'maya@example.com');
-  await press('button', 'Forgot password');
+  await pressControl('button', 'Forgot password');
 
-  await press('button', 'Send reset link');
+  await pressControl('button', 'Send reset link');
 
   expect(await screen.findByText('Check your email')).toBeOnTheScreen();
   expect(server.getRequests('POST /auth/reset')).toMatchObject([

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@test/clockEvents';
+import { pressButton } from '@test/actions';
 import { createFakeServer } from '@test/fakeServer';
 import { fixDateForTests } from '@test/fixedDate';
 import { renderApp } from '@test/renderApp';

@@ -1,5 +1,5 @@
 export const MIN_SCALE = 1;
-export const MAX_SCALE = 5;
+const MAX_SCALE = 5;
 export const DOUBLE_TAP_SCALE = 2.5;
 
 export function clampScale(scale: number): number {

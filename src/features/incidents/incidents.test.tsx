@@ -1,16 +1,12 @@
-import {
-  act,
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { openScreen } from '@/navigation/navigationRef';
+import { pressButton, pressControl } from '@test/actions';
 import { STORED_FILE } from '@test/documents';
 import { createFakeServer, refuse, timeOut } from '@test/fakeServer';
 import { renderApp } from '@test/renderApp';
-import { buildUser } from '@test/users';
+import { buildRosterItem, LIVE_EVENT, renderRoster } from '@test/rosters';
+import { buildUser, CLIENT_PERMISSIONS } from '@test/users';
 
 import { loadDraft } from './draft';
 
@@ -53,18 +49,14 @@ function renderScreen(route, overrides = {}) {
   return renderApp({ server, user: USER, screen: route });
 }
 
-async function press(name, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
 async function renderFilledForm() {
   const app = await renderScreen(FORM_SCREEN);
-  await press('Staff member');
-  await press(/Leo Okafor/, 'radio');
-  await press('High', 'radio');
+  await pressButton('Staff member');
+  await pressControl('radio', /Leo Okafor/);
+  await pressControl('radio', 'High');
   fireEvent.changeText(screen.getByLabelText('What happened'), DESCRIPTION);
-  await press('Add photo');
-  await press('Take a photo');
+  await pressButton('Add photo');
+  await pressButton('Take a photo');
   await screen.findByRole('button', { name: 'Remove photo 1' });
   return app;
 }
@@ -81,7 +73,7 @@ describe('the report form', () => {
   test('sends the report with its uploaded photo', async () => {
     const { server } = await renderFilledForm();
 
-    await press('Send report');
+    await pressButton('Send report');
 
     await screen.findByText('Incident reported');
     expect(getReports(server)).toEqual([
@@ -99,7 +91,7 @@ describe('the report form', () => {
   test('asks for the severity', async () => {
     await renderScreen(FORM_SCREEN);
 
-    await press('Send report');
+    await pressButton('Send report');
 
     expect(
       await screen.findByText('Choose how serious it was'),
@@ -109,10 +101,34 @@ describe('the report form', () => {
   test('clears the staff member when the event changes', async () => {
     await renderFilledForm();
 
-    await press('Event, Winter Gala');
-    await press(/Trade Expo/, 'radio');
+    await pressButton('Event, Winter Gala');
+    await pressControl('radio', /Trade Expo/);
 
     expect(await screen.findByText('Nobody in particular')).toBeOnTheScreen();
+  });
+});
+
+describe('the event menu', () => {
+  test('opens a report on its event', async () => {
+    const user = buildUser({ permissions: CLIENT_PERMISSIONS });
+    await renderRoster([buildRosterItem('Tom')], { user });
+    await pressButton('More actions');
+
+    await pressButton('Report an incident');
+
+    expect(
+      await screen.findByRole('button', { name: `Event, ${LIVE_EVENT.name}` }),
+    ).toBeOnTheScreen();
+  });
+
+  test('offers no report without the permission', async () => {
+    const user = buildUser({ permissions: ['events.view', 'events.manage'] });
+    await renderRoster([buildRosterItem('Tom')], { user });
+
+    await pressButton('More actions');
+
+    await screen.findByRole('button', { name: /Duplicate/ });
+    expect(screen.queryByText('Report an incident')).toBeNull();
   });
 });
 
@@ -120,12 +136,12 @@ describe('the draft', () => {
   test('is sent unchanged after a failure and a restart', async () => {
     const app = await renderFilledForm();
     app.server.on('POST /incidents', timeOut());
-    await press('Send report');
+    await pressButton('Send report');
     await screen.findByRole('button', { name: 'Retry' });
     await restartAndOpenForm(app);
     app.server.on('POST /incidents', INCIDENT);
 
-    await press('Send report');
+    await pressButton('Send report');
 
     await screen.findByText('Incident reported');
     const [firstReport, secondReport] = getReports(app.server);
@@ -135,7 +151,7 @@ describe('the draft', () => {
   test('is deleted once the report is sent', async () => {
     await renderFilledForm();
 
-    await press('Send report');
+    await pressButton('Send report');
 
     await screen.findByText('Incident reported');
     expect(await loadDraft(USER.id)).toBeNull();
@@ -143,9 +159,9 @@ describe('the draft', () => {
 
   test('is deleted when it is discarded', async () => {
     await restartAndOpenForm(await renderFilledForm());
-    await press('Start a new report');
+    await pressButton('Start a new report');
 
-    await press('Discard draft');
+    await pressButton('Discard draft');
 
     expect(await loadDraft(USER.id)).toBeNull();
   });
@@ -154,7 +170,7 @@ describe('the draft', () => {
     const { server } = await renderFilledForm();
     server.on('POST /files', refuse(401, 'session_expired', 'Expired'));
 
-    await press('Send report');
+    await pressButton('Send report');
 
     await waitFor(async () =>
       expect(await loadDraft(USER.id)).toMatchObject({
@@ -166,12 +182,21 @@ describe('the draft', () => {
 });
 
 describe('an incident', () => {
+  test('opens from its notification', async () => {
+    const { device } = await renderScreen(['Incidents']);
+    const data = { kind: 'incident_reported', incidentId: INCIDENT.id };
+
+    await act(async () => device.pushGateway.tapNotification(data));
+
+    expect(await screen.findByText(DESCRIPTION)).toBeOnTheScreen();
+  });
+
   test('is resolved with a note', async () => {
     const { server } = await renderScreen(DETAIL_SCREEN);
-    await press('Resolve');
+    await pressButton('Resolve');
     fireEvent.changeText(screen.getByLabelText('What was done'), 'Mopped');
 
-    await press('Mark as resolved');
+    await pressButton('Mark as resolved');
 
     await screen.findByText('Incident resolved');
     expect(server.getRequests('POST /incidents/:id/resolve')).toMatchObject([
@@ -183,9 +208,9 @@ describe('an incident', () => {
     const { server } = await renderScreen(DETAIL_SCREEN, {
       status: 'resolved',
     });
-    await press('Reopen');
+    await pressButton('Reopen');
 
-    await press('Reopen incident');
+    await pressButton('Reopen incident');
 
     expect(server.getRequests('POST /incidents/:id/reopen')).toHaveLength(1);
   });
@@ -200,7 +225,7 @@ describe('an incident', () => {
   test('opens the viewer at the pressed photo', async () => {
     await renderScreen(DETAIL_SCREEN);
 
-    await press('Photo 2');
+    await pressButton('Photo 2');
 
     expect(await screen.findByText('2 of 2')).toBeOnTheScreen();
   });

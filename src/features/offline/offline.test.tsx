@@ -3,13 +3,11 @@ import { useEffect } from 'react';
 
 import { SignOutSheet } from '@/features/auth/SignOutSheet';
 import { useOfflineQueue } from '@/hooks/useOfflineQueue';
+import { pressButton } from '@test/actions';
 import { refuse } from '@test/fakeServer';
 import { buildClockEventInput, buildMessageInput } from '@test/queueInputs';
 import { renderApp } from '@test/renderApp';
 import { buildFeatures } from '@test/testFeatures';
-
-const pressButton = async (name) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 async function renderOfflineWithItems(inputs) {
   const queue = {};

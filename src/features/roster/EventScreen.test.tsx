@@ -1,7 +1,7 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { Avatar } from '@/components';
-import { pressButton } from '@test/clockEvents';
+import { pressButton } from '@test/actions';
 import { fixDateForTests } from '@test/fixedDate';
 import {
   buildClockedInItem,

@@ -5,8 +5,8 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 
-import { pressSheetButton } from '@test/actions';
-import { pressButton, replyWithClockEvent } from '@test/clockEvents';
+import { pressButton, pressSheetButton } from '@test/actions';
+import { replyWithClockEvent } from '@test/clockEvents';
 import { refuse } from '@test/fakeServer';
 import { fixDateForTests } from '@test/fixedDate';
 import {

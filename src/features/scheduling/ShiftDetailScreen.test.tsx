@@ -1,8 +1,9 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { DEMO_VENUE, getPositionNorthOf } from '@dev/fakes/demoVenue';
 import { createFakeLocation } from '@dev/fakes/fakeLocation';
 import { FakeMapView } from '@dev/fakes/fakeViews';
+import { pressButton } from '@test/actions';
 import { refuse } from '@test/fakeServer';
 import { fixDateForTests } from '@test/fixedDate';
 import { renderApp } from '@test/renderApp';
@@ -19,9 +20,6 @@ async function renderShiftDetail(shift, device) {
   await screen.findByText('Dress code');
   return app;
 }
-
-const pressButton = async (name) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 describe('the location bar', () => {
   test.each([

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeDependencies } from '@dev/fakes';
+import { pressControl } from '@test/actions';
 import { refuse } from '@test/fakeServer';
 import {
   BARTENDER,
   buildPage,
-  pressControl,
   renderAsAdmin,
   respondAfterRender,
   servePlanning,

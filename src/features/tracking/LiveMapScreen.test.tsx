@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { DEMO_VENUE, getPositionNorthOf } from '@dev/fakes/demoVenue';
+import { pressButton } from '@test/actions';
 import { createFakeServer, refuse } from '@test/fakeServer';
 import { renderApp } from '@test/renderApp';
 import { buildUser, MANAGER_PERMISSIONS } from '@test/users';
@@ -53,10 +54,6 @@ function renderLiveMap(
     screen: ['LiveMap'],
     ...options,
   });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('counts the people in each state', async () => {

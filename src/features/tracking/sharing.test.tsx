@@ -1,8 +1,9 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { Button } from '@/components';
 import { useAppDispatch } from '@/store/hooks';
 import { signOut } from '@/store/sessionThunks';
+import { pressButton } from '@test/actions';
 import { createFakeServer, refuse } from '@test/fakeServer';
 import { renderApp } from '@test/renderApp';
 
@@ -39,10 +40,6 @@ const homeFeature = {
     },
   ],
 };
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function turnSharingOn(backgroundPermission = 'granted') {
   const server = createFakeServer();

@@ -5,7 +5,7 @@ import { computeDistanceM } from '@/geo/distance';
 export const ON_MY_WAY_LEAD_MS = 60 * MINUTE_MS;
 export const TRACKING_AFTER_CLOCK_OUT_MS = 30 * MINUTE_MS;
 export const TRACKING_AFTER_SHIFT_END_MS = 4 * 60 * MINUTE_MS;
-export const STALE_POINT_AGE_MS = 5 * MINUTE_MS;
+const STALE_POINT_AGE_MS = 5 * MINUTE_MS;
 
 const POINT_INTERVAL_MS = 60_000;
 const POINT_DISTANCE_M = 50;

@@ -1,5 +1,6 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressControl } from '@test/actions';
 import { createFakeServer, refuse, timeOut } from '@test/fakeServer';
 import { fixDateForTests } from '@test/fixedDate';
 import { renderApp } from '@test/renderApp';
@@ -10,8 +11,6 @@ fixDateForTests('2027-01-14T12:00:00Z');
 
 const buildPage = (...items) => ({ items, nextCursor: null });
 const findButton = (name) => screen.findByRole('button', { name });
-const press = async (role, name) =>
-  userEvent.press(await screen.findByRole(role, { name }));
 const fillField = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 
@@ -30,10 +29,10 @@ describe('staff', () => {
   }
 
   async function answerQuiz() {
-    await press('radio', 'Celery');
-    await press('button', 'Next');
-    await press('radio', 'The chef');
-    await press('button', 'Submit answers');
+    await pressControl('radio', 'Celery');
+    await pressControl('button', 'Next');
+    await pressControl('radio', 'The chef');
+    await pressControl('button', 'Submit answers');
   }
 
   test('Home lists training that is due', async () => {
@@ -57,7 +56,7 @@ describe('staff', () => {
     await renderTraining(CONTENT_SCREEN);
     await fireEvent(await screen.findByTestId('web-view'), 'error');
 
-    await press('button', 'Retry');
+    await pressControl('button', 'Retry');
 
     expect(screen.getByTestId('web-view')).toHaveProp(
       'url',
@@ -71,7 +70,7 @@ describe('staff', () => {
       questions: [],
     });
 
-    await press('button', 'Mark as complete');
+    await pressControl('button', 'Mark as complete');
 
     expect(server.getRequests(COMPLETE)).toHaveLength(1);
   });
@@ -97,7 +96,7 @@ describe('staff', () => {
     server.on(COMPLETE, buildTrainingAssignment({ lastScore: 50 }));
     await answerQuiz();
 
-    await press('button', 'Try again');
+    await pressControl('button', 'Try again');
 
     expect(screen.getByRole('radio', { name: 'Celery' })).not.toBeChecked();
   });
@@ -161,7 +160,7 @@ describe('admin', () => {
   async function fillNewModule() {
     await fillField('Title', 'Fire safety');
     await fillField('Link to the content', 'https://example.com/fire');
-    await press('button', 'Add a question');
+    await pressControl('button', 'Add a question');
     await fillField('Question 1', 'Where do you go?');
     await fillField('Answer 1', 'The bar');
     await fillField('Answer 2', 'The exit');
@@ -170,9 +169,9 @@ describe('admin', () => {
   test('a new module is saved with its questions', async () => {
     const { server } = await renderModules(['TrainingModuleForm']);
     await fillNewModule();
-    await press('radio', 'Answer 2 is correct');
+    await pressControl('radio', 'Answer 2 is correct');
 
-    await press('button', 'Save module');
+    await pressControl('button', 'Save module');
 
     expect(server.getRequests('POST /training-modules')[0].body).toEqual({
       title: 'Fire safety',
@@ -192,7 +191,7 @@ describe('admin', () => {
     await renderModules(['TrainingModuleForm']);
     await fillNewModule();
 
-    await press('button', 'Save module');
+    await pressControl('button', 'Save module');
 
     expect(
       await screen.findByText('Tick the correct answer'),
@@ -202,8 +201,8 @@ describe('admin', () => {
   test('removing a question keeps the next one intact', async () => {
     const { server } = await renderModules(['TrainingModuleForm', params]);
 
-    await press('button', 'Remove question 1');
-    await press('button', 'Save module');
+    await pressControl('button', 'Remove question 1');
+    await pressControl('button', 'Save module');
 
     expect(
       server.getRequests('PATCH /training-modules/:id')[0].body.questions,
@@ -212,12 +211,12 @@ describe('admin', () => {
 
   test('people and positions are assigned together, due in two weeks', async () => {
     const { server } = await renderModules(['AssignTraining', params]);
-    await press('checkbox', /Leo Okafor/);
-    await press('tab', 'Positions');
-    await press('checkbox', /Bartender/);
+    await pressControl('checkbox', /Leo Okafor/);
+    await pressControl('tab', 'Positions');
+    await pressControl('checkbox', /Bartender/);
 
-    await press('button', 'Continue · 1 person · 1 position');
-    await press('button', 'Assign');
+    await pressControl('button', 'Continue · 1 person · 1 position');
+    await pressControl('button', 'Assign');
 
     expect(
       server.getRequests('POST /training-modules/:id/assign')[0].body,
@@ -230,11 +229,11 @@ describe('admin', () => {
 
   test('a person’s due date can be changed', async () => {
     const { server } = await renderModules(['TrainingModule', params]);
-    await press('button', /Maya Rossi/);
-    await press('button', /Change due date/);
+    await pressControl('button', /Maya Rossi/);
+    await pressControl('button', /Change due date/);
 
     await fillField('Due date', '2027-02-01');
-    await press('button', 'Save');
+    await pressControl('button', 'Save');
 
     expect(server.getRequests('PATCH /training-assignments/:id')).toMatchObject(
       [{ body: { dueDate: '2027-02-01' } }],
@@ -243,10 +242,10 @@ describe('admin', () => {
 
   test('an assignment is removed after a confirmation', async () => {
     const { server } = await renderModules(['TrainingModule', params]);
-    await press('button', /Maya Rossi/);
+    await pressControl('button', /Maya Rossi/);
 
-    await press('button', /Remove assignment/);
-    await press('button', 'Remove');
+    await pressControl('button', /Remove assignment/);
+    await pressControl('button', 'Remove');
 
     expect(server.getRequests('DELETE /training-assignments/:id')).toHaveLength(
       1,

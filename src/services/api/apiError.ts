@@ -27,7 +27,7 @@ export function createApiError(kind: ApiErrorKind): ApiError {
   return { kind, message: i18n.t(`diagnostics:requestErrors.${kind}`) };
 }
 
-export function isApiError(error: unknown): error is ApiError {
+function isApiError(error: unknown): error is ApiError {
   return (
     typeof error === 'object' &&
     error !== null &&

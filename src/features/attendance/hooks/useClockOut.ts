@@ -9,7 +9,7 @@ import { useGpsFix } from './useGpsFix';
 import { useSendClockEvent } from './useSendClockEvent';
 
 /** A clock-out is never refused for location, so it waits only briefly for a fix. */
-export const CLOCK_OUT_FIX_TIMEOUT_MS = 3_000;
+const CLOCK_OUT_FIX_TIMEOUT_MS = 3_000;
 
 export interface RecordedClockOut {
   /** `saved` means that the server does not have it yet. */

@@ -8,10 +8,10 @@ import {
 } from 'react-native';
 
 import { Button, IconText, IconTile, Row, Stack, Text } from '@/components';
+import { useIsInBackground } from '@/hooks/useIsInBackground';
 import { spacing, useTheme } from '@/theme';
 
 import { useFaceScan, type Instruction } from '../hooks/useFaceScan';
-import { useIsInBackground } from '../hooks/useIsInBackground';
 import type { FaceDescriptor } from '../pipeline/descriptor';
 import { ChallengeCamera } from './ChallengeCamera';
 import { FaceOval } from './FaceOval';

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressControl } from '@test/actions';
 import { refuse } from '@test/fakeServer';
 import { fixDateForTests } from '@test/fixedDate';
 import { renderApp } from '@test/renderApp';
 import {
   buildPage,
   buildPlannedEvent,
-  pressControl,
   renderAsAdmin,
   respondAfterRender,
   servePlanning,

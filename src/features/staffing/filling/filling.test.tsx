@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressControl } from '@test/actions';
 import { fixDateForTests } from '@test/fixedDate';
 import {
   BARTENDER_LINE,
   buildCandidate,
   buildPage,
-  pressControl,
   renderAsAdmin,
   servePlanning,
 } from '@test/staffing';

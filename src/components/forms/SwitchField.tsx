@@ -1,6 +1,6 @@
 import { useController, type FieldValues } from 'react-hook-form';
 
-import { ChoiceRow, SwitchRow } from '../ChoiceRow';
+import { SwitchRow } from '../ChoiceRow';
 import { Field, type FieldProps } from './Field';
 
 export function SwitchField<Values extends FieldValues, Output>({
@@ -18,27 +18,6 @@ export function SwitchField<Values extends FieldValues, Output>({
         subtitle={hint}
         value={Boolean(field.value)}
         onChange={field.onChange}
-        isDisabled={isDisabled}
-      />
-    </Field>
-  );
-}
-
-export function CheckboxField<Values extends FieldValues, Output>({
-  control,
-  name,
-  label,
-  hint,
-  isDisabled,
-}: FieldProps<Values, Output>) {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <Field label={label} isLabelHidden error={fieldState.error?.message}>
-      <ChoiceRow
-        title={label}
-        subtitle={hint}
-        isSelected={Boolean(field.value)}
-        onPress={() => field.onChange(!field.value)}
         isDisabled={isDisabled}
       />
     </Field>
