@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressControl } from '@test/actions';
 import { fixDateForTests } from '@test/fixedDate';
 import {
   buildClockedInItem,
@@ -8,12 +9,7 @@ import {
   renderRoster,
   ROSTER_NOW,
 } from '@test/rosters';
-import {
-  BARTENDER_LINE,
-  buildCandidate,
-  buildPage,
-  pressControl,
-} from '@test/staffing';
+import { BARTENDER_LINE, buildCandidate, buildPage } from '@test/staffing';
 import { buildUser, CLIENT_PERMISSIONS } from '@test/users';
 
 fixDateForTests(ROSTER_NOW);

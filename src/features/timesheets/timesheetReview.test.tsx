@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '@test/clockEvents';
+import { pressButton } from '@test/actions';
 import { createFakeServer, refuse } from '@test/fakeServer';
 import { renderApp } from '@test/renderApp';
 import { buildTimesheet } from '@test/timesheets';
