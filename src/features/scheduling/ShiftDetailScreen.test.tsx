@@ -138,6 +138,16 @@ test('a shift in progress cannot be given up', async () => {
   ).not.toBeOnTheScreen();
 });
 
+test('a shift that is marked as a no-show cannot be given up', async () => {
+  await renderShiftDetail(
+    buildShift({ startsInMin: -12, noShowAt: '2027-01-14T17:40:00Z' }),
+  );
+
+  expect(
+    screen.queryByRole('button', { name: 'I can’t make it' }),
+  ).not.toBeOnTheScreen();
+});
+
 describe('claiming', () => {
   const buildOpenShift = () =>
     buildShift({

@@ -98,7 +98,9 @@ function ShiftDetail({ shift }: { shift: LocalShift }) {
               variant="secondary"
             />
           )}
-          {isUpcoming && <ReleaseButton shiftId={shift.id} />}
+          {isUpcoming && !shift.noShowAt && (
+            <ReleaseButton shiftId={shift.id} />
+          )}
         </Stack>
       </View>
     </Screen>

@@ -83,6 +83,7 @@ describe('coordinates', () => {
     '(51.5,-0.12)',
     '51.5° N, 0.12° W',
     'https://www.google.com/maps/@51.5,-0.12,17z',
+    'https://www.google.com/maps/place/Hall/@51.5,-0.1226,17z/data=!8m2!3d51.5!4d-0.12',
     'https://maps.apple.com/?ll=51.5%2C-0.12&z=17',
   ])('reads "%s"', (text) => {
     expect(parseCoordinates(text)).toEqual({ lat: 51.5, lng: -0.12 });

@@ -9,6 +9,8 @@ const PAIR_PATTERN = new RegExp(
 );
 const MAP_LINK_PATTERN =
   /(?:@|[?&](?:q|ll|query|coordinate)=)(-?[\d.]+)(?:,|%2C)(-?[\d.]+)/i;
+/** A Google Maps link to a place has its marker here. Its "@" pair is only the centre of the viewport. */
+const PLACE_MARKER_PATTERN = /!3d(-?[\d.]+)!4d(-?[\d.]+)/;
 
 function applyHemisphere(degrees: string | undefined, hemisphere = ''): number {
   return /[SW]/i.test(hemisphere)
@@ -18,7 +20,7 @@ function applyHemisphere(degrees: string | undefined, hemisphere = ''): number {
 
 /** Reads "51.5, -0.12", "51.5° N, 0.12° W" or a map link that has coordinates. Returns null otherwise. */
 export function parseCoordinates(text: string): Coordinates | null {
-  const link = MAP_LINK_PATTERN.exec(text);
+  const link = PLACE_MARKER_PATTERN.exec(text) ?? MAP_LINK_PATTERN.exec(text);
   const pair = PAIR_PATTERN.exec(link ? `${link[1]},${link[2]}` : text.trim());
   if (!pair) return null;
   const lat = applyHemisphere(pair[1], pair[2]);
