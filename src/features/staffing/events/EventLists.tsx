@@ -53,14 +53,17 @@ export function PeriodEventList({
     message: t(`events.empty.${period}.message`),
     action: emptyAction,
   };
+  const getWeekSection = (event: Event) => {
+    const startDate = getStartDate(event);
+    const isStillRunning = period === 'upcoming' && startDate < today;
+    return { title: formatWeek(isStillRunning ? today : startDate, today) };
+  };
   return (
     <List
       {...cardListProps}
       query={events}
       items={events.items}
-      getSection={(event) => ({
-        title: formatWeek(getStartDate(event), today),
-      })}
+      getSection={getWeekSection}
       empty={q ? noMatches : empty}
     />
   );

@@ -41,6 +41,13 @@ describe('the Events tab', () => {
     );
   });
 
+  test('lists an event that has run since last week under this week', async () => {
+    const event = buildPlannedEvent({ start: '2027-01-10T18:00:00Z' });
+    await renderAsAdmin({ server: servePlanning(event), screen: ['Events'] });
+
+    expect(await screen.findByText('This week')).toBeOnTheScreen();
+  });
+
   test('the week view totals each day', async () => {
     await renderAsAdmin({ server: servePlanning(), screen: ['Events'] });
 
