@@ -77,6 +77,9 @@ async function showScene(
   }
   const context = { page, phone, server, api };
   if (scene.route) {
+    expect(
+      await page.evaluate(() => window.crewpinPreview.getRouteNames()),
+    ).toContain(scene.route);
     await phone.navigate(scene.route, await scene.getParams?.(context));
   }
   await waitUntilSettled();
