@@ -1,3 +1,7 @@
+const { availableParallelism } = require('node:os');
+
+const MAX_WORKER_COUNT = 4;
+
 const UNTRANSPILED_PACKAGES = [
   'react-native',
   '@react-native',
@@ -51,6 +55,7 @@ module.exports = {
     createProject('ios', ['**/*.test.ts?(x)']),
     createProject('android', ANDROID_TEST_FILES),
   ],
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   // The first render in a file transpiles the React Native modules that it uses.
   testTimeout: 120_000,
 };

@@ -1,12 +1,16 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 
 import { findChromium } from './e2e/support/findChromium';
+
+const MAX_WORKER_COUNT = 4;
 
 export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: '50%',
+  // A worker spends part of its time waiting for the app, the server or an animation.
+  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

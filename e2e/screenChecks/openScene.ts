@@ -8,6 +8,7 @@ import type { DataState, Scene } from './scene';
 
 /** Longer than a screen transition and a sheet's animation. */
 const SETTLE_DURATION_MS = 600;
+const SETTLE_TIMEOUT_MS = 30_000;
 
 export const THEMES = ['light', 'dark'] as const;
 
@@ -107,16 +108,16 @@ function trackRequests(
   page.on('request', (request) => openRequests.add(request));
   page.on('requestfinished', (request) => openRequests.delete(request));
   page.on('requestfailed', (request) => openRequests.delete(request));
+  const listOpenUrls = () =>
+    waitsForResponses ? [...openRequests].map((request) => request.url()) : [];
   return async () => {
     await page.waitForTimeout(SETTLE_DURATION_MS / 2);
-    if (waitsForResponses) {
-      await expect
-        .poll(() => [...openRequests].map((request) => request.url()), {
-          intervals: [50],
-        })
-        .toEqual([]);
-    }
-    await page.waitForTimeout(SETTLE_DURATION_MS / 2);
+    // A response can start a dependent request, so the check is repeated after the pause.
+    await expect(async () => {
+      expect(listOpenUrls()).toEqual([]);
+      await page.waitForTimeout(SETTLE_DURATION_MS / 2);
+      expect(listOpenUrls()).toEqual([]);
+    }).toPass({ intervals: [50], timeout: SETTLE_TIMEOUT_MS });
   };
 }
 
