@@ -30,3 +30,8 @@ class NotAPhotoError(InvalidInputError):
     code = "not_a_photo"
     message = "Attach photos only."
     field = "photoRefs"
+
+
+class IncidentAlreadySentError(ConflictError):
+    code = "incident_already_sent"
+    message = "This report arrived before your latest changes. Send those in a new report."

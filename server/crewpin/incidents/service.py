@@ -3,7 +3,7 @@ from dataclasses import dataclass, field
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import exists, or_, select
+from sqlalchemy import exists, func, or_, select
 
 from crewpin.core.access import ActingUser
 from crewpin.core.database import db, translate_constraint_errors
@@ -32,10 +32,12 @@ class IncidentReport:
 
 
 def report_incident(report: IncidentReport, *, reporter: ActingUser, now: datetime) -> None:
-    """A repeated report.id from the same reporter changes nothing."""
+    """A repeated report.id from the same reporter changes nothing, and is refused if its content differs."""
     # The lock makes a concurrent retry wait, and then find the stored report.
     event = get_event_in_scope(report.event_id, user=reporter, lock=True)
-    if db.session.scalar(select(exists().where(Incident.id == report.id, Incident.reporter_id == reporter.id))):
+    stored = db.session.scalar(select(Incident).where(Incident.id == report.id, Incident.reporter_id == reporter.id))
+    if stored is not None:
+        _check_unchanged(stored, report)
         return
     if report.subject_user_id and not _is_on_event(report.subject_user_id, event_id=event.id):
         raise errors.SubjectNotOnEventError(f"subject_user_id={report.subject_user_id} event_id={event.id}")
@@ -85,6 +87,16 @@ def reopen_incident(incident_id: UUID, *, user: ActingUser) -> None:
     incident.status = IncidentStatus.OPEN
     incident.resolution = incident.resolved_by_id = incident.resolved_at = None
     _publish_changed(incident)
+
+
+def _check_unchanged(stored: Incident, report: IncidentReport) -> None:
+    # Photos are compared by count, because a retry after a restart uploads them again under new ids.
+    photo_count = db.session.scalar(select(func.count()).where(IncidentPhoto.incident_id == stored.id))
+    stored_content = (stored.event_id, stored.subject_user_id, stored.severity, stored.description, photo_count)
+    new_photo_count = len(set(report.photo_refs))
+    content = (report.event_id, report.subject_user_id, report.severity, report.description, new_photo_count)
+    if content != stored_content:
+        raise errors.IncidentAlreadySentError(f"incident_id={stored.id}")
 
 
 def _lock_incident(incident_id: UUID, *, expected_status: IncidentStatus, user: ActingUser) -> Incident:

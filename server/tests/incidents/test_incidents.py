@@ -45,6 +45,15 @@ def test_repeated_id_stores_one_report(report):
     assert (responses[0].json, count_rows(Incident)) == (responses[1].json, 1)
 
 
+def test_repeated_id_with_another_description_gets_409(report):
+    incident_id = uuid4()
+    report(id=incident_id)
+
+    response = report(id=incident_id, description="An edit made after the response was lost")
+
+    assert (response.status_code, response.json["code"]) == (409, "incident_already_sent")
+
+
 def test_report_for_an_event_outside_the_scope_gets_404(report, create_event):
     assert report(eventId=create_event().id).status_code == 404
 
