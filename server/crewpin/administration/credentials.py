@@ -75,7 +75,7 @@ def clear_face_enrolment(user: User, *, actor_id: UUID | None, now: datetime) ->
     """Erase the face, lift the lockout that mismatches cause, and sign the user out so that they enrol again."""
     erase_face(user)
     revoke_user_sessions(user.id, now=now)
-    ACCOUNT_FAILURE_LIMIT.clear(str(user.id))
+    ACCOUNT_FAILURE_LIMIT.clear_hits(str(user.id))
     record_audit_entry(AuditAction.FACE_RESET, actor_id=actor_id, subject_id=user.id, subject_name=user.name, now=now)
     publish_accounts_changed()
 

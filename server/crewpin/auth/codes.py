@@ -40,8 +40,8 @@ def is_phone_sign_in_available() -> bool:
 def send_code(typed_phone: str, *, client_address: str, now: datetime) -> None:
     """Text a code if the number may sign in with one. The caller cannot tell whether it may."""
     phone = _parse_phone(typed_phone)
-    ADDRESS_MESSAGE_LIMIT.consume(client_address, now=now)
-    PHONE_CODE_LIMIT.consume(phone, now=now)
+    ADDRESS_MESSAGE_LIMIT.consume_allowance(client_address, now=now)
+    PHONE_CODE_LIMIT.consume_allowance(phone, now=now)
     # Someone who is exempt from the face check has no second factor, so they sign in by password only.
     user = find_user(User.phone == phone, IS_ACTIVE_USER, ~User.is_face_exempt)
     code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}}"

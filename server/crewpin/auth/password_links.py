@@ -59,8 +59,8 @@ def send_invitations(users: Sequence[User], *, now: datetime) -> None:
 
 def request_password_reset(email: str, *, client_address: str, now: datetime) -> None:
     """Mail a reset link if email is an active user's. The caller cannot tell whether it is."""
-    ADDRESS_MESSAGE_LIMIT.consume(client_address, now=now)
-    RESET_MAIL_LIMIT.lock(email)
+    ADDRESS_MESSAGE_LIMIT.consume_allowance(client_address, now=now)
+    RESET_MAIL_LIMIT.lock_key(email)
     if RESET_MAIL_LIMIT.get_retry_delay(email, now=now) is not None:
         return
     RESET_MAIL_LIMIT.record_hit(email, now=now)

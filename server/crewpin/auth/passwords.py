@@ -31,7 +31,7 @@ def set_password_by_link(token: str, password: str, *, now: datetime) -> User:
     # A parallel request may have used the link while this one was hashing.
     get_link_user(token, now=now)
     replace_password_hash(user, password_hash, now=now)
-    ACCOUNT_FAILURE_LIMIT.clear(str(user.id))
+    ACCOUNT_FAILURE_LIMIT.clear_hits(str(user.id))
     return user
 
 

@@ -25,12 +25,12 @@ class Attempt:
     now: datetime
 
     def check_limits(self) -> None:
-        ADDRESS_FAILURE_LIMIT.check(self.client_address, now=self.now)
-        ACCOUNT_FAILURE_LIMIT.check(str(self.account), now=self.now)
+        ADDRESS_FAILURE_LIMIT.check_allowance(self.client_address, now=self.now)
+        ACCOUNT_FAILURE_LIMIT.check_allowance(str(self.account), now=self.now)
 
     def lock_and_check_limits(self) -> None:
         """Hold the account's other attempts until this transaction ends, so that parallel guesses are all counted."""
-        ACCOUNT_FAILURE_LIMIT.lock(str(self.account))
+        ACCOUNT_FAILURE_LIMIT.lock_key(str(self.account))
         self.check_limits()
 
     def record_failure(self) -> None:

@@ -28,7 +28,7 @@ class RateLimit:
     max_hit_count: int
     window: timedelta
 
-    def lock(self, key: str) -> None:
+    def lock_key(self, key: str) -> None:
         """Serialize the transactions that check and record key, which makes the limit exact."""
         db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(self._digest_key(key), 0))))
 
@@ -43,7 +43,7 @@ class RateLimit:
         )
         return None if oldest_counted_hit_at is None else oldest_counted_hit_at + self.window - now
 
-    def check(self, key: str, *, now: datetime) -> None:
+    def check_allowance(self, key: str, *, now: datetime) -> None:
         retry_delay = self.get_retry_delay(key, now=now)
         if retry_delay is not None:
             minute_count = math.ceil(retry_delay / timedelta(minutes=1))
@@ -53,11 +53,11 @@ class RateLimit:
     def record_hit(self, key: str, *, now: datetime) -> None:
         db.session.execute(insert(RateLimitHit).values(key_digest=self._digest_key(key), at=now))
 
-    def consume(self, key: str, *, now: datetime) -> None:
-        self.check(key, now=now)
+    def consume_allowance(self, key: str, *, now: datetime) -> None:
+        self.check_allowance(key, now=now)
         self.record_hit(key, now=now)
 
-    def clear(self, key: str) -> None:
+    def clear_hits(self, key: str) -> None:
         db.session.execute(delete(RateLimitHit).where(RateLimitHit.key_digest == self._digest_key(key)))
 
     def _digest_key(self, key: str) -> str:

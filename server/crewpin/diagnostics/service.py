@@ -19,7 +19,7 @@ REPORT_LIMIT = RateLimit("error_reports", max_hit_count=1000, window=timedelta(h
 def store_error_report(
     values: JsonObject, *, reporter: ActingUser | None, client_address: str, now: datetime
 ) -> ErrorReport:
-    REPORT_LIMIT.consume(client_address, now=now)
+    REPORT_LIMIT.consume_allowance(client_address, now=now)
     report = ErrorReport(
         user_id=reporter.id if reporter else None,
         at=values.get("at", now),

@@ -64,7 +64,7 @@ class ImportPlanner:
         }
         self._first_row_numbers: dict[tuple[str, str], int] = {}
 
-    def plan(self, people: Sequence[Person]) -> tuple[list[PlannedRow], list[RowError]]:
+    def plan_rows(self, people: Sequence[Person]) -> tuple[list[PlannedRow], list[RowError]]:
         rows, errors = [], []
         for person in people:
             try:

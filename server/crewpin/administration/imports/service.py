@@ -36,7 +36,7 @@ class ImportResult:
 def import_users(content: bytes, *, actor: ActingUser | None, is_dry_run: bool, now: datetime) -> ImportResult:
     """actor is None for the server command, which may grant any role."""
     people, errors = run_in_thread_pool(read_people, content, phone_region=get_agency_settings().phone_region)
-    planned_rows, planning_errors = ImportPlanner(_lock_and_get_permissions(actor)).plan(people)
+    planned_rows, planning_errors = ImportPlanner(_lock_and_get_permissions(actor)).plan_rows(people)
     rows = [_describe_row(row) for row in planned_rows]
     if errors or planning_errors:
         return ImportResult(0, 0, rows, sorted(errors + planning_errors, key=lambda error: error.row_number))
