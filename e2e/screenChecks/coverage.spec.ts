@@ -13,5 +13,7 @@ test('every route has a scene', async ({ page, phone }) => {
     window.crewpinPreview.getRouteNames(),
   );
 
-  expect(routes.filter((route) => !coveredRoutes.includes(route))).toEqual([]);
+  // Tabs is the navigator that holds the tab screens.
+  const screens = routes.filter((route) => route !== 'Tabs');
+  expect(screens.filter((route) => !coveredRoutes.includes(route))).toEqual([]);
 });
