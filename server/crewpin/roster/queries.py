@@ -5,6 +5,7 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
+import orjson
 from sqlalchemy import Text, and_, cast, func, null, or_, select
 
 from crewpin.attendance.models import ClockEvent
@@ -12,7 +13,7 @@ from crewpin.attendance.queries import IS_PENDING, select_clock_events
 from crewpin.core.access import ActingUser
 from crewpin.core.database import JsonObject, db
 from crewpin.core.permissions import Permission
-from crewpin.core.serialization import serialize_rows
+from crewpin.core.serialization import encode_json, serialize_rows
 from crewpin.core.shared_calls import SharedCalls
 from crewpin.scheduling.attendance_state import build_attendance_state, serialize_attendance_counts
 from crewpin.scheduling.enums import AttendanceState, ClockEventStatus, ShiftStatus
@@ -41,7 +42,7 @@ class RosterView(NamedTuple):
 
 
 # A change makes every open roster refetch at once, and 2,000 items take too long to build for each viewer.
-_item_loads = SharedCalls[RosterView, list[JsonObject]]()
+_view_loads = SharedCalls[RosterView, JsonObject]()
 
 
 def load_roster(event_id: UUID, *, viewer: ActingUser, now: datetime) -> JsonObject:
@@ -52,23 +53,23 @@ def load_roster(event_id: UUID, *, viewer: ActingUser, now: datetime) -> JsonObj
     # Releases the connection, so that waiting viewers do not exhaust the pool.
     db.session.rollback()
     view = RosterView(event_id, viewer.is_client, viewer.has_permission(Permission.MAP_VIEW))
-    items = _item_loads.run_call(view, lambda: _load_items(view, now=now))
-    return {
-        "items": items,
-        "nextCursor": None,
-        "counts": serialize_attendance_counts(Counter(item["state"] for item in items)),
-        "pendingClockEvents": pending_clock_events,
-    }
+    shared_fields = _view_loads.run_call(view, lambda: _load_view(view, now=now))
+    return {**shared_fields, "nextCursor": None, "pendingClockEvents": pending_clock_events}
 
 
-def _load_items(view: RosterView, *, now: datetime) -> list[JsonObject]:
+def _load_view(view: RosterView, *, now: datetime) -> JsonObject:
+    """Return the counts, and the items already encoded as JSON."""
     items = _load_shifts(view, now=now)
     items_by_shift_id = {item["shiftId"]: item for item in items}
     _add_clock_event_details(items_by_shift_id, event_id=view.event_id)
     if view.can_view_map:
         _add_locations(items_by_shift_id, view, now=now)
     # The sort is stable, so each state stays in the order of names.
-    return sorted(items, key=lambda item: _STATE_RANKS[item["state"]])
+    items.sort(key=lambda item: _STATE_RANKS[item["state"]])
+    return {
+        "items": orjson.Fragment(encode_json(items)),
+        "counts": serialize_attendance_counts(Counter(item["state"] for item in items)),
+    }
 
 
 def _load_shifts(view: RosterView, *, now: datetime) -> list[JsonObject]:
