@@ -83,7 +83,17 @@ module.exports = defineConfig([
   {
     files: ['src/**/*.{ts,tsx}'],
     ignores: ['src/device/native/**', ...TEST_FILES],
-    rules: { 'no-restricted-imports': ['error', ...PHONE_ONLY_MODULES] },
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        ...PHONE_ONLY_MODULES,
+        {
+          name: 'moment-timezone',
+          message:
+            'It bundles 0.7 MB of data. Import @/formatting/zonedMoment.',
+        },
+      ],
+    },
   },
   {
     files: ['src/**/*.tsx'],

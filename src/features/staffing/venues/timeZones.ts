@@ -1,6 +1,5 @@
-import moment from 'moment-timezone';
-
 import type { SelectOption } from '@/components';
+import { moment } from '@/formatting/zonedMoment';
 
 const REGION_ZONE_PATTERN =
   /^(Africa|America|Antarctica|Asia|Atlantic|Australia|Europe|Indian|Pacific)\//;
