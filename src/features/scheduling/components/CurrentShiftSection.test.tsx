@@ -1,5 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { homeFeature } from '@/features/home/feature';
+import { schedulingFeature } from '@/features/scheduling/feature';
 import { fixDateForTests } from '@test/fixedDate';
 import { renderApp } from '@test/renderApp';
 import { buildShift, serveShifts } from '@test/shifts';
@@ -128,6 +130,7 @@ test('a manager without shifts gets no empty card', async () => {
   await renderApp({
     server: serveShifts([]),
     user: buildUser({ permissions: MANAGER_PERMISSIONS }),
+    features: [homeFeature, schedulingFeature],
   });
 
   await screen.findByText('Nothing pending');
