@@ -35,7 +35,11 @@ export default defineConfig({
     {
       name: 'screenshots',
       testDir: 'e2e/screenChecks',
-      testMatch: ['screenshots.spec.ts', 'coverage.spec.ts'],
+      testMatch: [
+        'screenshots.spec.ts',
+        'stressScreenshots.spec.ts',
+        'coverage.spec.ts',
+      ],
       teardown: 'screenshot index',
     },
     {

@@ -7,6 +7,7 @@ import { App } from '@/App';
 import { defineTrackingTask } from '@/features/tracking/tracker/trackingTask';
 import { features } from '@/navigation/features';
 
+import { applyFontScale } from './applyFontScale';
 import { crashFeature } from './crashFeature';
 import { createPreviewControls } from './createPreviewControls';
 import { createPreviewDevice } from './createPreviewDevice';
@@ -21,6 +22,7 @@ const controls = createPreviewControls(store, device);
 const previewFeatures = [...features, crashFeature];
 
 window.crewpinPreview = controls;
+applyFontScale(store.getState().fontScale);
 defineTrackingTask(device);
 setInterval(controls.deliverBackgroundFix, BACKGROUND_FIX_INTERVAL_MS);
 store.observeValue('fix', controls.deliverBackgroundFix);

@@ -26,6 +26,8 @@ export interface PreviewState {
   connectivity: Connectivity;
   /** False: an Android build without a map key. Applies at the next page load. */
   isMapAvailable: boolean;
+  /** The system's text size; 2 is 200%. Applies at the next page load. */
+  fontScale: number;
 }
 
 export interface PreviewControls {

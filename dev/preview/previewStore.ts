@@ -15,6 +15,7 @@ const DEFAULT_STATE: PreviewState = {
   notificationPermission: 'granted',
   connectivity: 'online',
   isMapAvailable: true,
+  fontScale: 1,
 };
 
 function readStoredState(): Partial<PreviewState> {

@@ -2,8 +2,10 @@ import type { Page, Request } from '@playwright/test';
 
 import { expect, test as base } from '../support/fixtures';
 import { Phone } from '../support/phone';
+import type { DemoTemplate } from '../support/storage';
 import { TestServer } from '../support/testServer';
 import { interceptReads } from './dataStates';
+import { lengthenNames } from './longNames';
 import type { DataState, Scene } from './scene';
 
 /** Longer than a screen transition and a sheet's animation. */
@@ -14,22 +16,36 @@ export const THEMES = ['light', 'dark'] as const;
 
 type OpenScene = (scene: Scene, dataState?: DataState) => Promise<void>;
 
+async function startServer(
+  demoTemplate: DemoTemplate,
+  hasLongNames: boolean,
+): Promise<TestServer> {
+  const storage = await demoTemplate.createCopy();
+  if (hasLongNames) await lengthenNames(storage);
+  return TestServer.start(storage);
+}
+
 export const test = base.extend<
-  { openScene: OpenScene },
-  { getSharedServer: () => Promise<TestServer> }
+  { openScene: OpenScene; hasLongNames: boolean },
+  { getSharedServer: (hasLongNames: boolean) => Promise<TestServer> }
 >({
+  hasLongNames: [false, { option: true }],
+
   getSharedServer: [
     async ({ demoTemplate }, provide) => {
       let server: TestServer | undefined;
       let startedAtMs = 0;
-      await provide(async () => {
+      let serverHasLongNames = false;
+      await provide(async (hasLongNames) => {
         if (
           !server ||
+          serverHasLongNames !== hasLongNames ||
           startedAtMs < demoTemplate.seededAtMs ||
           demoTemplate.isStale
         ) {
           await server?.stop();
-          server = await TestServer.start(await demoTemplate.createCopy());
+          server = await startServer(demoTemplate, hasLongNames);
+          serverHasLongNames = hasLongNames;
           startedAtMs = Date.now();
         }
         return server;
@@ -39,15 +55,18 @@ export const test = base.extend<
     { scope: 'worker' },
   ],
 
-  openScene: async ({ demoTemplate, getSharedServer, page }, provide) => {
+  openScene: async (
+    { demoTemplate, getSharedServer, hasLongNames, page },
+    provide,
+  ) => {
     let ownServer: TestServer | undefined;
     await provide(async (scene, dataState) => {
       if (scene.changesData) {
-        ownServer = await TestServer.start(await demoTemplate.createCopy());
+        ownServer = await startServer(demoTemplate, hasLongNames);
       }
       await showScene(
         page,
-        ownServer ?? (await getSharedServer()),
+        ownServer ?? (await getSharedServer(hasLongNames)),
         scene,
         dataState,
       );
@@ -119,6 +138,10 @@ function trackRequests(
       expect(listOpenUrls()).toEqual([]);
     }).toPass({ intervals: [50], timeout: SETTLE_TIMEOUT_MS });
   };
+}
+
+export function waitForAnimations(page: Page): Promise<void> {
+  return page.waitForTimeout(SETTLE_DURATION_MS);
 }
 
 export async function setTheme(

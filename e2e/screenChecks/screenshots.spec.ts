@@ -5,10 +5,6 @@ import { setTheme, test, THEMES } from './openScene';
 import { getSceneName, loadScenes } from './scene';
 import { SCREENSHOT_DIRECTORY } from './screenshotDirectory';
 
-test.use({
-  viewport: { width: Number(process.env.SCREEN_WIDTH ?? 390), height: 844 },
-});
-
 async function saveScreenshots(page: Page, name: string): Promise<void> {
   for (const theme of THEMES) {
     await setTheme(page, theme);

@@ -28,7 +28,7 @@ async function getRoleParams({ api }: SceneContext): Promise<object> {
 async function getClientParams({ api }: SceneContext): Promise<object> {
   const client = await api.findItem<Organization>(
     '/organizations',
-    ({ name }) => name === 'Northbank FC',
+    ({ name }) => name.startsWith('Northbank FC'),
   );
   return { orgId: client.id };
 }

@@ -9,9 +9,8 @@ import { pressButton } from '../support/clockIn';
 
 function selectEvent(name: string, params: object = {}) {
   return async ({ api }: SceneContext) => {
-    const event = await api.findItem<Event>(
-      '/events?period=upcoming',
-      (item) => item.name === name,
+    const event = await api.findItem<Event>('/events?period=upcoming', (item) =>
+      item.name.startsWith(name),
     );
     return { eventId: event.id, ...params };
   };

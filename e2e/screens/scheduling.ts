@@ -11,7 +11,7 @@ function findShiftParams(period: string, eventName: string) {
   return async ({ api }: SceneContext) => {
     const shift = await api.findItem<Shift>(
       `/shifts?period=${period}`,
-      ({ event }) => event.name === eventName,
+      ({ event }) => event.name.startsWith(eventName),
     );
     return { shiftId: shift.id };
   };

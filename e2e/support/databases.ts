@@ -24,10 +24,13 @@ export async function dropDatabase(name: string): Promise<void> {
   await runStatement(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
 }
 
-async function runStatement(statement: string): Promise<void> {
+export async function runStatement(
+  statement: string,
+  databaseName = 'postgres',
+): Promise<void> {
   await promisify(execFile)('psql', [
     '--no-psqlrc',
-    `--dbname=${getDatabaseUrl('postgres')}`,
+    `--dbname=${getDatabaseUrl(databaseName)}`,
     `--command=${statement}`,
   ]);
 }
