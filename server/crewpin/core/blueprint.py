@@ -76,7 +76,9 @@ class ApiBlueprint(Blueprint):
         return cast(Callable[[View], View], super().route(rule, tags=tags or [self.tag], **options))  # type: ignore[no-untyped-call]
 
     def arguments(self, schema: object, **options: Any) -> Callable[[View], View]:
-        return cast(Callable[[View], View], super().arguments(schema, **options))  # type: ignore[no-untyped-call]
+        # webargs would instantiate a class, and so copy its fields, on every request.
+        instance = schema() if isinstance(schema, type) else schema
+        return cast(Callable[[View], View], super().arguments(instance, **options))  # type: ignore[no-untyped-call]
 
     def response(self, status_code: int, schema: object = None, **options: Any) -> ResponseDecorator:
         return cast(ResponseDecorator, super().response(status_code, schema, **options))  # type: ignore[no-untyped-call]

@@ -1,7 +1,7 @@
 """Request ids, response headers, the client's address and fairness between connections."""
 
+import secrets
 import time
-from uuid import uuid4
 
 from flask import Response, g, request
 
@@ -19,12 +19,12 @@ def yield_to_waiting_requests() -> None:
 
     Otherwise a busy keep-alive connection takes back the one that it has just released, and others starve for seconds.
     """
-    time.sleep(0.001)
+    time.sleep(0)
 
 
 def get_request_id() -> str:
     if "request_id" not in g:
-        g.request_id = uuid4().hex
+        g.request_id = secrets.token_hex(16)
     return str(g.request_id)
 
 

@@ -6,7 +6,7 @@ from functools import cache
 from typing import Any, NamedTuple, Unpack, cast
 
 from flask import Response, jsonify
-from itsdangerous import BadData, URLSafeSerializer
+from itsdangerous import BadData, Signer, base64_decode, base64_encode
 from marshmallow import fields, validate
 from sqlakeyset import Marker, serialize_bookmark, unserialize_bookmark
 from sqlakeyset.columns import parse_ob_clause
@@ -132,19 +132,19 @@ class PrebuiltList:
 
 def _encode_cursor(position: ListPosition, query: AnySelect) -> str:
     bookmark = serialize_bookmark(Marker((position.section_index, *position.sort_key)))
-    return _build_cursor_serializer(query).dumps(bookmark)
+    return _build_cursor_signer(query).sign(base64_encode(bookmark)).decode()
 
 
 def _decode_cursor(cursor: str, query: AnySelect) -> ListPosition:
     try:
-        bookmark = _build_cursor_serializer(query).loads(cursor)
+        bookmark = base64_decode(_build_cursor_signer(query).unsign(cursor)).decode()
     except BadData as error:
         raise InvalidCursorError("cursor signature does not match") from error
     values = cast(SortKey, unserialize_bookmark(bookmark).place)
     return ListPosition(values[0], values[1:])
 
 
-def _build_cursor_serializer(query: AnySelect) -> URLSafeSerializer:
+def _build_cursor_signer(query: AnySelect) -> Signer:
     # A bookmark's values go into SQL comparisons, so the signature binds it to the list that issued it.
     labels = ",".join(query.selected_columns.keys())
-    return URLSafeSerializer(get_config().secret_key, salt=f"list-position:{labels}")
+    return Signer(get_config().secret_key, salt=f"list-cursor:{labels}")

@@ -7,7 +7,7 @@ from typing import Any, Unpack
 
 import orjson
 from flask.json.provider import JSONProvider
-from sqlalchemy import Row
+from sqlalchemy import Dialect, Row, Text, TypeDecorator
 
 from crewpin.core.database import JsonObject
 
@@ -20,6 +20,16 @@ class OrjsonProvider(JSONProvider):
 
     def loads(self, s: str | bytes, **_options: Any) -> Any:
         return orjson.loads(s)
+
+
+class JsonFragment(TypeDecorator[orjson.Fragment]):
+    """Cast JSON that PostgreSQL builds to this type, and encode_json copies it into the response without parsing it."""
+
+    impl = Text
+    cache_ok = True
+
+    def process_result_value(self, value: str | None, _dialect: Dialect) -> orjson.Fragment | None:
+        return None if value is None else orjson.Fragment(value)
 
 
 def encode_json(value: object) -> str:

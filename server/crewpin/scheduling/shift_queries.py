@@ -11,7 +11,7 @@ from sqlalchemy.orm import QueryableAttribute, aliased
 from crewpin.core.bulk import match_any_id
 from crewpin.core.database import JsonObject, db
 from crewpin.core.pagination import PrebuiltList
-from crewpin.core.serialization import AnyRow, serialize_rows, to_camel_case
+from crewpin.core.serialization import AnyRow, JsonFragment, serialize_rows, to_camel_case
 from crewpin.scheduling.enums import ShiftStatus
 from crewpin.scheduling.models import Event, EventManager, Shift, Venue
 from crewpin.scheduling.tracking_window import compute_tracking_end
@@ -88,9 +88,9 @@ SELECT_SHIFTS = (
         Shift.clock_out_at,
         Shift.is_tracking_unavailable,
         Shift.tracking_stopped_at,
-        build_json_object(Event.id, Event.name, Event.dress, Event.notes).label("event"),
-        VENUE_JSON,
-        MANAGERS_JSON,
+        build_json_object(Event.id, Event.name, Event.dress, Event.notes).cast(JsonFragment).label("event"),
+        VENUE_JSON.cast(JsonFragment).label("venue"),
+        MANAGERS_JSON.cast(JsonFragment).label("managers"),
     )
     .join_from(Shift, Event)
     .join(Venue)

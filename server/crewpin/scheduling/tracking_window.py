@@ -8,6 +8,7 @@ from crewpin.scheduling.enums import ShiftStatus
 ON_THE_WAY_LEAD = timedelta(minutes=60)
 TRACKING_AFTER_CLOCK_OUT = timedelta(minutes=30)
 TRACKING_AFTER_SHIFT_END = timedelta(hours=4)
+UNTRACKED_STATUSES = (ShiftStatus.OPEN, ShiftStatus.CANCELLED)
 
 
 class TrackedShift(Protocol):
@@ -29,15 +30,15 @@ class TrackingWindow(NamedTuple):
 def compute_tracking_window(shift: TrackedShift) -> TrackingWindow | None:
     """Return None if tracking has not started, or if the shift is cancelled or unassigned."""
     starts = [at for at in (shift.on_the_way_at, shift.clock_in_at) if at is not None]
-    if not starts or shift.status in (ShiftStatus.OPEN, ShiftStatus.CANCELLED):
+    if not starts or shift.status in UNTRACKED_STATUSES:
         return None
 
     ends = [shift.end + TRACKING_AFTER_SHIFT_END]
-    if shift.clock_out_at is not None:
-        ends.append(shift.clock_out_at + TRACKING_AFTER_CLOCK_OUT)
-    if shift.tracking_stopped_at is not None:
-        ends.append(shift.tracking_stopped_at)
-    return TrackingWindow(start=min(starts), end=min(ends))
+    if clock_out_at := shift.clock_out_at:
+        ends.append(clock_out_at + TRACKING_AFTER_CLOCK_OUT)
+    if stopped_at := shift.tracking_stopped_at:
+        ends.append(stopped_at)
+    return TrackingWindow(min(starts), min(ends))
 
 
 def compute_tracking_end(shift: TrackedShift) -> datetime | None:

@@ -1,5 +1,7 @@
 from flask import Blueprint, Flask, g, request
 from flask_sock import Sock
+from gevent import Greenlet
+from gevent.event import Event
 from simple_websocket import Server
 
 from crewpin.core.access import allow_anonymous, get_acting_user, get_session_id, require_sign_in
@@ -29,6 +31,9 @@ def init_sockets(app: Flask) -> None:
         "max_message_size": MAX_BUFFERED_INPUT_LENGTH,
         # The ticket authenticates the socket. No cookie does, so another origin gains nothing.
         "cors_allowed_origins": "*",
+        # gevent's own classes take less memory per socket than the patched ones of threading.
+        "thread_class": lambda target: Greenlet(target),
+        "event_class": Event,
     }
     app.extensions["crewpin.socket_hub"] = SocketHub(app)
     app.register_blueprint(socket_blueprint)

@@ -3,6 +3,7 @@ from uuid import UUID
 from flask import Response, jsonify
 
 from crewpin.core.access import get_acting_user, require_permission, require_sign_in
+from crewpin.core.autocommit import allow_autocommit
 from crewpin.core.blueprint import ApiBlueprint
 from crewpin.core.database import JsonObject, db
 from crewpin.core.dependencies import get_now
@@ -26,7 +27,8 @@ blueprint = ApiBlueprint("TravelPoints", __name__)
 
 @blueprint.post("/travel-points")
 @require_permission(Permission.SHIFTS_VIEW)
-@blueprint.arguments(TravelPointBatchSchema())
+@allow_autocommit
+@blueprint.arguments(TravelPointBatchSchema)
 @blueprint.response(200, TravelPointUploadSchema)
 def upload_travel_points(body: JsonObject) -> Response:
     """Store a batch for the caller's shift. Points outside the tracking window are discarded; a retry is safe."""
