@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, List, ListRow, Screen, StackHeader } from '@/components';
+import { Avatar, ListRow } from '@/components';
 import { formatTime, joinDetails } from '@/formatting';
 import { usePagedList } from '@/hooks/usePagedList';
 import { useHasPermission } from '@/hooks/useSession';
@@ -11,37 +11,25 @@ import {
   type ClockedInShift,
 } from '@/services/api/generated';
 
+import { ShiftsByEventScreen } from './components/ShiftsByEventScreen';
+
 export function ClockedInScreen() {
   const { t } = useTranslation('dashboard');
   const query = usePagedList(api.endpoints.listClockedInShifts, {});
   const count = useGetDashboardQuery().currentData?.clockedInCount;
   return (
-    <Screen
-      layout="fill"
-      header={
-        <StackHeader
-          title={t('clockedIn.title')}
-          subtitle={count ? t('clockedIn.count', { count }) : undefined}
-        />
-      }
-    >
-      <List
-        query={query}
-        items={query.items}
-        getKey={({ shiftId }) => shiftId}
-        getSection={({ eventId, eventName, venueName }) => ({
-          id: eventId,
-          title: eventName,
-          detail: venueName,
-        })}
-        renderItem={(shift) => <ClockedInRow shift={shift} />}
-        empty={{
-          icon: 'user-check',
-          title: t('clockedIn.emptyTitle'),
-          message: t('clockedIn.emptyMessage'),
-        }}
-      />
-    </Screen>
+    <ShiftsByEventScreen
+      title={t('clockedIn.title')}
+      subtitle={count ? t('clockedIn.count', { count }) : undefined}
+      query={query}
+      items={query.items}
+      renderItem={(shift) => <ClockedInRow shift={shift} />}
+      empty={{
+        icon: 'user-check',
+        title: t('clockedIn.emptyTitle'),
+        message: t('clockedIn.emptyMessage'),
+      }}
+    />
   );
 }
 

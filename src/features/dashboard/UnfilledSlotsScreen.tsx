@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { List, ListRow, Screen, StackHeader } from '@/components';
+import { ListRow } from '@/components';
 import { formatDateTimeRange } from '@/formatting';
 import { usePagedList } from '@/hooks/usePagedList';
 import { useHasPermission } from '@/hooks/useSession';
@@ -11,38 +11,26 @@ import {
   type UnfilledShift,
 } from '@/services/api/generated';
 
+import { ShiftsByEventScreen } from './components/ShiftsByEventScreen';
+
 export function UnfilledSlotsScreen() {
   const { t } = useTranslation('dashboard');
   const query = usePagedList(api.endpoints.listUnfilledShifts, {});
   const count = useGetDashboardQuery().currentData?.unfilledSlotCount;
   return (
-    <Screen
-      layout="fill"
-      header={
-        <StackHeader
-          title={t('unfilled.title')}
-          subtitle={count ? t('unfilled.count', { count }) : undefined}
-        />
-      }
-    >
-      <List
-        query={query}
-        items={query.items}
-        getKey={({ shiftId }) => shiftId}
-        getSection={({ eventId, eventName, venueName }) => ({
-          id: eventId,
-          title: eventName,
-          detail: venueName,
-        })}
-        renderItem={(shift) => <UnfilledSlotRow shift={shift} />}
-        empty={{
-          icon: 'check-circle',
-          tone: 'success',
-          title: t('unfilled.emptyTitle'),
-          message: t('unfilled.emptyMessage'),
-        }}
-      />
-    </Screen>
+    <ShiftsByEventScreen
+      title={t('unfilled.title')}
+      subtitle={count ? t('unfilled.count', { count }) : undefined}
+      query={query}
+      items={query.items}
+      renderItem={(shift) => <UnfilledSlotRow shift={shift} />}
+      empty={{
+        icon: 'check-circle',
+        tone: 'success',
+        title: t('unfilled.emptyTitle'),
+        message: t('unfilled.emptyMessage'),
+      }}
+    />
   );
 }
 

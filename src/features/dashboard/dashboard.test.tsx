@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '@test/actions';
-import { createFakeServer } from '@test/fakeServer';
+import { createFakeServer, refuse } from '@test/fakeServer';
 import { fixDateForTests } from '@test/fixedDate';
 import { renderApp } from '@test/renderApp';
 import { LIVE_EVENT, ROSTER_NOW } from '@test/rosters';
@@ -48,6 +48,30 @@ test('"To approve" opens the clock-ins when no timesheet is waiting', async () =
   await pressButton('3 To approve');
 
   expect(await screen.findByRole('tab', { name: /^Clock-ins/ })).toBeSelected();
+});
+
+async function renderFailedHome() {
+  const server = createFakeServer();
+  server.on('GET /dashboard', () => refuse(500, 'internal_error', 'Try again.'));
+  server.on('GET /events', () => refuse(500, 'internal_error', 'Try again.'));
+  await renderApp({
+    server,
+    user: buildUser({ permissions: ADMIN_PERMISSIONS }),
+  });
+  return server;
+}
+
+test('one Retry reloads the counts and the events after both fail', async () => {
+  const server = await renderFailedHome();
+  await screen.findByText('We couldn’t load this');
+  server.on('GET /dashboard', COUNTS);
+  server.on('GET /events', { items: [], nextCursor: null });
+
+  await pressButton('Retry');
+
+  expect(
+    await screen.findByRole('button', { name: '1 Clocked in' }),
+  ).toBeOnTheScreen();
 });
 
 test('a manager gets events without the counts', async () => {

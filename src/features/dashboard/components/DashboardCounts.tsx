@@ -1,11 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryView, Row, Skeleton, Stack, StatTile } from '@/components';
+import {
+  getVisibleData,
+  QueryView,
+  Row,
+  Skeleton,
+  Stack,
+  StatTile,
+  type QueryState,
+} from '@/components';
 import { formatNumber } from '@/formatting';
 import { useCanOpenScreen } from '@/hooks/useCanOpenScreen';
 import { openScreen } from '@/navigation/navigationRef';
 import { useGetDashboardQuery, type Dashboard } from '@/services/api/generated';
 import { radius } from '@/theme';
+
+import { useUpcomingEvents } from '../useUpcomingEvents';
 
 const TILE_COUNT = 3;
 const TILE_HEIGHT = 118;
@@ -21,10 +31,18 @@ function openApprovals({
   });
 }
 
+function hasOnlyError(query: QueryState<unknown>): boolean {
+  return Boolean(query.error) && !query.isFetching && !getVisibleData(query);
+}
+
 export function DashboardCounts() {
   const { t } = useTranslation('dashboard');
   const canOpenApprovals = useCanOpenScreen('Approvals');
   const query = useGetDashboardQuery();
+  const eventsQuery = useUpcomingEvents();
+  // Home shows one error state, which is the events section's when both requests fail.
+  if (hasOnlyError(query) && hasOnlyError(eventsQuery)) return null;
+
   return (
     <QueryView query={query} skeleton={<TileSkeletons />} isCompact>
       {(counts) => (

@@ -11,22 +11,21 @@ import { EventCard } from '@/features/staffing/components/EventCard';
 import { getEventPhase } from '@/features/staffing/eventRules';
 import { MINUTE_MS } from '@/formatting';
 import { useNow } from '@/hooks/useNow';
+import { useRefreshAll } from '@/hooks/useRefreshAll';
 import { useHasPermission } from '@/hooks/useSession';
 import { openScreen } from '@/navigation/navigationRef';
-import { useListEventsQuery } from '@/services/api/generated';
+
+import { useUpcomingEvents } from '../useUpcomingEvents';
 
 const MIN_SHOWN_EVENT_COUNT = 2;
-/** The list includes cancelled events, which Home leaves out. */
-const REQUESTED_EVENT_COUNT = 10;
 
 /** Every live event, or else the next few, which keeps Home's to-do list in view. */
 export function EventsSection() {
   const { t } = useTranslation(['dashboard', 'common']);
   const nowMs = useNow(MINUTE_MS);
-  const query = useListEventsQuery({
-    period: 'upcoming',
-    limit: REQUESTED_EVENT_COUNT,
-  });
+  const query = useUpcomingEvents();
+  // The error state also stands for the counts above it, so Retry refetches those too.
+  const refreshAll = useRefreshAll();
   return (
     <Section
       title={t('events.title')}
@@ -36,7 +35,7 @@ export function EventsSection() {
       }}
     >
       <QueryView
-        query={query}
+        query={{ ...query, refetch: refreshAll }}
         skeleton={<SkeletonList variant="cards" count={2} />}
         isCompact
       >
