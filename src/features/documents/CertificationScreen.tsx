@@ -1,18 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  Banner,
-  getVisibleData,
-  KeyValueRow,
-  QueryView,
-  Screen,
-  SkeletonList,
-  StackHeader,
-} from '@/components';
-import type { PickedFile } from '@/device';
+import { Banner, getVisibleData, KeyValueRow } from '@/components';
 import { AttachedFileCard } from '@/features/files/components/FileCard';
 import { formatDate, toIsoDate } from '@/formatting';
-import { useCurrentUser, useHasPermission } from '@/hooks/useSession';
+import { useCurrentUser } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/routes';
 import {
   useDeleteCertificationMutation,
@@ -20,8 +11,8 @@ import {
   type Certification,
 } from '@/services/api/generated';
 
+import { ItemScreen } from './components/ItemScreen';
 import { ItemSummary } from './components/ItemSummary';
-import { OwnerMenu, ReplaceButton } from './components/OwnerActions';
 import { ReviewActions } from './components/ReviewActions';
 
 export function CertificationScreen({
@@ -34,46 +25,24 @@ export function CertificationScreen({
   const [deleteCertification] = useDeleteCertificationMutation();
   const certification = getVisibleData(query);
   const isOwn = useCurrentUser().id === certification?.userId;
-  const canEdit = useHasPermission('documents.upload') && isOwn;
-
-  const openForm = (file?: PickedFile) =>
-    navigation.navigate('CertificationForm', { certificationId, file });
-
-  function renderFooter() {
-    if (canEdit) return <ReplaceButton onPickFile={openForm} />;
-    // The server shows another user's certification only to a reviewer.
-    if (certification && !isOwn) {
-      return <ReviewActions certification={certification} />;
-    }
-    return null;
-  }
 
   return (
-    <Screen
-      header={
-        <StackHeader
-          title={t('certifications.detailTitle')}
-          subtitle={isOwn ? undefined : certification?.userName}
-          actions={
-            canEdit && (
-              <OwnerMenu
-                item={certification}
-                onEdit={() => openForm()}
-                onDelete={() =>
-                  deleteCertification({ certificationId }).unwrap()
-                }
-              />
-            )
-          }
-        />
+    <ItemScreen
+      title={t('certifications.detailTitle')}
+      subtitle={isOwn ? undefined : certification?.userName}
+      query={query}
+      onEdit={(file) =>
+        navigation.navigate('CertificationForm', { certificationId, file })
       }
-      footer={renderFooter()}
-      onRefresh={query.refetch}
+      onDelete={() => deleteCertification({ certificationId }).unwrap()}
+      // The server shows another user's certification only to a reviewer.
+      footer={
+        certification &&
+        !isOwn && <ReviewActions certification={certification} />
+      }
     >
-      <QueryView query={query} skeleton={<SkeletonList variant="cards" />}>
-        {(data) => <CertificationDetails certification={data} isOwn={isOwn} />}
-      </QueryView>
-    </Screen>
+      {(data) => <CertificationDetails certification={data} isOwn={isOwn} />}
+    </ItemScreen>
   );
 }
 

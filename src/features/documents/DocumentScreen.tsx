@@ -1,17 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  getVisibleData,
-  KeyValueRow,
-  QueryView,
-  Screen,
-  SkeletonList,
-  StackHeader,
-} from '@/components';
-import type { PickedFile } from '@/device';
+import { KeyValueRow } from '@/components';
 import { AttachedFileCard } from '@/features/files/components/FileCard';
 import { formatDate, toIsoDate } from '@/formatting';
-import { useCurrentUser, useHasPermission } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/routes';
 import {
   useDeleteDocumentMutation,
@@ -19,44 +10,26 @@ import {
   type Document,
 } from '@/services/api/generated';
 
+import { ItemScreen } from './components/ItemScreen';
 import { ItemSummary } from './components/ItemSummary';
-import { OwnerMenu, ReplaceButton } from './components/OwnerActions';
 
 export function DocumentScreen({ route, navigation }: ScreenProps<'Document'>) {
   const { documentId } = route.params;
   const { t } = useTranslation('documents');
   const query = useGetDocumentQuery({ documentId });
   const [deleteDocument] = useDeleteDocumentMutation();
-  const document = getVisibleData(query);
-  const isOwn = useCurrentUser().id === document?.userId;
-  const canEdit = useHasPermission('documents.upload') && isOwn;
-
-  const openForm = (file?: PickedFile) =>
-    navigation.navigate('DocumentForm', { documentId, file });
 
   return (
-    <Screen
-      header={
-        <StackHeader
-          title={t('documents.detailTitle')}
-          actions={
-            canEdit && (
-              <OwnerMenu
-                item={document}
-                onEdit={() => openForm()}
-                onDelete={() => deleteDocument({ documentId }).unwrap()}
-              />
-            )
-          }
-        />
+    <ItemScreen
+      title={t('documents.detailTitle')}
+      query={query}
+      onEdit={(file) =>
+        navigation.navigate('DocumentForm', { documentId, file })
       }
-      footer={canEdit && <ReplaceButton onPickFile={openForm} />}
-      onRefresh={query.refetch}
+      onDelete={() => deleteDocument({ documentId }).unwrap()}
     >
-      <QueryView query={query} skeleton={<SkeletonList variant="cards" />}>
-        {(data) => <DocumentDetails document={data} />}
-      </QueryView>
-    </Screen>
+      {(document) => <DocumentDetails document={document} />}
+    </ItemScreen>
   );
 }
 
