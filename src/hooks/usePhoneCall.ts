@@ -11,7 +11,10 @@ export function usePhoneCall(): (phone: string) => void {
     system
       .openUrl(`tel:${phone}`)
       .catch(() =>
-        showToast({ tone: 'danger', title: t('callFailed', { phone }) }),
+        showToast({
+          tone: 'danger',
+          title: t('contact.callFailed', { phone }),
+        }),
       );
   };
 }

@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { useForm } from 'react-hook-form';
 
 import { useWrite } from '@/hooks/useWrite';
 import { navigationRef, openScreen } from '@/navigation/navigationRef';
@@ -7,19 +8,16 @@ import { renderApp } from '@test/renderApp';
 import { buildFeatures } from '@test/testFeatures';
 
 import { FormScreen } from './FormScreen';
+import { TextField } from './TextField';
 
 /** Opens a form with unsaved input, on top of Home and the screen Roles. */
-async function renderDirtyForm(write) {
+async function renderDirtyForm(write, resolver) {
   function Form() {
-    const save = useWrite(write);
+    const form = useForm({ defaultValues: { name: '' }, resolver });
     return (
-      <FormScreen
-        title="Role"
-        onSubmit={save.run}
-        isDirty
-        isSubmitting={save.isPending}
-        isSaved={save.isSuccess}
-      />
+      <FormScreen title="Role" form={form} save={useWrite(write)}>
+        <TextField control={form.control} name="name" label="Name" />
+      </FormScreen>
     );
   }
   const screens = [
@@ -32,6 +30,7 @@ async function renderDirtyForm(write) {
     screen: ['Roles'],
   });
   await act(async () => openScreen('Role'));
+  await userEvent.paste(screen.getByLabelText('Name'), 'Steward');
 }
 
 /** Returns a function that completes the save. */
@@ -53,6 +52,20 @@ test('Back asks before discarding input', async () => {
 
   expect(
     await screen.findByRole('button', { name: 'Discard' }),
+  ).toBeOnTheScreen();
+});
+
+test('an invalid field is announced, since it can be out of view', async () => {
+  const errors = { name: { type: 'required', message: 'Enter a name' } };
+  await renderDirtyForm(
+    async () => {},
+    () => ({ values: {}, errors }),
+  );
+
+  await pressButton('Save');
+
+  expect(
+    await screen.findByText('Check the highlighted fields'),
   ).toBeOnTheScreen();
 });
 

@@ -34,10 +34,8 @@ export function ChangePasswordScreen() {
     <FormScreen
       title={t('password.title')}
       submitLabel={t('password.submit')}
-      onSubmit={submit}
-      isDirty={form.formState.isDirty}
-      isSubmitting={save.isPending}
-      isSaved={save.isSuccess}
+      form={form}
+      save={save}
     >
       <PasswordField
         control={form.control}

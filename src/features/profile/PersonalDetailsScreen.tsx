@@ -33,13 +33,7 @@ export function PersonalDetailsScreen() {
   );
 
   return (
-    <FormScreen
-      title={t('details.title')}
-      onSubmit={form.handleSubmit(save.run)}
-      isDirty={form.formState.isDirty}
-      isSubmitting={save.isPending}
-      isSaved={save.isSuccess}
-    >
+    <FormScreen title={t('details.title')} form={form} save={save}>
       <TextField
         control={form.control}
         name="name"

@@ -2,7 +2,6 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { FieldValues, Resolver } from 'react-hook-form';
 import { number, string, type AnyObjectSchema } from 'yup';
 
-import { showToast } from '@/components';
 import { i18n } from '@/locales/i18n';
 
 export function buildTextSchema(max: number) {
@@ -23,11 +22,6 @@ export const MAX_ROLE_LENGTH = 60;
 export const rateCentsSchema = number().required(() =>
   i18n.t('staffing:validation.rate'),
 );
-
-/** For a long form, whose invalid field can be out of view. */
-export function showInvalidFormToast(): void {
-  showToast({ tone: 'danger', title: i18n.t('staffing:validation.summary') });
-}
 
 /** yupResolver types a form's values as already valid, but a MoneyField holds null until it is filled. */
 export function buildResolver<Values extends FieldValues, ValidValues>(

@@ -99,7 +99,7 @@ function PayAdjustmentForm({ timesheet }: { timesheet: TimesheetDetail }) {
       }),
     ),
   });
-  const { control, formState } = form;
+  const { control } = form;
   const enteredHours = parseHours(useWatch({ control, name: 'hours' }));
   const hours = direction === 'add' ? enteredHours : 0 - enteredHours;
   const [createPayAdjustment] = useCreatePayAdjustmentMutation();
@@ -124,10 +124,8 @@ function PayAdjustmentForm({ timesheet }: { timesheet: TimesheetDetail }) {
         formatDate(timesheet.workDate),
       )}
       submitLabel={t('payAdjustment.save')}
-      onSubmit={form.handleSubmit(save.run)}
-      isDirty={formState.isDirty}
-      isSubmitting={save.isPending}
-      isSaved={save.isSuccess}
+      form={form}
+      save={save}
     >
       <Banner message={t('payAdjustment.explanation')} />
       <SegmentedControl

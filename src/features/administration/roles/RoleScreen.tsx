@@ -92,11 +92,10 @@ export function RoleScreen({ route }: ScreenProps<'Role'>) {
         )
       }
       submitLabel={t('roles.save')}
-      onSubmit={form.handleSubmit(save.run)}
+      form={form}
+      save={save}
       canSubmit={isEditable}
-      isDirty={form.formState.isDirty}
-      isSubmitting={save.isPending}
-      isSaved={save.isSuccess || remove.isSuccess}
+      isDeleted={remove.isSuccess}
     >
       {roleId ? <QueryView query={query}>{() => fields}</QueryView> : fields}
       <ConfirmationSheet

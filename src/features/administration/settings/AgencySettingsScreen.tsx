@@ -52,7 +52,7 @@ export function AgencySettingsScreen() {
   });
   const {
     control,
-    formState: { isDirty, dirtyFields },
+    formState: { dirtyFields },
   } = form;
   // The server then tells every signed-in app, this one included, to refetch its profile.
   const save = useWrite(
@@ -66,11 +66,9 @@ export function AgencySettingsScreen() {
   return (
     <FormScreen
       title={t('settings.title')}
-      onSubmit={form.handleSubmit(save.run)}
+      form={form}
+      save={save}
       canSubmit={optionsQuery.currentData !== undefined}
-      isDirty={isDirty}
-      isSubmitting={save.isPending}
-      isSaved={save.isSuccess}
     >
       <QueryView query={optionsQuery}>
         {({ timeZones, currencies, phoneRegions }) => (

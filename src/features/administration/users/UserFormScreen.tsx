@@ -45,7 +45,7 @@ export function UserFormScreen({ navigation, route }: ScreenProps<'UserForm'>) {
     },
     resetOptions: { keepDirtyValues: true },
   });
-  const { isDirty, dirtyFields } = form.formState;
+  const { dirtyFields } = form.formState;
   const save = useWrite(
     (values: UserValues) =>
       userId
@@ -71,11 +71,9 @@ export function UserFormScreen({ navigation, route }: ScreenProps<'UserForm'>) {
       title={t(userId ? 'userForm.editTitle' : 'userForm.addTitle')}
       subtitle={user?.name}
       submitLabel={userId ? undefined : t('userForm.add')}
-      onSubmit={form.handleSubmit(save.run)}
+      form={form}
+      save={save}
       canSubmit={Boolean(rolesQuery.currentData && (user || !userId))}
-      isDirty={isDirty}
-      isSubmitting={save.isPending}
-      isSaved={save.isSuccess}
     >
       {!userId && (
         <ListGroup>

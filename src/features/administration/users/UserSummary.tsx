@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { Divider, IconButton, KeyValueRow, Row } from '@/components';
+import { Divider, KeyValueRow } from '@/components';
+import { ContactIconButtons } from '@/features/contacts/ContactIconButtons';
 import { PersonSummary } from '@/features/profile/components/PersonSummary';
 import { formatDate, formatDateTime, toIsoDate } from '@/formatting';
-import { useFeatureEntries } from '@/hooks/useFeatureEntries';
-import { usePhoneCall } from '@/hooks/usePhoneCall';
 import type { User } from '@/services/api/generated';
 
 import { getUserBadge } from './userBadge';
@@ -55,23 +54,12 @@ export function ContactButtons({
 }: {
   user: User;
 }) {
-  const { t } = useTranslation('administration');
-  const contactActions = useFeatureEntries('contactActions');
-  const callPhone = usePhoneCall();
   return (
-    <Row gap="sm">
-      {phone !== null && (
-        <IconButton
-          icon="phone"
-          variant="tinted"
-          label={t('user.call', { name })}
-          onPress={() => callPhone(phone)}
-        />
-      )}
-      {status !== 'deactivated' &&
-        contactActions.map(({ id: actionId, component: ContactAction }) => (
-          <ContactAction key={actionId} userId={id} name={name} />
-        ))}
-    </Row>
+    <ContactIconButtons
+      userId={id}
+      name={name}
+      phone={phone}
+      canMessage={status !== 'deactivated'}
+    />
   );
 }

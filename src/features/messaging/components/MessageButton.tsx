@@ -12,14 +12,14 @@ export function MessageButton({
   userId: string;
   name: string;
 }) {
-  const { t } = useTranslation('messaging');
+  const { t } = useTranslation();
   const directChat = useDirectChat();
   if (userId === useCurrentUser().id) return null;
   return (
     <IconButton
       icon="message-square"
       variant="tinted"
-      label={t('messagePerson', { name })}
+      label={t('contact.messagePerson', { name })}
       onPress={() => directChat.run(userId)}
       requiresConnection
     />

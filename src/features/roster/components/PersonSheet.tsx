@@ -4,19 +4,14 @@ import {
   ActionSheet,
   Badge,
   Banner,
-  Button,
-  ButtonRow,
   QueryView,
   Row,
   SkeletonList,
   Timeline,
   type SheetAction,
 } from '@/components';
-import { useDirectChat } from '@/features/messaging/hooks/useDirectChat';
+import { ContactButtonRow } from '@/features/contacts/ContactButtonRow';
 import { formatTimeRange, joinDetails } from '@/formatting';
-import { usePhoneCall } from '@/hooks/usePhoneCall';
-import { useCurrentUser, useHasPermission } from '@/hooks/useSession';
-import { openScreen } from '@/navigation/navigationRef';
 import { useListShiftClockEventsQuery } from '@/services/api/generated';
 
 import { buildTimelineEntry } from '../clockEventText';
@@ -38,18 +33,7 @@ export function PersonSheet({
   onClose,
 }: PersonSheetProps) {
   const { t } = useTranslation('roster');
-  const { shiftId, userId, phone } = person;
-  const user = useCurrentUser();
-  const isSelf = userId === user.id;
-  // A client's user messages only the event's managers.
-  const canMessage =
-    useHasPermission('messages.send') && user.orgType === 'agency' && !isSelf;
-  const canCall = phone !== null && !isSelf;
-  const callPhone = usePhoneCall();
-  const directChat = useDirectChat((threadId) => {
-    onClose();
-    openScreen('Chat', { threadId });
-  });
+  const { shiftId, userId, name, phone } = person;
   const hasHistory =
     (person.clockInAt !== null && !person.isSavedOnPhone) ||
     person.rejectedAttemptCount > 0;
@@ -61,7 +45,7 @@ export function PersonSheet({
   return (
     <ActionSheet
       isOpen
-      title={person.name}
+      title={name}
       message={joinDetails(
         person.role,
         formatTimeRange(person.start, person.end, clock.timeZone),
@@ -72,30 +56,12 @@ export function PersonSheet({
       <Row>
         <Badge {...getStatusBadge(person, clock.nowMs)} />
       </Row>
-      {(canCall || canMessage) && (
-        <ButtonRow>
-          {canCall && (
-            <Button
-              variant="secondary"
-              size="small"
-              icon="phone"
-              label={t('person.call')}
-              onPress={() => callPhone(phone)}
-            />
-          )}
-          {canMessage && (
-            <Button
-              variant="secondary"
-              size="small"
-              icon="message-square"
-              label={t('person.message')}
-              isLoading={directChat.isPending}
-              requiresConnection
-              onPress={() => directChat.run(userId)}
-            />
-          )}
-        </ButtonRow>
-      )}
+      <ContactButtonRow
+        userId={userId}
+        name={name}
+        phone={phone}
+        onOpenChat={onClose}
+      />
       {person.isSavedOnPhone && (
         <Banner
           tone="violet"

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, IconButton, IconTile, ListRow } from '@/components';
-import { usePhoneCall } from '@/hooks/usePhoneCall';
+import { Avatar, IconTile, ListRow } from '@/components';
+import { CallButton } from '@/features/contacts/CallButton';
 import { sizes, type Tone } from '@/theme';
 
 import type { LocalRosterItem } from '../rosterRules';
@@ -52,7 +52,6 @@ export const RosterRow = memo(function RosterRow({
   onPress,
 }: RosterRowContent & { onPress?: (shiftId: string) => void }) {
   const { t } = useTranslation('roster');
-  const callPhone = usePhoneCall();
   const leading =
     name === null ? (
       <IconTile
@@ -76,13 +75,8 @@ export const RosterRow = memo(function RosterRow({
       warning={warnings}
       badge={urgentPhone ? undefined : { label: statusLabel, tone: statusTone }}
       action={
-        urgentPhone ? (
-          <IconButton
-            variant="tinted"
-            icon="phone"
-            label={t('row.call', { name })}
-            onPress={() => callPhone(urgentPhone)}
-          />
+        urgentPhone && name !== null ? (
+          <CallButton name={name} phone={urgentPhone} />
         ) : undefined
       }
       hasChevron={name === null && onPress !== undefined}

@@ -6,9 +6,9 @@ import {
   IconButton,
   ListGroup,
   ListRow,
-  Row,
   showToast,
 } from '@/components';
+import { ContactIconButtons } from '@/features/contacts/ContactIconButtons';
 import {
   countMinutesBetween,
   formatClockChange,
@@ -16,8 +16,6 @@ import {
   formatDuration,
   joinDetails,
 } from '@/formatting';
-import { useFeatureEntries } from '@/hooks/useFeatureEntries';
-import { usePhoneCall } from '@/hooks/usePhoneCall';
 import type { Shift } from '@/services/api/generated';
 
 /** When, where, what to wear and whom to ask. */
@@ -90,29 +88,13 @@ function ManagerRow({
   manager: Shift['managers'][number];
 }) {
   const { t } = useTranslation('scheduling');
-  const callPhone = usePhoneCall();
-  const contactActions = useFeatureEntries('contactActions');
 
   return (
     <ListRow
       leading={<Avatar name={name} />}
       title={name}
       subtitle={t('detail.manager')}
-      action={
-        <Row gap="sm">
-          {phone !== null && (
-            <IconButton
-              icon="phone"
-              variant="tinted"
-              label={t('detail.call', { name })}
-              onPress={() => callPhone(phone)}
-            />
-          )}
-          {contactActions.map(({ id: actionId, component: ContactAction }) => (
-            <ContactAction key={actionId} userId={id} name={name} />
-          ))}
-        </Row>
-      }
+      action={<ContactIconButtons userId={id} name={name} phone={phone} />}
     />
   );
 }

@@ -1,29 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { Button, ConfirmationSheet } from '@/components';
-import { useConfirmedWrite } from '@/hooks/useConfirmedWrite';
+import type { useConfirmedWrite } from '@/hooks/useConfirmedWrite';
 
 interface DestructiveButtonProps {
   label: string;
   title: string;
   message: string;
   cancelLabel?: string;
-  successMessage: string;
-  write: () => Promise<unknown>;
+  confirmation: ReturnType<typeof useConfirmedWrite>;
 }
 
-/** Deletes or cancels what the screen shows, after a confirmation, and closes the screen. */
+/** Deletes or cancels what the screen shows, after a confirmation. */
 export function DestructiveButton({
   label,
-  successMessage,
-  write,
+  confirmation: { openSheet, sheetProps },
   ...sheetText
 }: DestructiveButtonProps) {
-  const navigation = useNavigation();
-  const { openSheet, sheetProps } = useConfirmedWrite(write, {
-    successMessage,
-    onSuccess: navigation.goBack,
-  });
   return (
     <>
       <Button variant="text" tone="danger" label={label} onPress={openSheet} />

@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, IconButton, ListGroup, ListRow, Section } from '@/components';
+import { Avatar, ListGroup, ListRow, Section } from '@/components';
+import { CallButton } from '@/features/contacts/CallButton';
 import { formatDateTimeRange } from '@/formatting';
-import { usePhoneCall } from '@/hooks/usePhoneCall';
 import { useCurrentUser } from '@/hooks/useSession';
 import type { Event } from '@/services/api/generated';
 
 export function EventFacts({ event }: { event: Event }) {
   const { t } = useTranslation('staffing');
-  const callPhone = usePhoneCall();
   const userId = useCurrentUser().id;
   const { venue } = event;
   const optionalFacts = [
@@ -44,12 +43,7 @@ export function EventFacts({ event }: { event: Event }) {
             subtitle={t('details.manager')}
             action={
               phone && id !== userId ? (
-                <IconButton
-                  icon="phone"
-                  variant="tinted"
-                  label={t('details.call', { name })}
-                  onPress={() => callPhone(phone)}
-                />
+                <CallButton name={name} phone={phone} />
               ) : undefined
             }
           />

@@ -9,6 +9,7 @@ import {
   MultiSelectField,
   Section,
   SelectField,
+  showInvalidFormToast,
   TextField,
 } from '@/components';
 import { addDays, MINUTE_MS, toIsoDate } from '@/formatting';
@@ -29,7 +30,7 @@ import {
 } from '@/services/api/generated';
 
 import { PendingScreen } from '../components/PendingScreen';
-import { buildResolver, showInvalidFormToast } from '../validation';
+import { buildResolver } from '../validation';
 import { EventLinesField } from './EventLinesField';
 import { EventTimeFields } from './EventTimeFields';
 import {
@@ -128,13 +129,8 @@ function EventEditor({
       title={title}
       subtitle={event?.filledCount ? t('eventForm.notifyHint') : undefined}
       submitLabel={t(event ? 'eventForm.save' : 'eventForm.create')}
-      onSubmit={form.handleSubmit(
-        (values) => save.run(values),
-        showInvalidFormToast,
-      )}
-      isDirty={form.formState.isDirty}
-      isSubmitting={save.isPending}
-      isSaved={save.isSuccess}
+      form={form}
+      save={save}
       onSaved={closeForm}
     >
       <TextField

@@ -74,7 +74,7 @@ function LineEditor({ title, event, line }: LineEditorProps) {
     },
   );
 
-  const submit = form.handleSubmit(async (valid) => {
+  const saveUnlessBelowBooked = async (valid: ValidLineValues) => {
     const bookedCount = line ? countBookedShifts(line) : 0;
     if (valid.shiftCount < bookedCount) {
       form.setError('shiftCount', {
@@ -83,7 +83,7 @@ function LineEditor({ title, event, line }: LineEditorProps) {
       return;
     }
     await save.run(valid);
-  });
+  };
 
   const selectPosition = (position: Position | null) => {
     if ((position?.id ?? null) === values.positionId) return;
@@ -98,10 +98,8 @@ function LineEditor({ title, event, line }: LineEditorProps) {
       title={title}
       subtitle={event.name}
       submitLabel={t(line ? 'lineForm.save' : 'lines.add')}
-      onSubmit={submit}
-      isDirty={form.formState.isDirty}
-      isSubmitting={save.isPending}
-      isSaved={save.isSuccess}
+      form={form}
+      save={{ ...save, run: saveUnlessBelowBooked }}
     >
       <Field label={t('lineForm.position')}>
         <Touchable

@@ -34,7 +34,7 @@ export function AssigneeSheet({
   assignee,
   onClose,
 }: AssigneeSheetProps) {
-  const { t } = useTranslation('staffing');
+  const { t } = useTranslation(['staffing', 'common']);
   const navigation = useNavigation();
   const callPhone = usePhoneCall();
   const canInvite = useHasPermission('users.manage');
@@ -88,7 +88,7 @@ export function AssigneeSheet({
             onPress: () => void invite.run(userId),
           },
         phone !== null && {
-          label: t('assignee.call'),
+          label: t('common:contact.call'),
           icon: 'phone',
           onPress: () => callPhone(phone),
         },

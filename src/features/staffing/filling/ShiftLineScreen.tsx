@@ -11,6 +11,7 @@ import {
   Screen,
   StackHeader,
 } from '@/components';
+import { useConfirmedWrite } from '@/hooks/useConfirmedWrite';
 import type { ScreenProps } from '@/navigation/routes';
 import {
   useCancelShiftsMutation,
@@ -65,6 +66,10 @@ function LineBookings({ event, line }: { event: Event; line: ShiftLine }) {
   const [assignee, setAssignee] = useState<Assignee | null>(null);
   const { shiftIds, openShiftIds } = line;
   const [openShiftId] = openShiftIds;
+  const cancellation = useConfirmedWrite(
+    () => cancelShifts({ eventId, shiftBatch: { shiftIds } }).unwrap(),
+    { successMessage: t('line.cancelled'), onSuccess: navigation.goBack },
+  );
   const bookings = roster.currentData?.items.flatMap(
     ({ userId, name, ...item }) =>
       userId !== null && name !== null && shiftIds.includes(item.shiftId)
@@ -142,10 +147,7 @@ function LineBookings({ event, line }: { event: Event; line: ShiftLine }) {
             title={t('line.cancelTitle', { name: formatLineName(line) })}
             message={t('line.cancelMessage')}
             cancelLabel={t('line.keep')}
-            successMessage={t('line.cancelled')}
-            write={() =>
-              cancelShifts({ eventId, shiftBatch: { shiftIds } }).unwrap()
-            }
+            confirmation={cancellation}
           />
         }
       />

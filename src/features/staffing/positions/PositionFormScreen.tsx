@@ -11,6 +11,7 @@ import {
   SwitchField,
   TextField,
 } from '@/components';
+import { useConfirmedWrite } from '@/hooks/useConfirmedWrite';
 import { useCurrentUser } from '@/hooks/useSession';
 import { useWrite } from '@/hooks/useWrite';
 import type { ScreenProps } from '@/navigation/routes';
@@ -83,7 +84,7 @@ function PositionEditor({
   const { t } = useTranslation('staffing');
   const { currency } = useCurrentUser();
   const savePosition = useSavePosition(position?.id);
-  const [deletePosition, deletion] = useDeletePositionMutation();
+  const [deletePosition] = useDeletePositionMutation();
   // The cached position can be older than the one that the refetch returns.
   const form = useForm<PositionValues, unknown, ValidPositionValues>({
     resolver: buildResolver(positionSchema),
@@ -98,6 +99,12 @@ function PositionEditor({
     successMessage: t('positions.saved'),
   });
 
+  const deletion = useConfirmedWrite(
+    async () =>
+      position && deletePosition({ positionId: position.id }).unwrap(),
+    { successMessage: t('positions.deleted') },
+  );
+
   const closeForm = () =>
     !position && save.result && !save.result.isOpenToAll
       ? navigation.replace('PositionMembers', { positionId: save.result.id })
@@ -107,12 +114,9 @@ function PositionEditor({
     <FormScreen
       title={title}
       submitLabel={t('positions.save')}
-      onSubmit={form.handleSubmit((values) => save.run(values))}
-      isDirty={
-        form.formState.isDirty && !deletion.isLoading && !deletion.isSuccess
-      }
-      isSubmitting={save.isPending}
-      isSaved={save.isSuccess}
+      form={form}
+      save={save}
+      isDeleted={deletion.isSuccess}
       onSaved={closeForm}
     >
       <TextField
@@ -162,8 +166,7 @@ function PositionEditor({
           label={t('positions.delete')}
           title={t('deleteTitle', { name: position.name })}
           message={t('positions.deleteMessage')}
-          successMessage={t('positions.deleted')}
-          write={() => deletePosition({ positionId: position.id }).unwrap()}
+          confirmation={deletion}
         />
       )}
     </FormScreen>

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormScreen, Section, SelectField, TextField } from '@/components';
+import { useConfirmedWrite } from '@/hooks/useConfirmedWrite';
 import { useCurrentUser } from '@/hooks/useSession';
 import { useWrite } from '@/hooks/useWrite';
 import type { ScreenProps } from '@/navigation/routes';
@@ -18,7 +19,6 @@ import {
 
 import { DestructiveButton } from '../components/DestructiveButton';
 import { PendingScreen } from '../components/PendingScreen';
-import { showInvalidFormToast } from '../validation';
 import { GeofenceFields } from './GeofenceFields';
 import { buildTimeZoneOptions } from './timeZones';
 import {
@@ -47,7 +47,7 @@ function VenueEditor({ route, navigation, title, venue }: VenueEditorProps) {
   const { t } = useTranslation('staffing');
   const [createVenue] = useCreateVenueMutation();
   const [updateVenue] = useUpdateVenueMutation();
-  const [deleteVenue, deletion] = useDeleteVenueMutation();
+  const [deleteVenue] = useDeleteVenueMutation();
   const storedValues = toVenueValues(venue, useCurrentUser().timeZone);
   // The cached venue can be older than the one that the refetch returns.
   const form = useForm({
@@ -75,6 +75,11 @@ function VenueEditor({ route, navigation, title, venue }: VenueEditorProps) {
     },
   );
 
+  const deletion = useConfirmedWrite(
+    async () => venue && deleteVenue({ venueId: venue.id }).unwrap(),
+    { successMessage: t('venues.deleted') },
+  );
+
   const closeForm = () =>
     route.params?.isForEvent
       ? navigation.popTo(
@@ -88,15 +93,9 @@ function VenueEditor({ route, navigation, title, venue }: VenueEditorProps) {
     <FormScreen
       title={title}
       submitLabel={t('venues.save')}
-      onSubmit={form.handleSubmit(
-        (values) => save.run(values),
-        showInvalidFormToast,
-      )}
-      isDirty={
-        form.formState.isDirty && !deletion.isLoading && !deletion.isSuccess
-      }
-      isSubmitting={save.isPending}
-      isSaved={save.isSuccess}
+      form={form}
+      save={save}
+      isDeleted={deletion.isSuccess}
       onSaved={closeForm}
     >
       <TextField
@@ -135,8 +134,7 @@ function VenueEditor({ route, navigation, title, venue }: VenueEditorProps) {
           label={t('venues.delete')}
           title={t('deleteTitle', { name: venue.name })}
           message={t('venues.deleteMessage')}
-          successMessage={t('venues.deleted')}
-          write={() => deleteVenue({ venueId: venue.id }).unwrap()}
+          confirmation={deletion}
         />
       )}
     </FormScreen>

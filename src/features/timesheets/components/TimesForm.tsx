@@ -49,7 +49,7 @@ export function TimesForm({
     resetOptions: { keepDirtyValues: true },
     resolver: yupResolver(createTimesSchema(shift)),
   });
-  const { control, formState } = form;
+  const { control } = form;
   const times = parseTimes(
     { ...initialValues, ...useWatch({ control }) },
     shift,
@@ -70,10 +70,8 @@ export function TimesForm({
         formatDate(shift.workDate),
       )}
       submitLabel={t(`${purpose}.save`)}
-      onSubmit={form.handleSubmit(saveValues)}
-      isDirty={formState.isDirty}
-      isSubmitting={save.isPending}
-      isSaved={save.isSuccess}
+      form={form}
+      save={{ ...save, run: saveValues }}
     >
       {banner}
       <FiguresCard

@@ -1,9 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
-import { Button, ButtonRow, Stack } from '@/components';
-import { useDirectChat } from '@/features/messaging/hooks/useDirectChat';
-import { usePhoneCall } from '@/hooks/usePhoneCall';
-import { useCurrentUser, useHasPermission } from '@/hooks/useSession';
+import { Stack } from '@/components';
+import { ContactButtonRow } from '@/features/contacts/ContactButtonRow';
 
 import { MemberRow } from './MemberRow';
 import type { TeamMember } from './team';
@@ -15,45 +11,11 @@ export function MemberDetails({
   member: TeamMember;
   nowMs: number;
 }) {
-  const { t } = useTranslation('tracking');
   const { userId, name, phone } = member;
-  const user = useCurrentUser();
-  const callPhone = usePhoneCall();
-  const directChat = useDirectChat();
-  const isOtherUser = userId !== user.id;
-  // A client's user may message only the event's managers.
-  const canMessage =
-    useHasPermission('messages.send') && user.orgType === 'agency';
-
   return (
     <Stack gap="xs">
       <MemberRow member={member} nowMs={nowMs} />
-      {isOtherUser && (
-        <ButtonRow>
-          {phone !== null && (
-            <Button
-              variant="secondary"
-              size="small"
-              icon="phone"
-              label={t('liveMap.call')}
-              accessibilityLabel={t('liveMap.callLabel', { name })}
-              onPress={() => callPhone(phone)}
-            />
-          )}
-          {canMessage && (
-            <Button
-              variant="secondary"
-              size="small"
-              icon="message-square"
-              label={t('liveMap.message')}
-              accessibilityLabel={t('liveMap.messageLabel', { name })}
-              isLoading={directChat.isPending}
-              requiresConnection
-              onPress={() => directChat.run(userId)}
-            />
-          )}
-        </ButtonRow>
-      )}
+      <ContactButtonRow userId={userId} name={name} phone={phone} />
     </Stack>
   );
 }

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, List, Row, type QueryState } from '@/components';
+import { List, type QueryState } from '@/components';
+import { ContactIconButtons } from '@/features/contacts/ContactIconButtons';
 import { formatNumber } from '@/formatting';
-import { useFeatureEntries } from '@/hooks/useFeatureEntries';
-import { usePhoneCall } from '@/hooks/usePhoneCall';
 import { useCurrentUser } from '@/hooks/useSession';
 
 import { MemberRow } from './MemberRow';
@@ -14,30 +13,13 @@ function ContactActions({
 }: {
   member: TeamMember;
 }) {
-  const { t } = useTranslation('tracking');
   const user = useCurrentUser();
-  const callPhone = usePhoneCall();
-  const contactActions = useFeatureEntries('contactActions');
 
   // A client's user has no way to contact staff.
   if (userId === user.id || user.orgType === 'client') {
     return null;
   }
-  return (
-    <Row gap="sm">
-      {phone !== null && (
-        <IconButton
-          icon="phone"
-          variant="tinted"
-          label={t('liveMap.callLabel', { name })}
-          onPress={() => callPhone(phone)}
-        />
-      )}
-      {contactActions.map(({ id, component: ContactAction }) => (
-        <ContactAction key={id} userId={userId} name={name} />
-      ))}
-    </Row>
-  );
+  return <ContactIconButtons userId={userId} name={name} phone={phone} />;
 }
 
 interface TeamListProps {

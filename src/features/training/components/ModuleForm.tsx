@@ -62,10 +62,8 @@ export function ModuleForm({ module, onSaved }: ModuleFormProps) {
     <FormScreen
       title={t(module ? 'form.editTitle' : 'form.newTitle')}
       submitLabel={t('form.save')}
-      onSubmit={form.handleSubmit(save.run)}
-      isDirty={formState.isDirty}
-      isSubmitting={save.isPending}
-      isSaved={save.isSuccess}
+      form={form}
+      save={save}
       onSaved={() => save.result && onSaved(save.result)}
     >
       <TextField

@@ -1,0 +1,5 @@
+export interface Contact {
+  userId: string;
+  name: string;
+  phone: string | null;
+}
