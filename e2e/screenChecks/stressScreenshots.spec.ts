@@ -24,6 +24,17 @@ const VARIANTS = [
   { name: 'large-text', fontScale: 2, options: {} },
 ];
 
+/** Runs in the page. expo-localization reads `hourCycle` from a format without hours, for which Chromium omits it. */
+function exposeHourCycle(): void {
+  const { hourCycle } = new Intl.DateTimeFormat(undefined, {
+    hour: 'numeric',
+  }).resolvedOptions();
+  const { resolvedOptions } = Intl.DateTimeFormat.prototype;
+  Intl.DateTimeFormat.prototype.resolvedOptions = function () {
+    return { hourCycle, ...resolvedOptions.call(this) };
+  };
+}
+
 /** Saves the screen and, if its content scrolls, a taller copy named `<name>-full`. */
 async function saveScreenshots(page: Page, name: string): Promise<void> {
   await page.screenshot({
@@ -50,6 +61,7 @@ for (const { name: variantName, fontScale, options } of VARIANTS) {
     for (const scene of loadScenes()) {
       const name = getSceneName(scene);
       test(`${name} @${variantName}`, async ({ page, openScene }) => {
+        await page.addInitScript(exposeHourCycle);
         await openScene({
           ...scene,
           deviceState: { ...scene.deviceState, fontScale },
