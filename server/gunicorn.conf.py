@@ -14,6 +14,8 @@ workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
 worker_connections = 10_000
 # psycopg chooses how it waits when it is imported, which must be after gevent has patched the worker.
 preload_app = False
+# glibc returns freed blocks of this size to the system, but keeps those of Pillow's default 16 MiB.
+raw_env = ["PILLOW_BLOCK_SIZE=64m"]
 
 # Longer than a reverse proxy's idle timeout, so that the proxy never reuses a connection that is closing.
 keepalive = 75

@@ -19,7 +19,9 @@ def run_in_thread_pool(
         try:
             return function(*args, **kwargs)
         except ApiError as error:
-            return error
+            # The pool keeps its last result, and a traceback holds function's locals, such as a decoded image.
+            error.__cause__ = error.__context__ = None
+            return error.with_traceback(None)
 
     outcome = gevent.get_hub().threadpool.apply(call_function)
     if isinstance(outcome, ApiError):

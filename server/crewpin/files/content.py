@@ -1,33 +1,19 @@
-"""Validation of an upload by its bytes, and removal of image metadata."""
+"""Validation of an upload by its bytes."""
 
-import io
 import mimetypes
 import os
-import warnings
 from enum import StrEnum
+from pathlib import Path
 from typing import IO
 
 import puremagic
-from PIL import Image, ImageOps
 
 from crewpin.core.limits import MAX_FILE_BYTES
-from crewpin.files.errors import (
-    CorruptFileError,
-    FileTooLargeError,
-    ImageTooLargeError,
-    MislabelledFileError,
-    UnsupportedFileTypeError,
-)
+from crewpin.files.errors import CorruptFileError, FileTooLargeError, MislabelledFileError, UnsupportedFileTypeError
+from crewpin.files.images import reencode_image
 
-MAX_IMAGE_PIXELS = 100_000_000
-MAX_STORED_EDGE_PX = 2000
-IMAGE_QUALITY = 88
 SIGNATURE_BYTES = 32
 PDF_TRAILER_BYTES = 2048
-
-# Pillow warns above its setting, and refuses an image of twice that size before it allocates any pixels.
-Image.MAX_IMAGE_PIXELS = MAX_IMAGE_PIXELS // 2
-warnings.filterwarnings("ignore", category=Image.DecompressionBombWarning)
 
 
 class ContentType(StrEnum):
@@ -40,7 +26,7 @@ class ContentType(StrEnum):
 FILE_EXTENSIONS = {ContentType.JPEG: "jpg", ContentType.PNG: "png", ContentType.WEBP: "webp", ContentType.PDF: "pdf"}
 
 
-def sanitize_upload(stream: IO[bytes], *, file_name: str) -> tuple[ContentType, bytes]:
+def sanitize_upload(stream: IO[bytes], *, file_name: str, lock_path: Path) -> tuple[ContentType, bytes]:
     """Return the detected type and the bytes to store, or raise the error that refuses the file."""
     size_bytes = stream.seek(0, os.SEEK_END)
     if size_bytes > MAX_FILE_BYTES:
@@ -54,7 +40,7 @@ def sanitize_upload(stream: IO[bytes], *, file_name: str) -> tuple[ContentType, 
     stream.seek(0)
     if content_type is ContentType.PDF:
         return content_type, _read_complete_pdf(stream)
-    return content_type, _reencode_image(stream, image_format=content_type.name)
+    return content_type, reencode_image(stream, image_format=content_type.name, lock_path=lock_path)
 
 
 def _detect_content_type(signature: bytes) -> ContentType:
@@ -82,28 +68,3 @@ def _read_complete_pdf(stream: IO[bytes]) -> bytes:
     if b"%%EOF" not in content[-PDF_TRAILER_BYTES:]:
         raise CorruptFileError("the PDF has no end-of-file marker")
     return content
-
-
-def _reencode_image(stream: IO[bytes], *, image_format: str) -> bytes:
-    try:
-        image = _decode_image(stream, image_format=image_format)
-    except Image.DecompressionBombError as error:
-        raise ImageTooLargeError(str(error)) from error
-    except (EOFError, OSError, SyntaxError, ValueError) as error:
-        raise CorruptFileError(f"image_format={image_format} cause={error}") from error
-    # Encoders copy comments and colour profiles from info.
-    image.info = {}
-    output = io.BytesIO()
-    image.save(output, image_format, quality=IMAGE_QUALITY)
-    return output.getvalue()
-
-
-def _decode_image(stream: IO[bytes], *, image_format: str) -> Image.Image:
-    """Return the pixels, upright and with no edge longer than MAX_STORED_EDGE_PX."""
-    image = Image.open(stream, formats=[image_format])
-    # draft() lets the JPEG decoder scale down as it reads, which bounds its memory.
-    scale = MAX_STORED_EDGE_PX / max(image.size)
-    image.draft(None, (max(1, int(image.width * scale)), max(1, int(image.height * scale))))
-    image.thumbnail((MAX_STORED_EDGE_PX, MAX_STORED_EDGE_PX))
-    ImageOps.exif_transpose(image, in_place=True)
-    return image.convert("RGBA" if image.has_transparency_data else "RGB")

@@ -8,7 +8,7 @@ from crewpin.core.errors import (
     TooManyRequestsError,
     UnsupportedMediaTypeError,
 )
-from crewpin.core.limits import MAX_FILE_BYTES, MEBIBYTE
+from crewpin.core.limits import MAX_FILE_BYTES, MAX_IMAGE_EDGE_PX, MEBIBYTE
 
 
 class StoredFileNotFoundError(NotFoundError):
@@ -23,6 +23,10 @@ class FileTooLargeError(PayloadTooLargeError):
 class ImageTooLargeError(PayloadTooLargeError):
     code = "image_too_large"
     message = "A photo can be at most 100 megapixels. Choose a smaller one."
+
+
+class ImageEdgeTooLongError(ImageTooLargeError):
+    message = f"A photo can be at most {MAX_IMAGE_EDGE_PX:,} pixels wide or high. Choose a smaller one."
 
 
 class UnsupportedFileTypeError(UnsupportedMediaTypeError):

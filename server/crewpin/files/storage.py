@@ -14,12 +14,17 @@ from crewpin.files.errors import StorageFullError
 logger = logging.getLogger(__name__)
 
 PARTIAL_DIRECTORY_NAME = "partial"
+LOCK_FILE_NAME = "large-images.lock"
 PRIVATE_DIRECTORY_MODE = 0o700
 
 
 def get_file_path(directory: Path, file_id: UUID) -> Path:
     # 256 subdirectories keep each one small.
     return directory / file_id.hex[:2] / file_id.hex
+
+
+def get_lock_path(directory: Path) -> Path:
+    return directory / LOCK_FILE_NAME
 
 
 def write_partial_file(directory: Path, file_id: UUID, content: bytes) -> None:

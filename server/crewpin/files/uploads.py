@@ -70,6 +70,6 @@ def commit_upload(stored_file: StoredFile) -> None:
 
 
 def _sanitize_and_write(stream: IO[bytes], file_name: str, directory: Path, file_id: UUID) -> tuple[ContentType, int]:
-    content_type, content = sanitize_upload(stream, file_name=file_name)
+    content_type, content = sanitize_upload(stream, file_name=file_name, lock_path=storage.get_lock_path(directory))
     storage.write_partial_file(directory, file_id, content)
     return content_type, len(content)

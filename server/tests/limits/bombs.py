@@ -17,11 +17,11 @@ def build_png_chunk(chunk_type, content):
     return struct.pack(">I", len(content)) + chunk_type + content + struct.pack(">I", zlib.crc32(chunk_type + content))
 
 
-def build_blank_png(edge_px):
-    """A complete square image with one bit per pixel."""
-    header = struct.pack(">IIBBBBB", edge_px, edge_px, 1, 0, 0, 0, 0)
-    scanlines = bytes((1 + (edge_px + 7) // 8) * edge_px)
-    chunks = [(b"IHDR", header), (b"IDAT", zlib.compress(scanlines)), (b"IEND", b"")]
+def build_blank_png(width, height, *, is_transparent=False):
+    """A complete greyscale image: one bit per pixel, or 16 with transparency."""
+    bit_depth, colour_type, row_bytes = (8, 4, width * 2) if is_transparent else (1, 0, (width + 7) // 8)
+    header = struct.pack(">IIBBBBB", width, height, bit_depth, colour_type, 0, 0, 0)
+    chunks = [(b"IHDR", header), (b"IDAT", zlib.compress(bytes((1 + row_bytes) * height), 1)), (b"IEND", b"")]
     return b"\x89PNG\r\n\x1a\n" + b"".join(build_png_chunk(*chunk) for chunk in chunks)
 
 

@@ -76,7 +76,7 @@ def test_event_with_a_million_shifts(send_request, create_venue, create_organiza
 @pytest.mark.parametrize(
     "build_image",
     [
-        pytest.param(lambda: bombs.build_blank_png(20_000), id="png"),
+        pytest.param(lambda: bombs.build_blank_png(20_000, 20_000), id="png"),
         pytest.param(lambda: bombs.build_jpeg_declaring(65_000), id="jpeg"),
         pytest.param(lambda: bombs.build_webp_declaring(16_383), id="webp"),
     ],
@@ -85,6 +85,12 @@ def test_image_bomb(send_request, build_image):
     response = send_request("POST", "/files", files={"file": ("photo", build_image())})
 
     assert_refusal(response, 413, "100 megapixels")
+
+
+def test_image_with_an_edge_over_a_million_pixels(send_request):
+    response = send_request("POST", "/files", files={"file": ("photo", bombs.build_blank_png(1, 20_000_000))})
+
+    assert_refusal(response, 413, "1,000,000 pixels")
 
 
 def test_png_text_bomb(send_request):
