@@ -81,6 +81,8 @@ export function buildMissingTimesheet(
     timesheetId: null,
     version: null,
     hours: null,
+    clockIn: null,
+    clockOut: null,
     isAssignee: true,
     ...overrides,
   };

@@ -21,6 +21,7 @@ from crewpin.administration import (
 )
 from crewpin.administration import commands as administration_commands
 from crewpin.administration.imports import routes as user_import_routes
+from crewpin.approvals import routes as approval_routes
 from crewpin.attendance import routes as attendance_routes
 from crewpin.auth import pages as password_pages
 from crewpin.auth import routes as auth_routes
@@ -82,6 +83,7 @@ BLUEPRINTS: list[ApiBlueprint] = [
     availability_routes.blueprint,
     attendance_routes.blueprint,
     timesheet_routes.blueprint,
+    approval_routes.blueprint,
     payroll_routes.run_blueprint,
     payroll_routes.period_blueprint,
     position_routes.blueprint,

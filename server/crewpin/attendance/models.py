@@ -16,6 +16,7 @@ class ClockEvent(Model):
     __tablename__ = "clock_events"
     __table_args__ = (
         Index("ix_clock_events_pending", "at", "id", postgresql_where=text("status = 'pending_confirmation'")),
+        Index("ix_clock_events_conflicting", "shift_id", "user_id", postgresql_where=text("conflict IS NOT NULL")),
     )
 
     shift_id: Mapped[UUID] = mapped_column(ForeignKey("shifts.id"), index=True)

@@ -4,7 +4,7 @@ from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 
 from crewpin.attendance.enums import RejectReason
 from crewpin.attendance.errors import ClockEventNotFoundError, ClockEventNotPendingError
@@ -17,8 +17,11 @@ from crewpin.scheduling.changes import publish_event_change
 from crewpin.scheduling.enums import ClockEventStatus, ShiftStatus
 from crewpin.scheduling.models import Event, Shift
 from crewpin.scheduling.notices import notify_workers
-from crewpin.scheduling.scope import build_event_scope
+from crewpin.scheduling.scope import build_event_scope, lock_shift_in_scope
 from crewpin.timesheets.enums import ClockInBlock
+from crewpin.timesheets.errors import TimesheetExistsError
+from crewpin.timesheets.models import Timesheet
+from crewpin.timesheets.notices import publish_queue_changed
 from crewpin.timesheets.recording import set_clock_in_block
 
 ReviewItem = tuple[ClockEvent, Shift]
@@ -51,6 +54,21 @@ def review_clock_events(
     return [event.id for event, _ in items]
 
 
+def dismiss_unapplied_work(*, shift_id: UUID, user_id: UUID, reason: str, reviewer: ActingUser, now: datetime) -> None:
+    """Reject the clock events of user_id that conflict with the shift, acknowledged ones included."""
+    shift = lock_shift_in_scope(shift_id, user=reviewer)
+    if db.session.scalar(select(exists().where(Timesheet.shift_id == shift_id, Timesheet.user_id == user_id))):
+        raise TimesheetExistsError(f"shift_id={shift_id} user_id={user_id}")
+    query = select(ClockEvent).where(
+        ClockEvent.shift_id == shift_id,
+        ClockEvent.user_id == user_id,
+        ClockEvent.conflict.is_not(None),
+        ClockEvent.status != ClockEventStatus.REJECTED,
+    )
+    items = [(event, shift) for event in db.session.scalars(query)]
+    _review_items(items, reviewer=reviewer, rejection_reason=reason, now=now)
+
+
 def _lock_items(clock_event_ids: Collection[UUID], *, reviewer: ActingUser) -> list[ReviewItem]:
     query = (
         select(ClockEvent, Shift)
@@ -75,11 +93,12 @@ def _review_items(
         worker_ids_by_event_id.setdefault(shift.event_id, []).append(event.user_id)
 
     kind = NotificationKind.CLOCK_IN_REJECTED if rejection_reason else NotificationKind.CLOCK_IN_CONFIRMED
-    notify_workers(
-        [(event.user_id, shift) for event, shift in items], kind=kind, detail=rejection_reason or "", now=now
-    )
+    recipients = list(dict.fromkeys((event.user_id, shift) for event, shift in items))
+    notify_workers(recipients, kind=kind, detail=rejection_reason or "", now=now)
     for event_id, worker_ids in worker_ids_by_event_id.items():
         publish_event_change(event_id, worker_ids)
+    for event_id in {shift.event_id for event, shift in items if event.conflict is not None}:
+        publish_queue_changed(event_id)
 
 
 def _set_decision(event: ClockEvent, *, reviewer: ActingUser, rejection_reason: str | None, now: datetime) -> None:

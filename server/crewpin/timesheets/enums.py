@@ -57,10 +57,3 @@ class HistoryAction(StrEnum):
 class PayLineKind(StrEnum):
     TIMESHEET = "timesheet"
     ADJUSTMENT = "adjustment"
-
-
-class MissingTimesheetState(StrEnum):
-    NO_RECORD = "no_record"
-    CLOCKED_IN = "clocked_in"
-    DRAFT = "draft"
-    REJECTED = "rejected"

@@ -25,7 +25,11 @@ SUBMISSION_REALERT_INTERVAL = timedelta(hours=1)
 def publish_timesheets_changed(timesheets: Collection[Timesheet]) -> None:
     publish_data_changed({timesheet.user_id for timesheet in timesheets}, tags=["Timesheets", "PayPeriods"])
     for event_id in {timesheet.event_id for timesheet in timesheets}:
-        defer_call(_publish_to_event_viewers, event_id)
+        publish_queue_changed(event_id)
+
+
+def publish_queue_changed(event_id: UUID) -> None:
+    defer_call(_publish_to_event_viewers, event_id)
 
 
 def _publish_to_event_viewers(event_id: UUID) -> None:

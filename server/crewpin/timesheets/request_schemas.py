@@ -1,12 +1,10 @@
 from decimal import ROUND_HALF_UP, Decimal
 
-from marshmallow import ValidationError, fields, validate
+from marshmallow import ValidationError, fields
 
 from crewpin.core.pagination import PageQuerySchema
 from crewpin.core.schemas import Instant, Line, Schema, Text
 from crewpin.timesheets.enums import TimesheetStatus
-from crewpin.timesheets.review_queue import MAX_BULK_APPROVAL_COUNT
-from crewpin.timesheets.schemas import TimesheetReferenceSchema
 
 MAX_REASON_LENGTH = 500
 MAX_NOTES_LENGTH = 2000
@@ -24,14 +22,6 @@ class TimesheetListQuerySchema(PageQuerySchema):
     event_id = fields.UUID()
     user_id = fields.UUID()
     to_submit = fields.Boolean(load_default=False, metadata={"description": "Only drafts and rejected timesheets."})
-
-
-class EventFilterSchema(Schema):
-    event_id = fields.UUID()
-
-
-class QueueQuerySchema(PageQuerySchema, EventFilterSchema):
-    pass
 
 
 class TimesheetVersionSchema(Schema):
@@ -70,11 +60,3 @@ class PayAdjustmentCreateSchema(Schema):
     adjustment_id = fields.UUID(data_key="id", metadata={"description": "Set by the client to make a retry safe."})
     hours = fields.Decimal(places=2, rounding=ROUND_HALF_UP, required=True, validate=_validate_adjustment_hours)
     reason = Line(max_length=MAX_REASON_LENGTH, required=True)
-
-
-class BulkApprovalSchema(Schema):
-    timesheets = fields.List(
-        fields.Nested(TimesheetReferenceSchema),
-        required=True,
-        validate=validate.Length(1, MAX_BULK_APPROVAL_COUNT, error="Approve from {min} to {max} timesheets at once."),
-    )

@@ -5,12 +5,12 @@ from flask import Response, jsonify
 
 from crewpin.core.access import get_acting_user, require_permission
 from crewpin.core.blueprint import ApiBlueprint
-from crewpin.core.database import JsonObject, db
+from crewpin.core.database import JsonObject
 from crewpin.core.dependencies import get_now
 from crewpin.core.pagination import build_page_schema, paginate
 from crewpin.core.permissions import Permission
 from crewpin.core.responses import commit_and_respond
-from crewpin.timesheets import approval, editing, listing, request_schemas, review, review_queue, schemas
+from crewpin.timesheets import approval, editing, listing, request_schemas, review, schemas
 from crewpin.timesheets.editing import TimesheetEdit
 
 blueprint = ApiBlueprint("Timesheets", __name__)
@@ -104,45 +104,6 @@ def create_pay_adjustment(values: JsonObject, timesheet_id: UUID) -> Response:
     """Correct an approved timesheet with signed hours, which the next pay run takes as a separate line."""
     approval.add_pay_adjustment(timesheet_id, reviewer=get_acting_user(), now=get_now(), **values)
     return _commit_and_respond(timesheet_id, status=HTTPStatus.CREATED)
-
-
-@blueprint.get("/timesheet-queue")
-@require_permission(Permission.TIMESHEETS_APPROVE)
-@blueprint.arguments(request_schemas.QueueQuerySchema, location="query")
-@blueprint.response(200, build_page_schema(schemas.QueuedTimesheetSchema))
-def list_timesheet_queue(arguments: JsonObject) -> Response:
-    query = review_queue.select_queue(get_acting_user(), event_id=arguments.get("event_id"))
-    return paginate(query, arguments).to_response()
-
-
-@blueprint.get("/timesheet-queue/missing")
-@require_permission(Permission.TIMESHEETS_APPROVE)
-@blueprint.arguments(request_schemas.QueueQuerySchema, location="query")
-@blueprint.response(200, build_page_schema(schemas.MissingTimesheetSchema))
-def list_missing_timesheets(arguments: JsonObject) -> Response:
-    """List the ended shifts that have no submitted timesheet and are not no-shows."""
-    query = review_queue.select_missing_timesheets(get_acting_user(), event_id=arguments.get("event_id"), now=get_now())
-    return paginate(query, arguments).to_response()
-
-
-@blueprint.get("/timesheet-queue/summary")
-@require_permission(Permission.TIMESHEETS_APPROVE)
-@blueprint.arguments(request_schemas.EventFilterSchema, location="query")
-@blueprint.response(200, schemas.TimesheetQueueSummarySchema)
-def get_timesheet_queue_summary(arguments: JsonObject) -> Response:
-    return jsonify(review_queue.summarize_queue(get_acting_user(), event_id=arguments.get("event_id"), now=get_now()))
-
-
-@blueprint.post("/timesheet-queue/approve")
-@require_permission(Permission.TIMESHEETS_APPROVE)
-@blueprint.arguments(request_schemas.BulkApprovalSchema)
-@blueprint.response(200, schemas.BulkApprovalResultSchema)
-def approve_timesheets_as_scheduled(values: JsonObject) -> JsonObject:
-    """Approve several timesheets. Those that need a check, have changed or are out of scope are skipped."""
-    versions_by_id = {reference["id"]: reference["version"] for reference in values["timesheets"]}
-    approved_count = approval.approve_as_scheduled(versions_by_id, reviewer=get_acting_user(), now=get_now())
-    db.session.commit()
-    return {"approved_count": approved_count, "skipped_count": len(versions_by_id) - approved_count}
 
 
 def _commit_and_respond(timesheet_id: UUID, *, status: HTTPStatus = HTTPStatus.OK) -> Response:

@@ -1,13 +1,7 @@
 from marshmallow import fields
 
 from crewpin.core.schemas import Instant, Schema
-from crewpin.timesheets.enums import (
-    ClockInBlock,
-    HistoryAction,
-    MissingTimesheetState,
-    TimesheetFlag,
-    TimesheetStatus,
-)
+from crewpin.timesheets.enums import ClockInBlock, HistoryAction, TimesheetFlag, TimesheetStatus
 
 
 class WorkedShiftSchema(Schema):
@@ -77,43 +71,3 @@ class TimesheetSummarySchema(Schema):
     submitted_hours = fields.Float(required=True)
     unpaid_count = fields.Integer(required=True)
     unpaid_hours = fields.Float(required=True)
-
-
-class QueuedTimesheetSchema(TimesheetSchema):
-    needs_check = fields.Boolean(required=True)
-
-
-class MissingTimesheetSchema(WorkedShiftSchema):
-    state = fields.Enum(MissingTimesheetState, by_value=True, required=True)
-    timesheet_id = fields.UUID(required=True, allow_none=True)
-    version = fields.Integer(required=True, allow_none=True)
-    hours = fields.Float(required=True, allow_none=True)
-    is_assignee = fields.Boolean(required=True, metadata={"description": "False for a former assignee of the shift."})
-
-
-class TimesheetReferenceSchema(Schema):
-    id = fields.UUID(required=True)
-    version = fields.Integer(required=True)
-
-
-class QueueCountsSchema(Schema):
-    needs_check_count = fields.Integer(required=True)
-    as_scheduled_count = fields.Integer(required=True)
-    missing_count = fields.Integer(required=True)
-
-
-class TimesheetQueueEventSchema(QueueCountsSchema):
-    id = fields.UUID(required=True)
-    name = fields.String(required=True)
-    start = Instant(required=True)
-    time_zone = fields.String(required=True)
-
-
-class TimesheetQueueSummarySchema(QueueCountsSchema):
-    as_scheduled = fields.List(fields.Nested(TimesheetReferenceSchema), required=True)
-    events = fields.List(fields.Nested(TimesheetQueueEventSchema), required=True)
-
-
-class BulkApprovalResultSchema(Schema):
-    approved_count = fields.Integer(required=True)
-    skipped_count = fields.Integer(required=True)

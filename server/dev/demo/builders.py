@@ -63,7 +63,7 @@ def add_shift(event: Event, role: str, user: User | None, **values: Any) -> Shif
 
 
 def add_clock_event(shift: Shift, event_type: ClockEventType, *, at: datetime, distance_m: int, **values: Any) -> None:
-    """Store a clock event distance_m north of the venue and, unless it is rejected, apply it to shift."""
+    """Store a clock event distance_m north of the venue and, unless it is rejected or conflicts, apply it to shift."""
     venue = db.session.scalars(select(Venue).join(Event).where(Event.id == shift.event_id)).one()
     defaults: dict[str, object] = {
         "lat": venue.lat + distance_m / METRES_PER_DEGREE_OF_LATITUDE,
@@ -84,7 +84,7 @@ def add_clock_event(shift: Shift, event_type: ClockEventType, *, at: datetime, d
         **{**defaults, **values},
     )
     db.session.add(clock_event)
-    if clock_event.status is ClockEventStatus.REJECTED:
+    if clock_event.status is ClockEventStatus.REJECTED or clock_event.conflict:
         return
     if event_type is ClockEventType.IN:
         shift.status, shift.clock_in_at, shift.clock_in_status = ShiftStatus.IN_PROGRESS, at, clock_event.status

@@ -6,7 +6,7 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 
-from crewpin.attendance.enums import ClockEventType
+from crewpin.attendance.enums import ClockEventConflict, ClockEventType
 from crewpin.core.database import db
 from crewpin.scheduling.enums import ClockEventStatus, ShiftStatus
 from crewpin.scheduling.local_time import compute_work_date
@@ -92,6 +92,14 @@ def _seed_review_queue(context: DemoContext, *, day: date) -> None:
     add_shift(event, "Host", next(crew))
     add_shift(event, "Host", next(crew), no_show_at=event.start + timedelta(hours=1))
     add_shift(event, "Host", next(crew), status=ShiftStatus.CANCELLED)
+    _add_unapplied_work(event, next(crew))
+
+
+def _add_unapplied_work(event: Event, user: User) -> None:
+    shift = add_shift(event, "Host", user, status=ShiftStatus.CANCELLED)
+    queued: dict[str, Any] = {"distance_m": 45, "offline": True, "conflict": ClockEventConflict.SHIFT_CANCELLED}
+    add_clock_event(shift, ClockEventType.IN, at=shift.start - timedelta(minutes=6), **queued)
+    add_clock_event(shift, ClockEventType.OUT, at=shift.start + timedelta(hours=3, minutes=10), **queued)
 
 
 def _add_corrected_timesheet(event: Event, user: User) -> None:

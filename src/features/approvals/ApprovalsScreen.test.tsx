@@ -230,6 +230,45 @@ test('a former assignee cannot be marked as a no-show', async () => {
   expect(screen.queryByText('Mark as no-show')).toBeNull();
 });
 
+describe('offline work on a cancelled shift', () => {
+  const unappliedWork = buildMissingTimesheet({
+    state: 'shift_cancelled',
+    clockIn: '2027-01-05T08:54:00.000Z',
+    clockOut: '2027-01-05T12:10:00.000Z',
+  });
+
+  test('gets a timesheet with the clocked times', async () => {
+    const { server } = await renderAsManager({ missing: [unappliedWork] });
+    server.on('POST /timesheets', FLAGGED);
+    await pressButton(/Maya Rossi/);
+    await pressButton(/Add timesheet/);
+    fireEvent.changeText(await screen.findByLabelText('Reason'), 'Worked');
+
+    await pressButton('Save timesheet');
+
+    await expectRequestBody(server, 'POST /timesheets', {
+      clockIn: unappliedWork.clockIn,
+      clockOut: unappliedWork.clockOut,
+    });
+  });
+
+  test('is dismissed with a reason', async () => {
+    const { server } = await renderAsManager({ missing: [unappliedWork] });
+    server.on('POST /timesheet-queue/dismiss', null);
+    await pressButton(/Maya Rossi/);
+    await pressButton('Dismiss without pay');
+    fireEvent.changeText(await screen.findByLabelText('Reason'), 'Sent home');
+
+    await pressButton('Dismiss without pay');
+
+    await expectRequestBody(server, 'POST /timesheet-queue/dismiss', {
+      shiftId: 'shift-1',
+      userId: unappliedWork.userId,
+      reason: 'Sent home',
+    });
+  });
+});
+
 test('a reviewer is told when the times of the open timesheet change', async () => {
   const app = await renderAsManager({
     route: ['Timesheet', { timesheetId: 'timesheet-1' }],

@@ -3,7 +3,7 @@ import { useCreateTimesheetMutation } from '@/services/api/generated';
 
 import { TimesForm } from './components/TimesForm';
 
-/** Records time that was never clocked. The form starts with the scheduled times. */
+/** The form starts with the clocked times where there are any, and otherwise with the scheduled ones. */
 export function AddTimesheetScreen({ route }: ScreenProps<'AddTimesheet'>) {
   const { shift } = route.params;
   const { shiftId, userId } = shift;
@@ -13,8 +13,8 @@ export function AddTimesheetScreen({ route }: ScreenProps<'AddTimesheet'>) {
       purpose="add"
       shift={shift}
       workedTime={{
-        clockIn: shift.scheduledStart,
-        clockOut: shift.scheduledEnd,
+        clockIn: shift.clockIn ?? shift.scheduledStart,
+        clockOut: shift.clockOut ?? shift.scheduledEnd,
         breakMin: shift.scheduledBreakMin,
       }}
       rateCents={null}

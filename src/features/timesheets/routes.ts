@@ -14,7 +14,8 @@ type UnrecordedShift = Pick<
   | 'scheduledStart'
   | 'scheduledEnd'
   | 'scheduledBreakMin'
->;
+> &
+  Partial<Pick<MissingTimesheet, 'clockIn' | 'clockOut'>>;
 
 declare module '@/navigation/routes' {
   interface RootParamList {

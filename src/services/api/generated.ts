@@ -1032,6 +1032,17 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Timesheets"],
       }),
+      dismissMissingTimesheet: build.mutation<
+        DismissMissingTimesheetApiResponse,
+        DismissMissingTimesheetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/timesheet-queue/dismiss`,
+          method: "POST",
+          body: queryArg.dismissal,
+        }),
+        invalidatesTags: ["Timesheets"],
+      }),
       listPayRuns: build.query<ListPayRunsApiResponse, ListPayRunsApiArg>({
         query: (queryArg) => ({
           url: `/pay-runs`,
@@ -2362,6 +2373,10 @@ export type ApproveTimesheetsAsScheduledApiResponse =
   /** status 200 OK */ BulkApprovalResult;
 export type ApproveTimesheetsAsScheduledApiArg = {
   bulkApproval: BulkApproval;
+};
+export type DismissMissingTimesheetApiResponse = unknown;
+export type DismissMissingTimesheetApiArg = {
+  dismissal: Dismissal;
 };
 export type ListPayRunsApiResponse = /** status 200 OK */ PayRunPage;
 export type ListPayRunsApiArg = {
@@ -3916,10 +3931,20 @@ export type MissingTimesheet = {
   scheduledStart: string;
   scheduledEnd: string;
   scheduledBreakMin: number;
-  state: "no_record" | "clocked_in" | "draft" | "rejected";
+  state:
+    | "no_record"
+    | "clocked_in"
+    | "draft"
+    | "rejected"
+    | "shift_cancelled"
+    | "shift_reassigned";
   timesheetId: string | null;
   version: number | null;
   hours: number | null;
+  /** Set only for unapplied work. */
+  clockIn: string | null;
+  /** Set only for unapplied work. */
+  clockOut: string | null;
   /** False for a former assignee of the shift. */
   isAssignee: boolean;
 };
@@ -3953,6 +3978,11 @@ export type BulkApprovalResult = {
 };
 export type BulkApproval = {
   timesheets: TimesheetReference[];
+};
+export type Dismissal = {
+  shiftId: string;
+  userId: string;
+  reason: string;
 };
 export type PayRun = {
   from: string;
@@ -4887,6 +4917,7 @@ export const {
   useGetTimesheetQueueSummaryQuery,
   useLazyGetTimesheetQueueSummaryQuery,
   useApproveTimesheetsAsScheduledMutation,
+  useDismissMissingTimesheetMutation,
   useListPayRunsQuery,
   useLazyListPayRunsQuery,
   useCreatePayRunMutation,

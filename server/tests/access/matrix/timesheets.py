@@ -32,6 +32,12 @@ ENTRIES = [
         # Bulk approval skips what it cannot approve.
         out_of_scope_statuses=(200,),
     ),
+    Entry(
+        "POST /timesheet-queue/dismiss",
+        "manager",
+        "timesheets.approve",
+        {"shiftId": "$missed_shift", "userId": "$colleague", **REASON},
+    ),
     Entry("GET /pay-runs", "admin", "payroll.run"),
     Entry(f"GET /pay-runs/preview?{RUN_QUERY}", "admin", "payroll.run"),
     Entry(f"GET /pay-runs/preview/shifts?{RUN_QUERY}&state=to_be_paid", "admin", "payroll.run"),

@@ -17,11 +17,16 @@ import { openScreen } from '@/navigation/navigationRef';
 import type { MissingTimesheet } from '@/services/api/generated';
 import type { Tone } from '@/theme';
 
+import { describeClockedTimes, isUnappliedWork } from '../unappliedWork';
+import { DismissalSheet } from './DismissalSheet';
+
 const STATE_TONES: Record<MissingTimesheet['state'], Tone> = {
   no_record: 'danger',
   clocked_in: 'primary',
   draft: 'warning',
   rejected: 'neutral',
+  shift_cancelled: 'danger',
+  shift_reassigned: 'danger',
 };
 
 /** The actions that lead to a submitted timesheet. */
@@ -45,7 +50,9 @@ function useResolvingActions(shift: MissingTimesheet): (SheetAction | false)[] {
     return [
       {
         label: t('timesheets:add.title'),
-        description: t('missing.addHint'),
+        description: t(
+          isUnappliedWork(shift) ? 'unapplied.addHint' : 'missing.addHint',
+        ),
         icon: 'plus',
         requiresConnection: true,
         onPress: () => openScreen('AddTimesheet', { shift }),
@@ -71,16 +78,19 @@ function useResolvingActions(shift: MissingTimesheet): (SheetAction | false)[] {
   ];
 }
 
-/** An ended shift that has no submitted timesheet. */
+/** A shift that may be owed pay and has no submitted timesheet. */
 export function MissingTimesheetRow({ shift }: { shift: MissingTimesheet }) {
   const { t } = useTranslation(['approvals', 'timesheets']);
-  const [openSheet, setOpenSheet] = useState<'actions' | 'noShow' | null>(null);
+  const [openSheet, setOpenSheet] = useState<
+    'actions' | 'noShow' | 'dismissal' | null
+  >(null);
   const resolvingActions = useResolvingActions(shift);
   const { userName, state } = shift;
   // A no-show is marked on the shift, so it would apply to the current assignee.
   const canMarkNoShow =
     useHasPermission('attendance.confirm') &&
     shift.isAssignee &&
+    !isUnappliedWork(shift) &&
     state !== 'clocked_in';
   const closeSheet = () => setOpenSheet(null);
 
@@ -89,7 +99,10 @@ export function MissingTimesheetRow({ shift }: { shift: MissingTimesheet }) {
       <ListRow
         leading={<Avatar name={userName} />}
         title={userName}
-        subtitle={joinDetails(shift.role, describeSchedule(shift))}
+        subtitle={joinDetails(
+          shift.role,
+          describeClockedTimes(shift) ?? describeSchedule(shift),
+        )}
         badge={{
           label: t(`missing.states.${state}`),
           tone: STATE_TONES[state],
@@ -115,10 +128,20 @@ export function MissingTimesheetRow({ shift }: { shift: MissingTimesheet }) {
             requiresConnection: true,
             onPress: () => setOpenSheet('noShow'),
           },
+          isUnappliedWork(shift) && {
+            label: t('unapplied.dismiss'),
+            icon: 'x-circle',
+            isDestructive: true,
+            requiresConnection: true,
+            onPress: () => setOpenSheet('dismissal'),
+          },
         ]}
       />
       {openSheet === 'noShow' && (
         <NoShowSheet shift={shift} onClose={closeSheet} />
+      )}
+      {openSheet === 'dismissal' && (
+        <DismissalSheet shift={shift} onClose={closeSheet} />
       )}
     </>
   );

@@ -1,21 +1,20 @@
-"""What a reviewer has to deal with: submitted timesheets, and ended shifts that have none."""
+"""What a reviewer has to deal with: submitted timesheets, and work that has none."""
 
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Subquery, Text, case, cast, exists, func, null, select, union_all
+from sqlalchemy import func, null, select, union_all
 
+from crewpin.approvals.missing import build_missing_subquery
 from crewpin.core.access import ActingUser
 from crewpin.core.database import JsonObject, db
 from crewpin.core.pagination import AnySelect
 from crewpin.core.serialization import serialize_rows
-from crewpin.scheduling.enums import ShiftStatus
 from crewpin.scheduling.models import Event, Shift, Venue
 from crewpin.scheduling.scope import build_event_scope
-from crewpin.timesheets.enums import MissingTimesheetState
 from crewpin.timesheets.listing import select_timesheet_columns
 from crewpin.timesheets.models import Timesheet
-from crewpin.timesheets.queries import IS_AWAITING_SUBMISSION, build_needs_check, build_queue_scope
+from crewpin.timesheets.queries import build_needs_check, build_queue_scope
 from crewpin.users.models import User
 
 MAX_BULK_APPROVAL_COUNT = 5000
@@ -31,7 +30,7 @@ def select_queue(reviewer: ActingUser, *, event_id: UUID | None) -> AnySelect:
 
 
 def select_missing_timesheets(reviewer: ActingUser, *, event_id: UUID | None, now: datetime) -> AnySelect:
-    missing = _build_missing_subquery(now)
+    missing = build_missing_subquery(now)
     is_assignee = Shift.user_id.is_not_distinct_from(missing.c.user_id).label("is_assignee")
     query = (
         select(missing, is_assignee, User.name.label("user_name"), Event.name.label("event_name"), Venue.time_zone)
@@ -51,7 +50,7 @@ def summarize_queue(reviewer: ActingUser, *, event_id: UUID | None, now: datetim
     """The counts are for event_id if it is given. "events" always has every event with something to review."""
     queue_scope = build_queue_scope(reviewer)
     needs_check = build_needs_check(reviewer)
-    missing = _build_missing_subquery(now)
+    missing = build_missing_subquery(now)
     items = union_all(
         select(Timesheet.event_id, needs_check.label("needs_check")).where(queue_scope),
         select(missing.c.event_id, null()),
@@ -84,44 +83,3 @@ def summarize_queue(reviewer: ActingUser, *, event_id: UUID | None, now: datetim
         "asScheduled": serialize_rows(db.session.execute(as_scheduled.limit(MAX_BULK_APPROVAL_COUNT)).all()),
         "events": serialize_rows(event_rows),
     }
-
-
-def _build_missing_subquery(now: datetime) -> Subquery:
-    unsubmitted_timesheets = select(
-        Timesheet.shift_id,
-        Timesheet.user_id,
-        Timesheet.event_id,
-        Timesheet.role,
-        Timesheet.work_date,
-        Timesheet.scheduled_start,
-        Timesheet.scheduled_end,
-        Timesheet.scheduled_break_min,
-        cast(Timesheet.status, Text).label("state"),
-        Timesheet.id.label("timesheet_id"),
-        Timesheet.version,
-        Timesheet.hours,
-    ).where(IS_AWAITING_SUBMISSION)
-    # A completed shift always has a timesheet, so the shifts of the past need not be read.
-    shifts_without_timesheet = select(
-        Shift.id,
-        Shift.user_id,
-        Shift.event_id,
-        Shift.role,
-        Shift.work_date,
-        Shift.start,
-        Shift.end,
-        Shift.break_min,
-        case(
-            (Shift.status == ShiftStatus.IN_PROGRESS, MissingTimesheetState.CLOCKED_IN.value),
-            else_=MissingTimesheetState.NO_RECORD.value,
-        ),
-        null(),
-        null(),
-        null(),
-    ).where(
-        Shift.status.in_([ShiftStatus.ASSIGNED, ShiftStatus.IN_PROGRESS]),
-        Shift.end <= now,
-        Shift.no_show_at.is_(None),
-        ~exists().where(Timesheet.shift_id == Shift.id, Timesheet.user_id == Shift.user_id),
-    )
-    return union_all(unsubmitted_timesheets, shifts_without_timesheet).subquery()
