@@ -83,7 +83,9 @@ def add_pay_adjustment(
             f"hours={hours} net_hours={net_hours}", message=f"You can take off at most {net_hours} hours."
         )
 
-    line = build_adjustment_line(timesheet, line_id=adjustment_id or uuid4(), hours=hours, reason=reason, now=now)
+    line = build_adjustment_line(
+        timesheet, stored_lines=lines, line_id=adjustment_id or uuid4(), hours=hours, reason=reason, now=now
+    )
     with translate_constraint_errors({"pk_pay_lines": errors.AdjustmentIdConflictError}):
         db.session.add(line)
     changes.add_history_entry(

@@ -41,12 +41,15 @@ def build_timesheet_lines(timesheets: Sequence[Timesheet], *, now: datetime) -> 
 
 
 def build_adjustment_line(
-    timesheet: Timesheet, *, line_id: UUID, hours: Decimal, reason: str, now: datetime
+    timesheet: Timesheet, *, stored_lines: Sequence[PayLine], line_id: UUID, hours: Decimal, reason: str, now: datetime
 ) -> PayLine:
+    """The amount brings the sum of stored_lines to the value of the net hours, so rounding never accumulates."""
+    net_hours = hours + sum(stored.hours for stored in stored_lines)
+    stored_cents = sum(stored.amount_cents for stored in stored_lines)
     (line,) = build_timesheet_lines([timesheet], now=now)
     line.id = line_id
     line.kind = PayLineKind.ADJUSTMENT
     line.hours = hours
-    line.amount_cents = calculate_amount_cents(hours, timesheet.rate_cents)
+    line.amount_cents = calculate_amount_cents(net_hours, timesheet.rate_cents) - stored_cents
     line.reason = reason
     return line

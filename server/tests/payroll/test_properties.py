@@ -48,6 +48,8 @@ class Scenario:
         self.client = client
         self.timesheet_ids = [str(timesheet.id) for timesheet in timesheets]
         self.owed_lines = Counter()
+        self.net_hours = Counter()
+        self.net_cents = Counter()
 
     def apply(self, name, index, body):
         runs = self.client.get("/pay-runs").json["items"]
@@ -64,7 +66,10 @@ class Scenario:
         response = self.client.post(f"/timesheets/{timesheet_id}/{name}", json=body)
         if name in ("approve", "pay-adjustments") and response.status_code < 300:
             hours = body.get("hours", response.json["hours"])
-            amount_cents = int((Decimal(str(hours)) * response.json["rateCents"]).quantize(1, ROUND_HALF_UP))
+            self.net_hours[timesheet_id] += Decimal(str(hours))
+            net_cents = int((self.net_hours[timesheet_id] * response.json["rateCents"]).quantize(1, ROUND_HALF_UP))
+            amount_cents = net_cents - self.net_cents[timesheet_id]
+            self.net_cents[timesheet_id] = net_cents
             self.owed_lines[timesheet_id, hours, amount_cents] += 1
 
     def load_periods(self, pay_run):

@@ -3,7 +3,8 @@ from uuid import uuid4
 import pytest
 
 from crewpin.timesheets.models import PayLine
-from tests.support.database import count_rows
+from crewpin.timesheets.pay_lines import build_timesheet_lines
+from tests.support.database import count_rows, load_all, save
 
 
 @pytest.fixture
@@ -65,3 +66,25 @@ def test_own_pay_cannot_be_adjusted_while_someone_else_could(post_adjustment, cr
     create_admin()
 
     assert post_adjustment(create_timesheet(user=manager, status="approved"), hours=1).status_code == 403
+
+
+@pytest.mark.parametrize(
+    ("all_hours", "expected_cents"),
+    [([-0.01, -0.01, -7.98], 0), ([0.01, 0.01, -0.02], 12400), ([0.01, 0.01], 12431)],
+    ids=["reversed", "restored", "increased"],
+)
+def test_amounts_sum_to_the_value_of_the_net_hours(post_adjustment, approved, all_hours, expected_cents):
+    for hours in all_hours:
+        post_adjustment(approved, hours=hours)
+
+    assert sum(line.amount_cents for line in load_all(PayLine)) == expected_cents
+
+
+def test_next_adjustment_settles_a_stored_rounding_difference(post_adjustment, approved, clock):
+    (stored_line,) = build_timesheet_lines([approved], now=clock.now)
+    stored_line.kind, stored_line.hours, stored_line.amount_cents = "adjustment", -1, -1551
+    save(stored_line)
+
+    post_adjustment(approved, hours=-7)
+
+    assert sorted(line.amount_cents for line in load_all(PayLine)) == [-10849, -1551, 12400]
