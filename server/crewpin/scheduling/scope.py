@@ -1,9 +1,10 @@
 """Who may see an event."""
 
 from collections.abc import Collection
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, or_, select, true
+from sqlalchemy import ColumnElement, CompoundSelect, Uuid, bindparam, or_, select, true
 
 from crewpin.core.access import ActingUser
 from crewpin.core.bulk import match_any_id
@@ -47,6 +48,13 @@ def list_event_manager_ids(event_id: UUID) -> list[UUID]:
 
 def list_event_viewer_ids(event_id: UUID, permission: Permission = Permission.EVENTS_VIEW) -> list[UUID]:
     """List the active users who have permission and whose scope includes the event."""
+    return list(db.session.scalars(_select_event_viewer_ids(permission), {"event_id": event_id}))
+
+
+# Built once per permission, because every live update runs it.
+@cache
+def _select_event_viewer_ids(permission: Permission) -> CompoundSelect[UUID]:
+    event_id = bindparam("event_id", type_=Uuid)
     manager_ids = select(EventManager.user_id).where(EventManager.event_id == event_id)
     client_ids = (
         select(Event.org_id)
@@ -58,7 +66,7 @@ def list_event_viewer_ids(event_id: UUID, permission: Permission = Permission.EV
         or_(User.id.in_(manager_ids), User.org_id.in_(client_ids))
     )
     agency_wide_users = select_user_ids_with_permission(permission, Permission.EVENTS_ALL)
-    return list(db.session.scalars(event_users.union(agency_wide_users)))
+    return event_users.union(agency_wide_users)
 
 
 def list_event_contact_ids(event_id: UUID) -> list[UUID]:
