@@ -1,13 +1,10 @@
 """The application factory."""
 
-from pathlib import Path
-
 import jwt
 import orjson
 from flask import Flask
 from flask_jwt_extended import JWTManager
 from flask_mail import Mail
-from flask_migrate import Migrate
 from flask_smorest import Api
 from werkzeug.middleware.proxy_fix import ProxyFix
 
@@ -57,7 +54,6 @@ from crewpin.tracking import routes as tracking_routes
 from crewpin.training import assignment_routes, module_routes
 from crewpin.users import routes as profile_routes
 
-MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 # The default random_page_cost models a spinning disk, and makes PostgreSQL scan a whole table to join one page of rows.
 # JIT compilation and parallel workers take longer to start than a request's queries take to run.
 CONNECTION_OPTIONS = "-c timezone=UTC -c random_page_cost=1.1 -c jit=off -c max_parallel_workers_per_gather=0"
@@ -116,7 +112,6 @@ def create_app(config: Config, dependencies: Dependencies) -> Flask:
         app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
 
     db.init_app(app)
-    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     JWTManager(app)
     Mail(app)
     init_deferred_calls(app)

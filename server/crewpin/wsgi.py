@@ -3,6 +3,8 @@
 import os
 import sys
 
+import click
+
 from crewpin.app import create_app
 from crewpin.config import ConfigError, load_config
 from crewpin.core.dependencies import Dependencies, read_system_clock
@@ -23,3 +25,9 @@ dependencies = Dependencies(
     push_sender=RelayPushSender(config.push_relay_url) if config.push_relay_url else None,
 )
 app = create_app(config, dependencies)
+
+# Only the flask command migrates. Alembic would add 10 MB to each gunicorn worker.
+if click.get_current_context(silent=True):
+    from crewpin.migration_commands import init_migrations
+
+    init_migrations(app)

@@ -12,6 +12,7 @@ from crewpin.config import load_config
 from crewpin.core.dependencies import Dependencies
 from crewpin.core.jobs import Job
 from crewpin.jobs import JOBS
+from crewpin.migration_commands import init_migrations
 from dev.clock import OffsetClock, create_clock_blueprint
 from dev.commands import prepare_database
 from dev.databases import DEFAULT_DATABASE_URL
@@ -42,6 +43,7 @@ app = create_app(
     load_config({**DEFAULT_SETTINGS, **os.environ}),
     Dependencies(clock=clock, mail_sender=recorder, sms_sender=recorder, push_sender=recorder),
 )
+init_migrations(app)
 app.register_blueprint(create_clock_blueprint(clock))
 app.register_blueprint(create_delivery_blueprint(recorder))
 app.cli.add_command(prepare_database)

@@ -14,6 +14,7 @@ from crewpin.config import Config
 from crewpin.core.database import db
 from crewpin.core.deferred import get_deferred_calls
 from crewpin.core.dependencies import Dependencies
+from crewpin.migration_commands import init_migrations
 from crewpin.users.sessions import create_session
 from dev.databases import create_temporary_database
 from dev.recorders import DeliveryRecorder
@@ -51,6 +52,7 @@ def dependencies(tmp_path_factory):
 @pytest.fixture(scope="session")
 def migrated_app(config, dependencies):
     app = create_app(config, dependencies)
+    init_migrations(app)
     app.testing = True
     app.test_client_class = ValidatingClient
     with app.app_context():

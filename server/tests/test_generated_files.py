@@ -12,6 +12,7 @@ from sqlalchemy import inspect
 
 from crewpin.app import create_app
 from crewpin.core.database import Base, db
+from crewpin.migration_commands import init_migrations
 from dev.databases import create_temporary_database
 from tests.support.client import get_openapi_document
 
@@ -35,8 +36,9 @@ def test_models_match_the_migrations(app):
 def test_every_migration_can_be_reverted(config, dependencies):
     with (
         create_temporary_database("crewpin_test") as database_url,
-        create_app(replace(config, database_url=database_url), dependencies).app_context(),
+        create_app(replace(config, database_url=database_url), dependencies).app_context() as context,
     ):
+        init_migrations(context.app)
         flask_migrate.upgrade()
         flask_migrate.downgrade(revision="base")
         table_names = inspect(db.engine).get_table_names()

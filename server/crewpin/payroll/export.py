@@ -9,8 +9,6 @@ from decimal import Decimal
 from enum import StrEnum
 from zoneinfo import ZoneInfo
 
-from xlsxwriter import Workbook
-
 from crewpin.payroll.formatting import convert_cents_to_amount
 from crewpin.payroll.statement import StatementLine
 from crewpin.timesheets.enums import PayLineKind
@@ -66,6 +64,9 @@ def _render_csv(lines: Iterable[StatementLine], *, currency: str) -> bytes:
 
 
 def _render_xlsx(lines: Iterable[StatementLine], *, currency: str) -> bytes:
+    # Imported on first use, to keep it out of an idle worker.
+    from xlsxwriter import Workbook  # noqa: PLC0415
+
     output = io.BytesIO()
     with Workbook(output, {"constant_memory": True}) as workbook:
         formats_by_type = {

@@ -32,7 +32,7 @@ def init_sockets(app: Flask) -> None:
         # The ticket authenticates the socket. No cookie does, so another origin gains nothing.
         "cors_allowed_origins": "*",
         # gevent's own classes take less memory per socket than the patched ones of threading.
-        "thread_class": lambda target: Greenlet(target),
+        "thread_class": lambda target: Greenlet(run=target),
         "event_class": Event,
     }
     app.extensions["crewpin.socket_hub"] = SocketHub(app)

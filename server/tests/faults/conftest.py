@@ -9,6 +9,7 @@ from crewpin.app import create_app
 from crewpin.config import Config
 from crewpin.core.database import db
 from crewpin.core.deferred import get_deferred_calls
+from crewpin.migration_commands import init_migrations
 from dev.processes import run_gunicorn
 from tests.faults.cluster import run_scratch_cluster
 from tests.faults.receivers import Receivers
@@ -50,6 +51,7 @@ def config(cluster, receivers, tmp_path):
 @pytest.fixture
 def migrated_app(config, dependencies):
     app = create_app(config, dependencies)
+    init_migrations(app)
     with app.app_context():
         flask_migrate.upgrade()
         get_deferred_calls().delay_s = 3600
