@@ -5,7 +5,6 @@ import orjson
 from flask import Flask
 from flask_jwt_extended import JWTManager
 from flask_mail import Mail
-from flask_smorest import Api
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from crewpin.administration import (
@@ -31,7 +30,6 @@ from crewpin.core.dependencies import Dependencies
 from crewpin.core.error_handlers import register_error_handlers
 from crewpin.core.http import add_response_headers, yield_to_waiting_requests
 from crewpin.core.limits import MAX_REQUEST_BYTES
-from crewpin.core.schemas import ErrorSchema
 from crewpin.core.serialization import OrjsonProvider, encode_json
 from crewpin.dashboard import routes as dashboard_routes
 from crewpin.diagnostics import routes as diagnostics_routes
@@ -97,10 +95,6 @@ BLUEPRINTS: list[ApiBlueprint] = [
 ]
 
 
-class CrewpinApi(Api):
-    ERROR_SCHEMA = ErrorSchema  # type: ignore[assignment]
-
-
 def create_app(config: Config, dependencies: Dependencies) -> Flask:
     app = Flask("crewpin", static_folder=None)
     app.json = OrjsonProvider(app)
@@ -119,20 +113,15 @@ def create_app(config: Config, dependencies: Dependencies) -> Flask:
     init_file_access(app, [can_review_file, can_view_photo])
     app.before_request(enforce_access_policy)
     app.after_request(add_response_headers)
-    register_api(app)
+    # crewpin.openapi documents these through flask-smorest's Api, whose document a worker has no use for.
+    for blueprint in BLUEPRINTS:
+        app.register_blueprint(blueprint)
     app.register_blueprint(password_pages.blueprint)
     init_sockets(app)
     register_error_handlers(app)
     app.register_blueprint(administration_commands.blueprint)
     app.cli.add_command(run_jobs)
     return app
-
-
-def register_api(app: Flask) -> Api:
-    api = CrewpinApi(app, spec_kwargs={"title": "Crewpin API", "version": "1.0.0", "openapi_version": "3.1.0"})  # type: ignore[no-untyped-call]
-    for blueprint in BLUEPRINTS:
-        api.register_blueprint(blueprint)  # type: ignore[no-untyped-call]
-    return api
 
 
 def _build_flask_settings(config: Config) -> dict[str, object]:

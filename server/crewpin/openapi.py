@@ -6,17 +6,25 @@ from pathlib import Path
 
 import click
 from flask import Flask
+from flask_smorest import Api
 
-from crewpin.app import register_api
+from crewpin.app import BLUEPRINTS
 from crewpin.core.access import AccessPolicy, SessionRequirement, get_access_policy
 from crewpin.core.database import JsonObject
+from crewpin.core.schemas import ErrorSchema
 from crewpin.core.serialization import to_camel_case
 from crewpin.sockets.schemas import FRAME_SCHEMAS
 
 
+class CrewpinApi(Api):
+    ERROR_SCHEMA = ErrorSchema  # type: ignore[assignment]
+
+
 def build_openapi_document() -> JsonObject:
     app = Flask("crewpin", static_folder=None)
-    api = register_api(app)
+    api = CrewpinApi(app, spec_kwargs={"title": "Crewpin API", "version": "1.0.0", "openapi_version": "3.1.0"})  # type: ignore[no-untyped-call]
+    for blueprint in BLUEPRINTS:
+        api.register_blueprint(blueprint)  # type: ignore[no-untyped-call]
     api.spec.components.security_scheme("bearerAuth", {"type": "http", "scheme": "bearer", "bearerFormat": "JWT"})
     for schema in FRAME_SCHEMAS:
         api.spec.components.schema(schema.__name__.removesuffix("Schema"), schema=schema)

@@ -24,6 +24,11 @@ class MalformedJsonError(BadRequestError):
 
 
 class RequestParser(FlaskParser):
+    def use_args(self, argmap: Any, *arguments: Any, **options: Any) -> Callable[..., Callable[..., Any]]:
+        # webargs would instantiate a schema class, and so copy its fields, on every request.
+        schema = argmap() if isinstance(argmap, type) else argmap
+        return super().use_args(schema, *arguments, **options)
+
     def load_json(self, req: Request, _schema: object) -> Any:
         # Werkzeug truncates a chunked body at the limit, so one more byte is read to detect an oversized one.
         req.max_content_length = MAX_JSON_BYTES + 1
@@ -76,9 +81,7 @@ class ApiBlueprint(Blueprint):
         return cast(Callable[[View], View], super().route(rule, tags=tags or [self.tag], **options))  # type: ignore[no-untyped-call]
 
     def arguments(self, schema: object, **options: Any) -> Callable[[View], View]:
-        # webargs would instantiate a class, and so copy its fields, on every request.
-        instance = schema() if isinstance(schema, type) else schema
-        return cast(Callable[[View], View], super().arguments(instance, **options))  # type: ignore[no-untyped-call]
+        return cast(Callable[[View], View], super().arguments(schema, **options))  # type: ignore[no-untyped-call]
 
     def response(self, status_code: int, schema: object = None, **options: Any) -> ResponseDecorator:
         return cast(ResponseDecorator, super().response(status_code, schema, **options))  # type: ignore[no-untyped-call]
