@@ -10,6 +10,7 @@ from sqlalchemy import (
     Subquery,
     Uuid,
     and_,
+    case,
     cast,
     distinct,
     func,
@@ -49,7 +50,10 @@ _unread = aliased(Message)
 
 
 def list_threads(user: ActingUser, *, arguments: JsonObject, now: datetime) -> Page:
-    """List by latest message. Team threads with no messages follow, for events that are still to end."""
+    """List by latest message. Team threads with no messages follow, for events that are still to end.
+
+    A direct thread with no messages is listed only for a user who has opened it.
+    """
     threads = _build_user_threads(user.id)
     query = (
         _select_summaries(threads)
@@ -98,6 +102,9 @@ def open_direct_thread(member_ids: Sequence[UUID], *, user: ActingUser, now: dat
     )
     if thread_id is None:
         raise ContactNotFoundError(f"user_id={user.id} peer_id={peer_id}")
+    # The marker lists the thread for user before its first message.
+    marker = insert(ReadMarker).values(thread_id=thread_id, user_id=user.id, sequence=0)
+    db.session.execute(marker.on_conflict_do_nothing())
     return thread_id
 
 
@@ -119,13 +126,14 @@ def _build_user_threads(user_id: UUID) -> Subquery:
         .outerjoin(ReadMarker, _match_read_marker(user_id))
         .where(Event.id.in_(select_team_event_ids(user_id)))
     )
+    opened_at = case((ReadMarker.user_id.is_not(None), Thread.created_at))
     direct_threads = (
         select(
             Thread.id,
             User.name,
             null(),
             User.id,
-            func.coalesce(Thread.last_message_at, Thread.created_at),
+            func.coalesce(Thread.last_message_at, opened_at, NO_ACTIVITY),
             Thread.created_at,
             null(),
             *progress,

@@ -100,6 +100,21 @@ def test_list_pages_by_latest_message_with_empty_team_threads_last(
     assert [item["title"] for item in first["items"] + second["items"]] == ["Leo Okafor", "Sam Ward", "Winter Gala"]
 
 
+def test_direct_thread_without_messages_is_listed_only_for_the_user_who_opened_it(
+    team, post_direct_thread, list_titles
+):
+    post_direct_thread(team.maya, team.leo)
+
+    assert list_titles(team.maya) == ["Leo Okafor", "Winter Gala"]
+    assert list_titles(team.leo) == ["Winter Gala"]
+
+
+def test_first_message_lists_a_direct_thread_for_its_recipient(team, post_direct_thread, post_message, list_titles):
+    post_message(team.maya, post_direct_thread(team.maya, team.leo).json["id"])
+
+    assert list_titles(team.leo) == ["Maya Rossi", "Winter Gala"]
+
+
 def test_ended_event_without_messages_is_not_listed(team, clock, list_titles):
     clock.move_to(team.event.end)
 
