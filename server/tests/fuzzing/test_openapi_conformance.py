@@ -14,18 +14,17 @@ from schemathesis.specs.openapi.checks import (
     status_code_conformance,
 )
 
-from tests.access.matrix import ENTRIES_BY_AREA, FACE_STEP_ROUTES, PUBLIC_ROUTES
-from tests.access.matrix.entry import Entry, normalize_route
+from tests.access.matrix import ENTRIES_BY_AREA
+from tests.access.matrix.entry import normalize_route
+from tests.fuzzing import sign_in
+from tests.fuzzing.cases import build_case_strategy
 from tests.support.client import get_openapi_document
 from tests.support.snapshots import read_all_rows, restore_rows
 
 SEED = int(os.environ.get("FUZZ_SEED", "1"))
 EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", "6"))
 CHECKS = [not_a_server_error, status_code_conformance, content_type_conformance, response_schema_conformance]
-ENTRY_GROUPS = {
-    **ENTRIES_BY_AREA,
-    "sign_in": [Entry(route, "worker") for route in sorted(PUBLIC_ROUTES | FACE_STEP_ROUTES)],
-}
+ENTRY_GROUPS = {**ENTRIES_BY_AREA, "sign_in": sign_in.ENTRIES}
 
 
 @pytest.fixture(scope="module")
@@ -34,57 +33,61 @@ def operations_by_route():
     return {normalize_route(result.ok().label): result.ok() for result in schema.get_all_operations()}
 
 
-def insert_scenario_ids(case, entry, ids):
-    """Replace generated ids with those of the entry. A random id ends at a 404, before the route's logic."""
-    path_segments = entry.build_url(ids).partition("?")[0].split("/")
-    for name, value in zip(case.path.split("/"), path_segments, strict=True):
-        if name.startswith("{"):
-            case.path_parameters[name.strip("{}")] = value
-    if entry.body and isinstance(case.body, dict):
-        case.body.update({name: value for name, value in entry.build_body(ids).items() if value != entry.body[name]})
+@pytest.fixture
+def ids(scenario, clock):
+    return {**scenario.ids, "link_token": sign_in.issue_code_and_link(scenario.users["worker"], now=clock.now)}
 
 
-def fuzz_operation(operation, mode, *, prepare_case, app):
-    @seed(SEED)
-    @settings(
-        max_examples=EXAMPLE_COUNT,
-        phases=[Phase.generate],
-        database=None,
-        deadline=None,
-        suppress_health_check=list(HealthCheck),
-    )
-    @given(operation.as_strategy(generation_mode=mode))
-    def check_case(case):
-        headers = prepare_case(case)
-        # In an empty context the request gets its own database session.
-        response = contextvars.Context().run(case.call, app=app, headers=headers)
-        case.validate_response(response, checks=CHECKS)
-
-    check_case()
+@pytest.fixture
+def tokens_by_caller(scenario, create_client):
+    tokens = {name: create_client(user).token for name, user in scenario.users.items()}
+    face_step_client = create_client(scenario.users["worker"], is_face_step_pending=True)
+    return {**tokens, sign_in.FACE_STEP_CALLER: face_step_client.token}
 
 
-def list_generation_modes(operation):
-    has_input = operation.body or list(operation.query)
-    return list(GenerationMode) if has_input else [GenerationMode.POSITIVE]
+@pytest.fixture
+def fuzz_operation(app, ids, tokens_by_caller):
+    """Check the responses to EXAMPLE_COUNT cases, and return their statuses. Each case finds the initial rows."""
+    initial_rows = read_all_rows()
+
+    def fuzz(operation, mode, entry):
+        headers = {"Authorization": f"Bearer {tokens_by_caller[entry.caller]}"}
+        statuses = []
+
+        @seed(SEED)
+        @settings(
+            max_examples=EXAMPLE_COUNT,
+            phases=[Phase.generate],
+            database=None,
+            deadline=None,
+            suppress_health_check=list(HealthCheck),
+        )
+        @given(build_case_strategy(operation, mode, entry=entry, ids=ids))
+        def check_case(case):
+            # In an empty context the request gets its own database session.
+            response = contextvars.Context().run(case.call, app=app, headers=headers)
+            statuses.append(response.status_code)
+            if entry.method != "GET" and response.status_code < 300:
+                restore_rows(initial_rows)
+            case.validate_response(response, checks=CHECKS)
+
+        check_case()
+        return statuses
+
+    return fuzz
+
+
+def test_every_operation_is_fuzzed(operations_by_route):
+    assert set(operations_by_route) == {entry.route for entries in ENTRY_GROUPS.values() for entry in entries}
 
 
 @pytest.mark.parametrize("group_name", ENTRY_GROUPS)
-def test_responses_match_the_document_and_are_never_5xx(
-    app, scenario, operations_by_route, create_client, subtests, group_name
-):
-    initial_rows = read_all_rows()
-    # The HTML pages and the socket are not in the document.
-    entries = {entry.route: entry for entry in ENTRY_GROUPS[group_name] if entry.route in operations_by_route}
-
-    for route, entry in entries.items():
-        token = create_client(scenario.users[entry.caller]).token
-
-        def prepare_case(case, entry=entry, token=token):
-            insert_scenario_ids(case, entry, scenario.ids)
-            return {"Authorization": f"Bearer {token}"}
-
-        for mode in list_generation_modes(operations_by_route[route]):
-            with subtests.test(f"{route} {mode.value}"):
-                fuzz_operation(operations_by_route[route], mode, prepare_case=prepare_case, app=app)
-        if entry.method != "GET":
-            restore_rows(initial_rows)
+def test_responses_match_the_document_and_are_never_5xx(operations_by_route, fuzz_operation, subtests, group_name):
+    for route, entry in {entry.route: entry for entry in ENTRY_GROUPS[group_name]}.items():
+        operation = operations_by_route[route]
+        with subtests.test(f"{route} valid"):
+            statuses = fuzz_operation(operation, GenerationMode.POSITIVE, entry)
+            assert min(statuses) < 300, "No case reached the success response"
+        if operation.body or list(operation.query):
+            with subtests.test(f"{route} invalid"):
+                fuzz_operation(operation, GenerationMode.NEGATIVE, entry)
