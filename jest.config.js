@@ -52,7 +52,7 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   projects: [
-    createProject('ios', ['**/*.test.ts?(x)']),
+    createProject('ios', ['**/*.test.ts?(x)', '!**/*.android.test.tsx']),
     createProject('android', ANDROID_TEST_FILES),
   ],
   maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),

@@ -8,6 +8,8 @@ jest.mock('react-native-reanimated', () => ({
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
+  ...(require('react-native').Platform.OS === 'android' &&
+    require('./portalSheetMocks')),
 }));
 jest.mock(
   'react-native-safe-area-context',

@@ -2,7 +2,7 @@ import Feather from '@expo/vector-icons/Feather';
 import { render } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
 
-import { OfflineContext } from '@/components';
+import { OfflineContext, SheetProvider } from '@/components';
 import { DeviceProvider } from '@/device';
 import { createFakeDependencies } from '@dev/fakes';
 
@@ -18,7 +18,9 @@ export function renderComponent(
   function Providers({ children }: { children: ReactNode }) {
     return (
       <DeviceProvider dependencies={dependencies}>
-        <OfflineContext value={isOffline}>{children}</OfflineContext>
+        <OfflineContext value={isOffline}>
+          <SheetProvider>{children}</SheetProvider>
+        </OfflineContext>
       </DeviceProvider>
     );
   }

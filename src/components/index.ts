@@ -39,6 +39,7 @@ export * from './sheets/ConfirmationSheet';
 export * from './sheets/OptionSheet';
 export * from './sheets/ReasonSheet';
 export * from './sheets/Sheet';
+export { SheetProvider } from './sheets/SheetProvider';
 export * from './Stack';
 export * from './states/EmptyState';
 export * from './states/QueryView';

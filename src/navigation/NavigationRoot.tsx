@@ -1,8 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SheetProvider } from '@/components';
 import { ErrorBoundary } from '@/features/diagnostics/ErrorBoundary';
 import { useServices } from '@/hooks/useServices';
 import { createNavigationTheme, useTheme } from '@/theme';
@@ -31,7 +31,7 @@ export function NavigationRoot({ children }: { children: ReactNode }) {
       onStateChange={recordCurrentScreen}
       documentTitle={{ formatter: () => t('appName') }}
     >
-      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      <SheetProvider>{children}</SheetProvider>
     </NavigationContainer>
   );
 }

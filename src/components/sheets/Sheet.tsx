@@ -1,12 +1,17 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useRef, type ReactNode } from 'react';
+import {
+  createContext,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   BackHandler,
   Keyboard,
   Platform,
   StyleSheet,
-  useWindowDimensions,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,6 +28,7 @@ import {
   SheetContainer,
   SheetHandle,
 } from './sheetParts';
+import { getCoveredViewProps, useIsSheetCovered } from './SheetProvider';
 
 const TOP_CLEARANCE = 72;
 const TALL_SNAP_POINTS = ['100%'];
@@ -60,7 +66,7 @@ function PresentedSheet({
 }: Omit<SheetProps, 'isOpen'>) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const isCovered = useIsSheetCovered();
   const modalRef = useRef<BottomSheetModal>(null);
 
   useEffect(() => {
@@ -68,17 +74,19 @@ function PresentedSheet({
     modalRef.current?.present();
   }, []);
 
+  // The newest listener runs first, so a sheet that subscribed again would take Back from the one above it.
+  const closeSheet = useEffectEvent(onClose);
   useEffect(() => {
     if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
       () => {
-        onClose();
+        closeSheet();
         return true;
       },
     );
     return () => subscription.remove();
-  }, [onClose]);
+  }, []);
 
   // onDismiss also follows the unmount animation, when the parent may have opened another sheet.
   const closeIfMounted = () => {
@@ -96,7 +104,6 @@ function PresentedSheet({
       topInset={TOP_CLEARANCE}
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
       enableDynamicSizing={!isTall}
-      maxDynamicContentSize={height - TOP_CLEARANCE}
       enablePanDownToClose={!isLocked}
       keyboardBlurBehavior="restore"
       onDismiss={closeIfMounted}
@@ -107,6 +114,7 @@ function PresentedSheet({
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
+          {...getCoveredViewProps(isCovered)}
           role="dialog"
           aria-modal
           aria-label={title}
