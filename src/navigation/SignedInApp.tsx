@@ -11,6 +11,7 @@ import { useGetMeQuery } from '@/services/api/generated';
 import { useAppSelector } from '@/store/hooks';
 
 import { NavigationRoot, renderScreenLayout } from './NavigationRoot';
+import { scopeActionsToSource } from './stackRouter';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
@@ -41,6 +42,7 @@ function RootStack() {
     <Stack.Navigator
       screenOptions={{ headerShown: false }}
       screenLayout={renderScreenLayout}
+      UNSTABLE_router={scopeActionsToSource}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {overflowTabs.map(({ name, component }) => (

@@ -2,8 +2,8 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
 /**
- * Closes a form's screen with `close`, by default goBack. A write's callback is unsafe for this: it runs before the
- * render that lifts the discard guard, and also when another screen is on top, which goBack would remove instead.
+ * Closes a form's screen with `close`, by default goBack.
+ * A write's callback is too early for this: it runs before the render that lifts the discard guard.
  */
 export function useCloseWhenSaved(isSaved: boolean, close?: () => void): void {
   const navigation = useNavigation();

@@ -101,7 +101,7 @@ export function RecordClockEventsScreen({
           timeZone={timeZone}
           onRecorded={() => {
             setIsSheetOpen(false);
-            if (navigation.isFocused()) navigation.goBack();
+            navigation.goBack();
           }}
           onClose={() => setIsSheetOpen(false)}
         />

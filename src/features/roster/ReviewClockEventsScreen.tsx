@@ -66,7 +66,7 @@ export function ReviewClockEventsScreen({
     });
     setIsRejecting(false);
     refreshAttendance();
-    if (navigation.isFocused()) navigation.goBack();
+    navigation.goBack();
   }
 
   const confirm = useWrite(
