@@ -3,9 +3,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Button } from '@/components';
 import { useAppDispatch } from '@/store/hooks';
 import { signOut } from '@/store/sessionThunks';
-import { pressButton } from '@test/actions';
+import { fillField, pressButton } from '@test/actions';
 import { createFakeServer, refuse } from '@test/fakeServer';
 import { renderApp } from '@test/renderApp';
+import { buildUser } from '@test/users';
 
 import { JourneyHomeCard } from './components/JourneyHomeCard';
 import { SharingIndicator } from './components/SharingIndicator';
@@ -187,4 +188,75 @@ test('lets the user stop sharing after clock-out', async () => {
   await waitFor(() =>
     expect(app.device.backgroundLocation.getNotice()).toBeNull(),
   );
+});
+
+describe('after signing in again', () => {
+  async function signIn({ server }) {
+    server.on('POST /auth/login', { token: 'renewed', faceStep: 'none' });
+    await fillField('Email', 'maya@example.com');
+    await fillField('Password', 'secret');
+    await pressButton('Sign in');
+    await screen.findByRole('button', { name: 'Sign out' });
+  }
+
+  function expectNoSharing({ device }) {
+    expect(screen.getByText('Location sharing is off')).toBeOnTheScreen();
+    expect(device.backgroundLocation.getNotice()).toBeNull();
+  }
+
+  test('sharing resumes after a sign-out', async () => {
+    const app = await turnSharingOn();
+    await pressButton('Sign out');
+    await app.restart();
+    expect(app.device.backgroundLocation.getNotice()).toBeNull();
+
+    await signIn(app);
+
+    await waitFor(() =>
+      expect(app.device.backgroundLocation.getNotice()).not.toBeNull(),
+    );
+  });
+
+  test('sharing resumes after a 401', async () => {
+    const app = await turnSharingOn();
+    app.server.on('GET /me', ({ token }) =>
+      token === 'renewed' ? buildUser() : refuse(401, 'unauthorized', 'Ended.'),
+    );
+    await app.setAppState('active');
+
+    await signIn(app);
+
+    expect(await screen.findByText('Location sharing is on')).toBeOnTheScreen();
+  });
+
+  test('sharing stays off when the user had stopped it', async () => {
+    const app = await turnSharingOn();
+    await recordClockOut(app, Date.now());
+    await pressButton('Stop sharing location');
+    await pressButton('Sign out');
+
+    await signIn(app);
+
+    expectNoSharing(app);
+  });
+
+  test('sharing stays off without the permission', async () => {
+    const app = await turnSharingOn();
+    await pressButton('Sign out');
+    app.device.location.setBackgroundPermission('denied');
+
+    await signIn(app);
+
+    expectNoSharing(app);
+  });
+
+  test('sharing stays off for another user', async () => {
+    const app = await turnSharingOn();
+    await pressButton('Sign out');
+    app.server.on('GET /me', buildUser({ id: 'user-2' }));
+
+    await signIn(app);
+
+    expectNoSharing(app);
+  });
 });

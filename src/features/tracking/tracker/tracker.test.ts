@@ -1,3 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { createTrackerHarness, toTestTimestamp } from '@test/trackerHarness';
 
 const SHIFT = {
@@ -159,4 +161,46 @@ describe('resume', () => {
     expect(phone.isTracking()).toBe(false);
     expect(phone.listReportedStatuses()).toEqual(['active', 'unavailable']);
   });
+});
+
+describe('a suspended session', () => {
+  async function signOutDuringShift() {
+    const phone = createTrackerHarness();
+    phone.acceptPointsUntil(toTestTimestamp('23:00'));
+    await phone.tracker.setUser('user-1');
+    await phone.tracker.start(SHIFT);
+    await phone.deliverFixesAt('18:00');
+    await phone.tracker.clear();
+    return phone;
+  }
+
+  test('stores no position', async () => {
+    await signOutDuringShift();
+
+    const json = await AsyncStorage.getItem('tracking:v1');
+    expect(json).toContain(SHIFT.id);
+    expect(json).not.toContain('lat');
+  });
+
+  test('is not restored after its deadline', async () => {
+    const phone = await signOutDuringShift();
+    jest.setSystemTime(new Date(toTestTimestamp('23:01')));
+
+    await phone.tracker.setUser('user-1');
+    await phone.tracker.resume();
+
+    expect(phone.isTracking()).toBe(false);
+  });
+});
+
+test('resumes from a state stored without suspendedSessions', async () => {
+  const phone = createTrackerHarness();
+  await phone.tracker.start(SHIFT);
+  const { suspendedSessions, ...oldState } = phone.tracker.store.getSnapshot();
+  await AsyncStorage.setItem('tracking:v1', JSON.stringify(oldState));
+  await phone.device.backgroundLocation.stop();
+
+  await phone.launchTracker().resume();
+
+  expect(phone.isTracking()).toBe(true);
 });

@@ -7,9 +7,10 @@ import {
   findSession,
   INITIAL_TRACKING_STATE,
   recordFixes,
-  removeAllSessions,
+  restoreSessions,
   setAvailability,
   stopSession,
+  suspendSessions,
   updateSession,
   type TrackedShift,
   type TrackingSession,
@@ -74,21 +75,25 @@ export class Tracker {
     await this.syncWithServer();
   }
 
-  /** Stops tracking and deletes the unsent points. */
+  /** Suspends tracking and deletes the unsent points. */
   async clear(): Promise<void> {
-    await this.store.update(() => INITIAL_TRACKING_STATE);
+    await this.store.update((state) => ({
+      ...INITIAL_TRACKING_STATE,
+      userId: state.userId,
+      suspendedSessions: suspendSessions(state).suspendedSessions,
+    }));
   }
 
-  /** Stops tracking and keeps the unsent points for the same user's next sign-in. */
+  /** Suspends tracking and keeps the unsent points for the same user's next sign-in. */
   async stopAll(): Promise<void> {
-    await this.store.update(removeAllSessions);
+    await this.store.update(suspendSessions);
   }
 
-  /** Deletes the state that another user left on this phone. */
+  /** Restores the user's suspended sessions, or deletes the state that another user left on this phone. */
   async setUser(userId: string): Promise<void> {
     await this.store.update((state) =>
       state.userId === null || state.userId === userId
-        ? { ...state, userId }
+        ? restoreSessions({ ...state, userId })
         : { ...INITIAL_TRACKING_STATE, userId },
     );
   }

@@ -33,10 +33,12 @@ export interface UnsentPoint {
 }
 
 export interface TrackingState {
-  /** The owner of this state. Null before the first sign-in and after a sign-out. */
+  /** The owner of this state. Null before the first sign-in. */
   userId: string | null;
   /** The tracking windows of back-to-back shifts overlap, so there can be several. */
   sessions: TrackingSession[];
+  /** Sessions that a sign-out or a 401 interrupted. They record nothing until the same user signs in. */
+  suspendedSessions: TrackingSession[];
   /** False when a permission is missing or the location updates failed to start. */
   isAvailable: boolean;
   unsentPoints: UnsentPoint[];
@@ -48,6 +50,7 @@ export interface TrackingState {
 export const INITIAL_TRACKING_STATE: TrackingState = {
   userId: null,
   sessions: [],
+  suspendedSessions: [],
   isAvailable: true,
   unsentPoints: [],
   unsentStatusByShiftId: {},
@@ -98,27 +101,50 @@ export function removeSession(
   };
 }
 
-export function removeAllSessions(state: TrackingState): TrackingState {
-  return { ...state, sessions: [] };
+export function suspendSessions(state: TrackingState): TrackingState {
+  return {
+    ...state,
+    sessions: [],
+    suspendedSessions: [
+      ...state.suspendedSessions,
+      ...state.sessions.map((session) => ({
+        ...session,
+        lastRecordedFix: null,
+      })),
+    ],
+  };
+}
+
+export function restoreSessions(state: TrackingState): TrackingState {
+  return state.suspendedSessions.reduce(insertSession, {
+    ...state,
+    suspendedSessions: [],
+  });
+}
+
+function insertSession(
+  state: TrackingState,
+  session: TrackingSession,
+): TrackingState {
+  const { sessions } = removeSession(state, session.shiftId);
+  return setUnsentStatus(
+    { ...state, sessions: [...sessions, session] },
+    session.shiftId,
+    getSessionStatus(state.isAvailable),
+  );
 }
 
 export function addSession(
   state: TrackingState,
   shift: TrackedShift,
 ): TrackingState {
-  const session: TrackingSession = {
+  return insertSession(state, {
     shiftId: shift.id,
     eventName: shift.event.name,
     endsAtMs: Date.parse(shift.end) + TRACKING_AFTER_SHIFT_END_MS,
     clockOutAtMs: null,
     lastRecordedFix: null,
-  };
-  const sessions = [...removeSession(state, shift.id).sessions, session];
-  return setUnsentStatus(
-    { ...state, sessions },
-    shift.id,
-    getSessionStatus(state.isAvailable),
-  );
+  });
 }
 
 export function updateSession(
@@ -143,11 +169,11 @@ export function removeExpiredSessions(
   state: TrackingState,
   nowMs: number,
 ): TrackingState {
+  const isOpen = (session: TrackingSession) => getDeadlineMs(session) > nowMs;
   return {
     ...state,
-    sessions: state.sessions.filter(
-      (session) => getDeadlineMs(session) > nowMs,
-    ),
+    sessions: state.sessions.filter(isOpen),
+    suspendedSessions: state.suspendedSessions.filter(isOpen),
   };
 }
 

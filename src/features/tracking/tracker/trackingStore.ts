@@ -2,8 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { BackgroundLocation } from '@/device';
 import { Emitter } from '@/services/emitter';
+import { createSerialQueue } from '@/services/serialQueue';
 
-import { createSerialQueue } from './serialQueue';
 import {
   INITIAL_TRACKING_STATE,
   removeExpiredSessions,
@@ -47,6 +47,7 @@ export class TrackingStore {
 
   private async readStoredState(): Promise<TrackingState> {
     const json = await AsyncStorage.getItem(STORAGE_KEY);
-    return json === null ? INITIAL_TRACKING_STATE : JSON.parse(json);
+    // A state stored by an earlier app version lacks the newer fields.
+    return { ...INITIAL_TRACKING_STATE, ...JSON.parse(json ?? '{}') };
   }
 }

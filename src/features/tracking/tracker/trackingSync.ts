@@ -2,15 +2,15 @@ import type { Dependencies, GpsFix } from '@/device';
 import { createHttpClient } from '@/services/api/apiClient';
 import { toApiError } from '@/services/api/apiError';
 import type { PositionFix, TravelPointUpload } from '@/services/api/generated';
+import { createSerialQueue } from '@/services/serialQueue';
 import { SESSION_TOKEN_KEY } from '@/services/session/sessionTokenStore';
 
-import { createSerialQueue } from './serialQueue';
 import {
   listShiftIdsToSync,
-  removeAllSessions,
   removeSentPoints,
   removeSentStatus,
   removeSession,
+  suspendSessions,
   updateSession,
 } from './trackingState';
 import type { TrackingStore } from './trackingStore';
@@ -114,7 +114,7 @@ export class TrackingSync {
       }
     }
     // There is no token, or the server has ended its session. The unsent points wait for the next sign-in.
-    await this.store.update(removeAllSessions);
+    await this.store.update(suspendSessions);
     return { status: 'notSent' };
   }
 }
