@@ -5,6 +5,7 @@ import { Button, Text } from '@/components';
 import { SignOutSheet } from '@/features/auth/SignOutSheet';
 import { useThemePreference } from '@/hooks/useThemePreference';
 import { useListVenuesQuery } from '@/services/api/generated';
+import { UNREVOKED_TOKENS_KEY } from '@/services/session/sessionRevoker';
 import { SESSION_TOKEN_KEY } from '@/services/session/sessionTokenStore';
 import { createFakeServer, refuse, timeOut } from '@test/fakeServer';
 import { renderApp, TEST_SESSION_TOKEN } from '@test/renderApp';
@@ -217,11 +218,49 @@ describe('sign-out', () => {
     );
   });
 
-  test('clears the token and the local descriptor, also offline', async () => {
+  test('revokes the session at the next launch with a connection', async () => {
+    const app = await renderAndSignOut({ isOnline: false });
+    await app.restart();
+    app.server.setReachable(true);
+
+    await app.restart();
+
+    expect(app.server.getRequests('POST /auth/logout')).toMatchObject([
+      { token: TEST_SESSION_TOKEN },
+    ]);
+  });
+
+  test('does not restore a session that waits to be revoked', async () => {
+    const app = await renderAndSignOut({ isOnline: false });
+
+    await app.restart();
+
+    expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+
+  test('offline, keeps only the token to revoke, in secure storage', async () => {
     const { device } = await renderAndSignOut({ isOnline: false });
 
-    expect([...device.secureStorage.items.keys()]).toEqual([]);
+    expect([...device.secureStorage.items.keys()]).toEqual([
+      UNREVOKED_TOKENS_KEY,
+    ]);
+    expect(await readAsyncStorage()).not.toContain(TEST_SESSION_TOKEN);
   });
+
+  test.each([
+    ['accepts', {}],
+    ['refuses', refuse(401, 'unauthorized', 'Please sign in again.')],
+  ])(
+    'empties secure storage once the server %s the token',
+    async (_, reply) => {
+      const app = await renderAndSignOut({ isOnline: false });
+      app.server.on('POST /auth/logout', reply);
+
+      await app.setOnline(true);
+
+      await waitFor(() => expect(app.device.secureStorage.items.size).toBe(0));
+    },
+  );
 
   test('clears the profile and the cache', async () => {
     const app = await renderAndSignOut();

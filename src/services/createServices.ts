@@ -32,7 +32,7 @@ export function createServices(dependencies: Dependencies) {
     connectivity,
     fileDownloader,
     tokenStore,
-    sessionRevoker: new SessionRevoker(http),
+    sessionRevoker: new SessionRevoker(http, secureStorage),
     localDescriptor: createDescriptorStore(secureStorage, LOCAL_DESCRIPTOR_KEY),
     sessionEnded: new Emitter<[cause: SessionEndCause]>(),
     socket: new SocketClient(dependencies, apiClient),

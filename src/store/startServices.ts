@@ -102,6 +102,7 @@ export function startServices(
   persistor.persist();
   void store.dispatch(restoreSession());
   void services.errorReporter.flush();
+  void services.sessionRevoker.flush();
 
   return () => {
     subscriptions.forEach((unsubscribe) => unsubscribe());

@@ -1,38 +1,66 @@
 import type { AxiosInstance } from 'axios';
 
+import type { SecureStorage } from '@/device';
 import { toApiError } from '@/services/api/apiError';
+import { createSerialQueue } from '@/services/serialQueue';
+
+export const UNREVOKED_TOKENS_KEY = 'unrevokedTokens';
 
 /**
- * Ends sessions on the server, which also stops their pushes. Sign-out must
- * remove the token from storage, so one that could not be sent waits in memory.
+ * Ends sessions on the server, which also stops their pushes. A token waits in secure
+ * storage until the server has answered, under a key that never restores a session.
  */
 export class SessionRevoker {
-  private readonly pendingTokens = new Set<string>();
+  private readonly enqueueUpdate = createSerialQueue();
 
-  constructor(private readonly http: AxiosInstance) {}
+  constructor(
+    private readonly http: AxiosInstance,
+    private readonly secureStorage: SecureStorage,
+  ) {}
 
-  revoke(token: string): Promise<void> {
-    this.pendingTokens.add(token);
-    return this.flush();
+  /** Never rejects. Without secure storage, `token` gets one attempt. */
+  async revoke(token: string): Promise<void> {
+    await this.updateTokens((tokens) => [...tokens, token]);
+    await this.sendToken(token);
   }
 
   /** Never rejects. */
   async flush(): Promise<void> {
-    await Promise.all(
-      [...this.pendingTokens].map((token) => this.sendToken(token)),
-    );
+    const tokens = await this.readTokens().catch(() => []);
+    await Promise.all(tokens.map((token) => this.sendToken(token)));
   }
 
   private async sendToken(token: string): Promise<void> {
-    this.pendingTokens.delete(token);
-    try {
-      await this.http.post('/auth/logout', undefined, {
+    const isAnswered = await this.http
+      .post('/auth/logout', undefined, {
         headers: { Authorization: `Bearer ${token}` },
-      });
-    } catch (error) {
-      if (toApiError(error).kind !== 'refused') {
-        this.pendingTokens.add(token);
-      }
+      })
+      .then(
+        () => true,
+        (error) => toApiError(error).kind === 'refused',
+      );
+    if (isAnswered) {
+      await this.updateTokens((tokens) =>
+        tokens.filter((storedToken) => storedToken !== token),
+      );
     }
+  }
+
+  private async readTokens(): Promise<string[]> {
+    const json = await this.secureStorage.getItem(UNREVOKED_TOKENS_KEY);
+    return json === null ? [] : JSON.parse(json);
+  }
+
+  /** Leaves the stored tokens unchanged while secure storage is unavailable. */
+  private updateTokens(change: (tokens: string[]) => string[]): Promise<void> {
+    return this.enqueueUpdate(async () => {
+      const tokens = change(await this.readTokens());
+      await (tokens.length === 0
+        ? this.secureStorage.removeItem(UNREVOKED_TOKENS_KEY)
+        : this.secureStorage.setItem(
+            UNREVOKED_TOKENS_KEY,
+            JSON.stringify(tokens),
+          ));
+    }).catch(() => undefined);
   }
 }
