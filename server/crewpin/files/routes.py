@@ -1,4 +1,5 @@
 from typing import IO, cast
+from urllib.parse import unquote
 from uuid import UUID
 
 from flask import Response, request, send_file
@@ -39,9 +40,9 @@ def receive_upload() -> None:
 def upload_file(files: JsonObject) -> StoredFile:
     """Store a JPEG, PNG, WebP or PDF. It is deleted after 24 hours unless something refers to it."""
     upload = files["file"]
-    stored_file = uploads.store_upload(
-        upload.stream, file_name=upload.filename or "", owner_id=get_acting_user().id, now=get_now()
-    )
+    # React Native's FormData percent-encodes the file name.
+    file_name = unquote(upload.filename or "")
+    stored_file = uploads.store_upload(upload.stream, file_name=file_name, owner_id=get_acting_user().id, now=get_now())
     uploads.commit_upload(stored_file)
     return stored_file
 
