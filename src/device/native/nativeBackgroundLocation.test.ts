@@ -27,7 +27,10 @@ async function runTask(body) {
   return handleFixes;
 }
 
-beforeEach(() => jest.resetAllMocks());
+beforeEach(() => {
+  jest.resetAllMocks();
+  jest.mocked(Notifications.scheduleNotificationAsync).mockResolvedValue('id');
+});
 
 test('requests updates that continue while the phone is stationary', async () => {
   await nativeBackgroundLocation.start(NOTICE);
@@ -55,6 +58,14 @@ test('posts its own notification only on iOS, which has no foreground service', 
   expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(
     Platform.select({ ios: 1, android: 0 }),
   );
+});
+
+test('starts although the notification is refused', async () => {
+  jest
+    .mocked(Notifications.scheduleNotificationAsync)
+    .mockRejectedValue(new Error('Notifications are not allowed'));
+
+  await expect(nativeBackgroundLocation.start(NOTICE)).resolves.toBeUndefined();
 });
 
 test('stops the updates and dismisses the notification', async () => {

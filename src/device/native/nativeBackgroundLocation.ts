@@ -37,11 +37,12 @@ export const nativeBackgroundLocation: BackgroundLocation = {
     });
     // On Android the foreground service's notification is the notice.
     if (Platform.OS === 'ios') {
+      // iOS can reject this while notifications are denied. Its status bar indicator is then the notice.
       await Notifications.scheduleNotificationAsync({
         identifier: NOTICE_ID,
         content: { title, body, sound: false, interruptionLevel: 'passive' },
         trigger: null,
-      });
+      }).catch(() => undefined);
     }
   },
 
