@@ -1,5 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { NativeMapView } from './NativeMapView';
 
@@ -88,4 +88,21 @@ test('stops redrawing a marker once its content has a layout', () => {
   fireEvent(screen.getByTestId('content'), 'layout');
 
   expect(screen.getByLabelText('Venue')).toHaveProp('tracksViewChanges', false);
+});
+
+describe('padding', () => {
+  const padding = { top: 80, bottom: 20 };
+  const mapPadding = { ...padding, left: 0, right: 0 };
+
+  test('is withheld on Android until the map is ready', () => {
+    expect(renderMap({ padding }).props.mapPadding).toEqual(
+      Platform.select({ ios: mapPadding, android: undefined }),
+    );
+  });
+
+  test('is set once the map is ready', () => {
+    fireEvent(renderMap({ padding }), 'mapReady');
+
+    expect(screen.getByLabelText('Map')).toHaveProp('mapPadding', mapPadding);
+  });
 });

@@ -1,5 +1,5 @@
 import { useImperativeHandle, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import MapView, {
   Circle,
   Marker,
@@ -70,6 +70,11 @@ export function NativeMapView({
   ...props
 }: MapViewProps) {
   const mapRef = useRef<MapView>(null);
+  const [readyMapKey, setReadyMapKey] = useState<string | null>(null);
+  // Android reads userInterfaceStyle only when it creates the map.
+  const mapKey = props.colorScheme;
+  // Android crashes when mapPadding changes between the layout and onMapReady.
+  const canSetPadding = Platform.OS === 'ios' || readyMapKey === mapKey;
 
   useImperativeHandle(ref, () => ({
     animateToRegion: (region) =>
@@ -82,20 +87,24 @@ export function NativeMapView({
   return (
     <View style={props.style}>
       <MapView
-        // Android reads userInterfaceStyle only when it creates the map.
-        key={props.colorScheme}
+        key={mapKey}
         ref={mapRef}
         style={StyleSheet.absoluteFill}
         accessibilityLabel={props.accessibilityLabel}
         userInterfaceStyle={props.colorScheme}
         initialRegion={toNativeRegion(props.initialRegion)}
-        mapPadding={padding && { ...padding, left: 0, right: 0 }}
+        mapPadding={
+          padding && canSetPadding
+            ? { ...padding, left: 0, right: 0 }
+            : undefined
+        }
         scrollEnabled={isInteractive}
         zoomEnabled={isInteractive}
         rotateEnabled={false}
         pitchEnabled={false}
         toolbarEnabled={false}
         moveOnMarkerPress={false}
+        onMapReady={() => setReadyMapKey(mapKey)}
         onRegionChangeComplete={(region) =>
           props.onRegionChange?.(toMapRegion(region))
         }
