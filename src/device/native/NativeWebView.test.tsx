@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { NativeWebView } from './NativeWebView';
 
@@ -27,6 +28,7 @@ test('installs no bridge and injects no script', () => {
 
 test.each([
   ['https://example.org/next', true],
+  ['about:srcdoc', true],
   ['http://example.org/next', false],
   ['file:///data/app', false],
   ['tel:+447700900123', false],
@@ -42,3 +44,28 @@ test('reports an error instead of loading a first URL that is not https', () => 
   expect(props).toBeUndefined();
   expect(onError).toHaveBeenCalledTimes(1);
 });
+
+test.each([
+  ['https://example.org/guide', 1],
+  ['intent://example.org', 0],
+])(
+  'passes a new window for %s to the browser %i times',
+  (targetUrl, expectedCount) => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockClear();
+
+    renderWebView().props.onOpenWindow({ nativeEvent: { targetUrl } });
+
+    expect(openUrl).toHaveBeenCalledTimes(expectedCount);
+  },
+);
+
+test.each(['onContentProcessDidTerminate', 'onRenderProcessGone'])(
+  'reports %s as an error',
+  (eventName) => {
+    const { props, onError } = renderWebView();
+
+    props[eventName]();
+
+    expect(onError).toHaveBeenCalledTimes(1);
+  },
+);

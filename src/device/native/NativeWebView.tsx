@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { Linking } from 'react-native';
 import { WebView } from 'react-native-webview';
 
 import type { WebViewProps } from '../views';
@@ -36,8 +37,12 @@ export function NativeWebView({
       source={{ uri: url }}
       originWhitelist={ALL_ORIGINS}
       onShouldStartLoadWithRequest={(request) =>
-        isHttpsUrl(request.url) || request.url === 'about:blank'
+        isHttpsUrl(request.url) || request.url.startsWith('about:')
       }
+      // Without this handler, Android loads a `target="_blank"` link in an invisible view.
+      onOpenWindow={({ nativeEvent: { targetUrl } }) => {
+        if (isHttpsUrl(targetUrl)) void Linking.openURL(targetUrl);
+      }}
       mixedContentMode="never"
       allowFileAccess={false}
       allowsInlineMediaPlayback
@@ -45,6 +50,9 @@ export function NativeWebView({
       onLoad={() => onLoad()}
       onError={() => onError()}
       onHttpError={() => onError()}
+      // The system ends the page's process to free memory, which leaves the view blank.
+      onContentProcessDidTerminate={() => onError()}
+      onRenderProcessGone={() => onError()}
     />
   );
 }
