@@ -95,3 +95,13 @@ test('deletes the download directory', async () => {
     'file:///cache/downloads',
   );
 });
+
+test('offers the share sheet when no app opens the file', async () => {
+  jest
+    .mocked(startActivityAsync)
+    .mockRejectedValueOnce(new Error('No Activity found'));
+
+  await nativeFileDownloader.openFile(REQUEST);
+
+  expect(shareAsync).toHaveBeenCalledTimes(1);
+});

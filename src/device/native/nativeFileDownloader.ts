@@ -39,11 +39,16 @@ async function shareFile(request: DownloadRequest): Promise<void> {
 
 async function viewFile(request: DownloadRequest): Promise<void> {
   const file = await downloadFile(request);
-  await startActivityAsync('android.intent.action.VIEW', {
-    data: file.contentUri,
-    type: request.mimeType,
-    flags: FLAG_GRANT_READ_URI_PERMISSION,
-  });
+  try {
+    await startActivityAsync('android.intent.action.VIEW', {
+      data: file.contentUri,
+      type: request.mimeType,
+      flags: FLAG_GRANT_READ_URI_PERMISSION,
+    });
+  } catch {
+    // No installed app opens this type.
+    await shareAsync(file.uri, { mimeType: request.mimeType });
+  }
 }
 
 async function deleteDownloads(): Promise<void> {
