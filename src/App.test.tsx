@@ -90,20 +90,32 @@ describe('launch', () => {
 
     expect(await screen.findByText('Hello Maya Bianchi')).toBeOnTheScreen();
   });
+});
 
-  test('keeps the theme preference', async () => {
-    function ThemeButton() {
-      const [preference, setPreference] = useThemePreference();
-      return (
-        <Button label={preference} onPress={() => setPreference('dark')} />
-      );
-    }
+describe('theme preference', () => {
+  function ThemeButton() {
+    const [preference, setPreference] = useThemePreference();
+    return <Button label={preference} onPress={() => setPreference('dark')} />;
+  }
+
+  async function chooseDarkTheme() {
     const app = await renderApp({ features: buildFeatures(ThemeButton) });
     await userEvent.press(screen.getByRole('button', { name: 'system' }));
+    return app;
+  }
+
+  test('survives a restart', async () => {
+    const app = await chooseDarkTheme();
 
     await app.restart();
 
     expect(screen.getByRole('button', { name: 'dark' })).toBeOnTheScreen();
+  });
+
+  test('applies to the system’s dialogs', async () => {
+    const { device } = await chooseDarkTheme();
+
+    expect(device.system.getColorScheme()).toBe('dark');
   });
 });
 
@@ -190,7 +202,7 @@ describe('sign-out', () => {
       </>
     ));
     const app = await renderApp({ server: createVenueServer(), features });
-    await screen.findByText('Dockside Hall');
+    await screen.findByText('Dockside Hall', { includeHiddenElements: true });
     await app.device.secureStorage.setItem('localDescriptor', '[0.5]');
     await app.setOnline(isOnline);
     await userEvent.press(screen.getByRole('button', { name: 'Sign out' }));

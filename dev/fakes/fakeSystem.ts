@@ -6,6 +6,7 @@ export function createFakeSystem() {
   const errorEmitter = createEmitter<{ error: unknown; isFatal: boolean }>();
   const openedUrls: string[] = [];
   let settingsOpenCount = 0;
+  let colorScheme = 'system';
 
   const system: System = {
     async openSettings() {
@@ -13,6 +14,9 @@ export function createFakeSystem() {
     },
     async openUrl(url) {
       openedUrls.push(url);
+    },
+    setColorScheme(scheme) {
+      colorScheme = scheme;
     },
     onUnhandledError: (listener) =>
       errorEmitter.subscribe(({ error, isFatal }) => listener(error, isFatal)),
@@ -22,6 +26,7 @@ export function createFakeSystem() {
     ...system,
     openedUrls,
     getSettingsOpenCount: () => settingsOpenCount,
+    getColorScheme: () => colorScheme,
     raiseUnhandledError(error: unknown, isFatal = false) {
       errorEmitter.emit({ error, isFatal });
     },

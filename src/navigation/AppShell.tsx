@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { Persistor } from 'redux-persist';
 
 import { OfflineContext, ToastHost } from '@/components';
+import { useDevice } from '@/device';
 import { CrashBoundary } from '@/features/diagnostics/CrashBoundary';
 import { OfflineBannerLayout } from '@/features/offline/OfflineBannerLayout';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -21,6 +22,7 @@ import { SignInNavigator } from './SignInNavigator';
 export function AppShell({ persistor }: { persistor: Persistor }) {
   const store = useAppStore();
   const services = useServices();
+  const { system } = useDevice();
   const [themePreference] = useThemePreference();
   const isOnline = useIsOnline();
   const areFontsLoaded = useAppFonts();
@@ -31,6 +33,9 @@ export function AppShell({ persistor }: { persistor: Persistor }) {
     () => startServices(store, persistor, services),
     [persistor, services, store],
   );
+  useEffect(() => {
+    system.setColorScheme(themePreference);
+  }, [system, themePreference]);
   useEffect(() => {
     if (isReady) {
       void SplashScreen.hideAsync();

@@ -1,3 +1,5 @@
+import { Appearance } from 'react-native';
+
 import { nativeSystem } from './nativeSystem';
 
 const error = new Error('Unexpected value');
@@ -36,4 +38,15 @@ test('restores the default handler on unsubscribe', () => {
   unsubscribe();
 
   expect(ErrorUtils.getGlobalHandler()).toBe(defaultHandler);
+});
+
+test.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])('sets the colour scheme %s as %s', (scheme, expected) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+  nativeSystem.setColorScheme(scheme);
+
+  expect(setColorScheme).toHaveBeenCalledWith(expected);
 });

@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 
 import type { System } from '../system';
 
@@ -12,6 +12,8 @@ interface HermesRuntime {
 export const nativeSystem: System = {
   openSettings: () => Linking.openSettings(),
   openUrl: (url) => Linking.openURL(url),
+  setColorScheme: (scheme) =>
+    Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
 
   onUnhandledError(listener) {
     const defaultHandler = ErrorUtils.getGlobalHandler();
