@@ -18,6 +18,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, spacing } from '@/theme';
 
 import { useRefreshControl } from './useRefreshControl';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 /** The padding that scrolling content needs at its end to clear the home indicator. */
 export const ContentBottomPaddingContext = createContext<number>(spacing.xl);
@@ -51,6 +52,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isInTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const refreshControl = useRefreshControl(onRefresh);
+  const focusedInputProps = useScrollToFocusedInput();
   const rootRef = useRef<View>(null);
   const [windowOffset, setWindowOffset] = useState(0);
 
@@ -72,6 +74,7 @@ export function Screen({
         {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
         {layout === 'scroll' ? (
           <ScrollView
+            {...focusedInputProps}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={[
