@@ -6,8 +6,20 @@ const METRES_PER_FOOT = 0.3048;
 const METRES_PER_MILE = 1609.344;
 const BYTES_PER_KILOBYTE = 1024;
 
+const numberFormats = new Map<string, Intl.NumberFormat>();
+
+/** Hermes builds each format in native code, which is too slow to repeat for every row of a list. */
+function getNumberFormat(options: Intl.NumberFormatOptions): Intl.NumberFormat {
+  const { languageTag } = getLocaleSettings();
+  const key = JSON.stringify([languageTag, options]);
+  const format =
+    numberFormats.get(key) ?? new Intl.NumberFormat(languageTag, options);
+  numberFormats.set(key, format);
+  return format;
+}
+
 export function formatNumber(value: number, fractionDigits = 0): string {
-  return new Intl.NumberFormat(getLocaleSettings().languageTag, {
+  return getNumberFormat({
     minimumFractionDigits: fractionDigits,
     maximumFractionDigits: fractionDigits,
   }).format(value);
@@ -15,11 +27,7 @@ export function formatNumber(value: number, fractionDigits = 0): string {
 
 /** currency is an ISO 4217 code. */
 export function formatMoney(cents: number, currency: string): string {
-  const { languageTag } = getLocaleSettings();
-  return new Intl.NumberFormat(languageTag, {
-    style: 'currency',
-    currency,
-  }).format(cents / 100);
+  return getNumberFormat({ style: 'currency', currency }).format(cents / 100);
 }
 
 /** Derived from a formatted amount, because Hermes on iOS has no formatToParts. */

@@ -25,3 +25,10 @@ export function getInitials(name: string): string {
       .toUpperCase()
   );
 }
+
+// On Hermes, localeCompare builds a native collator for every comparison.
+const collator = new Intl.Collator();
+
+export function compareNames(first: string, second: string): number {
+  return collator.compare(first, second);
+}

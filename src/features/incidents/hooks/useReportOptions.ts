@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 
 import type { SelectOption } from '@/components';
-import { formatDateTime, joinDetails } from '@/formatting';
+import { compareNames, formatDateTime, joinDetails } from '@/formatting';
 import { useNow } from '@/hooks/useNow';
 import {
   useGetEventQuery,
@@ -59,7 +59,7 @@ export function useReportOptions(eventId: string) {
   return {
     eventOptions: removeDuplicates(eventOptions),
     personOptions: removeDuplicates([...staffOptions, ...managerOptions]).sort(
-      (first, second) => first.label.localeCompare(second.label),
+      (first, second) => compareNames(first.label, second.label),
     ),
     hasFailed: failedQueries.length > 0,
     retry: () => failedQueries.forEach((query) => query.refetch()),

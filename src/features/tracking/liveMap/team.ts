@@ -1,4 +1,5 @@
 import type { IconName } from '@/components';
+import { compareNames } from '@/formatting';
 import type {
   LiveLocation,
   LiveMap,
@@ -63,7 +64,7 @@ export function buildTeam(
       location: null,
       status: 'unlocated' as const,
     })),
-  ].sort((first, second) => first.name.localeCompare(second.name));
+  ].sort((first, second) => compareNames(first.name, second.name));
   return MEMBER_STATUSES.flatMap((status) =>
     members.filter((member) => member.status === status),
   );
