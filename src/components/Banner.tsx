@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing, useTheme, type Tone } from '@/theme';
 
+import { useAnnouncement } from './announcements';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -35,14 +36,16 @@ export function Banner({
   action,
 }: BannerProps) {
   const { colors } = useTheme();
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert && [title, message].filter(Boolean).join('. '));
   return (
     <View style={[styles.banner, { backgroundColor: colors.tones[tone].tint }]}>
       <Icon name={icon} color={tone} />
       <View style={styles.body}>
         <View
           accessible
-          role={tone === 'danger' ? 'alert' : undefined}
-          aria-live="polite"
+          role={isAlert ? 'alert' : undefined}
+          aria-live={isAlert ? undefined : 'polite'}
         >
           {title ? (
             <Text variant="label" color={tone}>

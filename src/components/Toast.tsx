@@ -1,4 +1,4 @@
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
   type ToastConfig,
@@ -7,6 +7,7 @@ import Toast, {
 
 import { createStyles, radius, spacing, type Tone } from '@/theme';
 
+import { announceText } from './announcements';
 import { Button } from './Button';
 import { playHaptic } from './haptics';
 import type { IconName } from './Icon';
@@ -38,9 +39,7 @@ export function showToast(options: ToastOptions): void {
   const { title, message, tone = 'success', action } = options;
   if (tone === 'success') playHaptic('success');
   if (tone === 'danger') playHaptic('error');
-  AccessibilityInfo.announceForAccessibility(
-    [title, message].filter(Boolean).join('. '),
-  );
+  announceText([title, message].filter(Boolean).join('. '));
   Toast.show({
     type: 'card',
     props: options,

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
 
+import { useAnnouncement } from '../announcements';
 import { IconText } from '../IconText';
 import { Text } from '../Text';
 
@@ -36,6 +37,7 @@ export function Field({
   children,
 }: FieldTextProps & { error?: string; children: ReactNode }) {
   const { t } = useTranslation();
+  useAnnouncement(error && `${label}. ${error}`);
   return (
     <View style={styles.field}>
       {!isLabelHidden && (
@@ -47,7 +49,6 @@ export function Field({
       {error ? (
         <IconText
           role="alert"
-          aria-live="polite"
           icon="alert-circle"
           variant="detail"
           color="danger"

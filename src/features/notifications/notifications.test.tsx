@@ -1,10 +1,10 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 
 import {
   createFakeLocalNotifications,
   createFakePushGateway,
 } from '@dev/fakes/fakeNotifications';
+import { recordAnnouncements } from '@test/announcements';
 import { createFakeServer } from '@test/fakeServer';
 import { buildThread } from '@test/messages';
 import { renderApp, TEST_SESSION_TOKEN } from '@test/renderApp';
@@ -57,14 +57,12 @@ test('a push in the foreground shows a toast', async () => {
 
 test('a notification that arrives by socket and by push is announced once', async () => {
   const app = await renderApp();
-  const announce = jest
-    .spyOn(AccessibilityInfo, 'announceForAccessibility')
-    .mockClear();
+  const listAnnouncements = recordAnnouncements();
 
   await app.receiveFrame('notification.new', notification);
   await act(async () => app.device.pushGateway.deliverMessage(push));
 
-  expect(announce.mock.calls).toEqual([['Sam Ward. Use gate B']]);
+  expect(listAnnouncements()).toEqual(['Sam Ward. Use gate B']);
 });
 
 test('a message in the open conversation shows no toast', async () => {

@@ -6,7 +6,13 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 
-import { Icon, Text, Touchable, type IconName } from '@/components';
+import {
+  Icon,
+  Text,
+  Touchable,
+  useAnnouncement,
+  type IconName,
+} from '@/components';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useQueueItems } from '@/hooks/useOfflineQueue';
 import { openScreen } from '@/navigation/navigationRef';
@@ -76,6 +82,7 @@ function OfflineBanner({ tone, icon, text, hasItems }: BannerContent) {
 export function OfflineBannerLayout({ children }: { children: ReactNode }) {
   const content = useBannerContent();
   const insets = useSafeAreaInsets();
+  useAnnouncement(content?.text);
   const hasBanner = content !== null;
   const screenInsets = useMemo(
     () => (hasBanner ? { ...insets, top: 0 } : insets),

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { SignOutSheet } from '@/features/auth/SignOutSheet';
 import { useOfflineQueue } from '@/hooks/useOfflineQueue';
 import { pressButton } from '@test/actions';
+import { recordAnnouncements } from '@test/announcements';
 import { refuse } from '@test/fakeServer';
 import { buildClockEventInput, buildMessageInput } from '@test/queueInputs';
 import { renderApp } from '@test/renderApp';
@@ -103,4 +104,13 @@ test('an offline shift arrives once, in order, after a restart and an expired se
       { ...clockOut, offline: true },
     ]),
   );
+});
+
+test('losing the connection is announced', async () => {
+  const app = await renderApp({ features: buildFeatures() });
+  const listAnnouncements = recordAnnouncements();
+
+  await app.setOnline(false);
+
+  expect(listAnnouncements()).toEqual(['You’re offline']);
 });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { Stack, Text } from '@/components';
+import { Stack, Text, useAnnouncement } from '@/components';
 import { useTheme } from '@/theme';
 
 import { ClockScreen } from './ClockScreen';
@@ -17,6 +17,8 @@ export function ClockInProgress({
 }: ClockInProgressProps) {
   const { t } = useTranslation('attendance');
   const { colors } = useTheme();
+  const status = isLocating ? t('location.searching') : t('clockIn.sending');
+  useAnnouncement(status);
   return (
     <ClockScreen type="in" eventName={eventName}>
       <Stack isFlexible align="center" justify="center" gap="lg">
@@ -25,8 +27,8 @@ export function ClockInProgress({
           size="large"
           color={colors.tones.primary.text}
         />
-        <Text variant="section" align="center" aria-live="polite">
-          {isLocating ? t('location.searching') : t('clockIn.sending')}
+        <Text variant="section" align="center">
+          {status}
         </Text>
       </Stack>
     </ClockScreen>

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -13,6 +13,7 @@ import {
   Stack,
   Text,
   type IconName,
+  announceText,
 } from '@/components';
 import { spacing } from '@/theme';
 
@@ -62,7 +63,7 @@ export function ResultScreen({
 }: ResultScreenProps) {
   useEffect(() => {
     playHaptic(HAPTICS[tone]);
-    AccessibilityInfo.announceForAccessibility(title);
+    announceText(title);
   }, [tone, title]);
 
   return (

@@ -3,7 +3,7 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { Stack, Text } from '@/components';
+import { Stack, Text, useAnnouncement } from '@/components';
 import { createStyles, radius, spacing, useTheme } from '@/theme';
 
 import { CODE_LENGTH } from '../schemas';
@@ -26,6 +26,8 @@ export function CodeField({ control, onEdit, onComplete }: CodeFieldProps) {
     fieldState: { error },
   } = useController({ control, name: 'code' });
   const activeIndex = Math.min(value.length, CODE_LENGTH - 1);
+
+  useAnnouncement(error?.message);
 
   function changeCode(text: string) {
     const code = text.replace(/\D/g, '').slice(0, CODE_LENGTH);

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import {
@@ -13,6 +13,7 @@ import {
   StackHeader,
   StatTile,
   Text,
+  announceText,
 } from '@/components';
 import type { TrainingAssignmentDetail } from '@/services/api/generated';
 import { spacing } from '@/theme';
@@ -39,7 +40,7 @@ export function QuizResult({
 
   useEffect(() => {
     playHaptic(tone);
-    AccessibilityInfo.announceForAccessibility(title);
+    announceText(title);
   }, [title, tone]);
 
   return (
