@@ -29,3 +29,6 @@ jest.mock('expo-localization', () => ({
     { timeZone: 'Europe/London', uses24hourClock: true, firstWeekday: 2 },
   ],
 }));
+
+// Animated then ends each animation at once. A toast's would otherwise update outside act, on every frame.
+require('react-native').Platform.constants.isDisableAnimations = true;
