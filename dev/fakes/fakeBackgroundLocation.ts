@@ -39,7 +39,3 @@ export function createFakeBackgroundLocation() {
     },
   };
 }
-
-export type FakeBackgroundLocation = ReturnType<
-  typeof createFakeBackgroundLocation
->;

@@ -89,8 +89,6 @@ export function createFakeCamera({
   };
 }
 
-export type FakeCamera = ReturnType<typeof createFakeCamera>;
-
 const styles = StyleSheet.create({
   preview: { width: '100%', height: '100%', transform: [{ scaleX: -1 }] },
 });

@@ -85,5 +85,3 @@ export function createFakeLocation(initialFix: FakeFix | null = DEFAULT_FIX) {
     },
   };
 }
-
-export type FakeLocation = ReturnType<typeof createFakeLocation>;

@@ -49,5 +49,3 @@ export function createFakeDependencies<
   } satisfies Dependencies;
   return Object.assign(fakes, overrides);
 }
-
-export type FakeDependencies = ReturnType<typeof createFakeDependencies>;
