@@ -21,6 +21,11 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('expo-crypto', () => ({
   randomUUID: () => require('node:crypto').randomUUID(),
 }));
+// jest-expo's mock of the native module lacks this function.
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  performAndroidHapticsAsync: async () => {},
+}));
 jest.mock('expo-localization', () => ({
   getLocales: () => [
     { languageTag: 'en-GB', regionCode: 'GB', measurementSystem: 'metric' },
