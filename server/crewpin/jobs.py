@@ -19,7 +19,7 @@ from crewpin.sockets.tickets import purge_socket_tickets
 from crewpin.staffing.requirements import warn_of_lapsed_requirements
 from crewpin.timesheets.jobs import send_timesheet_reminders
 from crewpin.tracking.history import purge_travel_points
-from crewpin.training.jobs import send_training_reminders
+from crewpin.training.jobs import assign_required_training, send_training_reminders
 
 JOBS = [
     Job(attendance_jobs.close_overdue_shifts, interval=attendance_jobs.JOB_INTERVAL),
@@ -37,6 +37,7 @@ JOBS = [
     Job(send_timesheet_reminders, interval=timedelta(minutes=10)),
     Job(purge_files, interval=timedelta(hours=1)),
     Job(send_expiry_reminders, interval=timedelta(hours=1)),
+    Job(assign_required_training, interval=timedelta(minutes=1)),
     Job(send_training_reminders, interval=timedelta(hours=1)),
     Job(warn_of_lapsed_requirements, interval=timedelta(hours=1)),
 ]
