@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, ListGroup, ListRow, Section } from '@/components';
-import { CallButton } from '@/features/contacts/CallButton';
+import { ContactIconButtons } from '@/features/contacts/ContactIconButtons';
 import { formatDateTimeRange } from '@/formatting';
 import { useCurrentUser } from '@/hooks/useSession';
 import type { Event } from '@/services/api/generated';
@@ -42,8 +42,8 @@ export function EventFacts({ event }: { event: Event }) {
             title={name}
             subtitle={t('details.manager')}
             action={
-              phone && id !== userId ? (
-                <CallButton name={name} phone={phone} />
+              id !== userId ? (
+                <ContactIconButtons userId={id} name={name} phone={phone} />
               ) : undefined
             }
           />

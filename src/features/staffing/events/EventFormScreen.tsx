@@ -31,6 +31,7 @@ import {
 
 import { PendingScreen } from '../components/PendingScreen';
 import { buildResolver } from '../validation';
+import { ClientField } from './ClientField';
 import { EventLinesField } from './EventLinesField';
 import { EventTimeFields } from './EventTimeFields';
 import {
@@ -139,13 +140,7 @@ function EventEditor({
         label={t('eventForm.name')}
         autoCapitalize="words"
       />
-      <SelectField
-        control={control}
-        name="orgId"
-        label={t('details.client')}
-        icon="briefcase"
-        options={options.organizations.map(toOption)}
-      />
+      <ClientField form={form} organizations={options.organizations} />
       <SelectField
         control={control}
         name="venueId"

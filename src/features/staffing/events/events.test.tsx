@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { pressControl } from '@test/actions';
 import { refuse } from '@test/fakeServer';
 import { fixDateForTests } from '@test/fixedDate';
+import { buildThread } from '@test/messages';
 import { renderApp } from '@test/renderApp';
 import {
   buildPage,
@@ -146,6 +147,23 @@ describe('a new event', () => {
     );
   });
 
+  test('selects a client that is added from the form', async () => {
+    const client = { id: 'client-2', name: 'Harbour Arts' };
+    const server = servePlanning();
+    server.on('POST /organizations', client);
+    await renderAsAdmin({ server, screen: ['EventForm'] });
+    await pressControl('button', 'Client');
+    await pressControl('button', 'Add a client');
+    await setField('Client name', client.name);
+    server.on('GET /event-options', { organizations: [client], managers: [] });
+
+    await pressControl('button', 'Save');
+
+    expect(
+      await screen.findByRole('button', { name: 'Client, Harbour Arts' }),
+    ).toBeOnTheScreen();
+  });
+
   test('selects a venue that is added from the form', async () => {
     const server = await fillEventForm();
     const venue = { ...VENUE, id: 'venue-2', name: 'The Loft' };
@@ -164,6 +182,23 @@ describe('a new event', () => {
       await screen.findByRole('button', { name: 'Venue, The Loft' }),
     ).toBeOnTheScreen();
   });
+});
+
+test('a client’s user messages a manager from the event’s details', async () => {
+  const managers = [{ id: 'manager-1', name: 'Sam Ward', phone: null }];
+  const server = servePlanning(buildPlannedEvent({ managers }));
+  server.on('POST /threads', buildThread({ type: 'direct' }));
+  await renderApp({
+    server,
+    user: buildUser({ orgType: 'client', permissions: CLIENT_PERMISSIONS }),
+    screen: ['Event', { eventId: 'event-1', tab: 'details' }],
+  });
+
+  await pressControl('button', 'Message Sam Ward');
+
+  expect(server.getRequests('POST /threads')).toMatchObject([
+    { body: { memberIds: ['manager-1'] } },
+  ]);
 });
 
 describe('an existing event', () => {

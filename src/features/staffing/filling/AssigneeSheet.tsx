@@ -3,8 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, ConfirmationSheet } from '@/components';
+import { useDirectChat } from '@/features/messaging/hooks/useDirectChat';
 import { usePhoneCall } from '@/hooks/usePhoneCall';
-import { useHasPermission } from '@/hooks/useSession';
+import { useCurrentUser, useHasPermission } from '@/hooks/useSession';
 import { useWrite } from '@/hooks/useWrite';
 import {
   useInviteUserMutation,
@@ -37,6 +38,9 @@ export function AssigneeSheet({
   const { t } = useTranslation(['staffing', 'common']);
   const navigation = useNavigation();
   const callPhone = usePhoneCall();
+  const directChat = useDirectChat();
+  const currentUserId = useCurrentUser().id;
+  const canMessage = useHasPermission('messages.send');
   const canInvite = useHasPermission('users.manage');
   const [inviteUser] = useInviteUserMutation();
   const [updateShift] = useUpdateShiftMutation();
@@ -92,6 +96,13 @@ export function AssigneeSheet({
           icon: 'phone',
           onPress: () => callPhone(phone),
         },
+        canMessage &&
+          userId !== currentUserId && {
+            label: t('common:contact.message'),
+            icon: 'message-square',
+            requiresConnection: true,
+            onPress: () => void directChat.run(userId),
+          },
         {
           label: t('assignee.replace'),
           icon: 'repeat',

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { pressControl } from '@test/actions';
 import { fixDateForTests } from '@test/fixedDate';
+import { buildThread } from '@test/messages';
 import {
   BARTENDER_LINE,
   buildCandidate,
@@ -213,6 +214,20 @@ describe('readiness', () => {
     await pressControl('button', 'Send the invitation again');
 
     expect(await screen.findByText('Invitation sent')).toBeOnTheScreen();
+  });
+
+  test('someone without a phone number can be messaged', async () => {
+    const server = await renderReadiness('unconfirmed', [
+      { ...booked, gap: 'unconfirmed' },
+    ]);
+    server.on('POST /threads', buildThread({ type: 'direct' }));
+    await pressControl('button', /Tom Berg/);
+
+    await pressControl('button', 'Message');
+
+    expect(server.getRequests('POST /threads')).toMatchObject([
+      { body: { memberIds: ['user-2'] } },
+    ]);
   });
 
   test('someone who is not eligible can be taken off the shift', async () => {
