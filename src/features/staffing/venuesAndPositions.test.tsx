@@ -155,6 +155,20 @@ describe('a position', () => {
     });
   });
 
+  test('keeps a certification that is typed before Done', async () => {
+    await fillPositionForm();
+    await pressControl('button', 'Certifications');
+    await setField('Add another certification', 'Personal licence');
+
+    await pressControl('button', 'Done');
+
+    expect(
+      await screen.findByRole('button', {
+        name: 'Certifications, Personal licence',
+      }),
+    ).toBeOnTheScreen();
+  });
+
   test('is created once when its requirements are saved at the second attempt', async () => {
     const server = await fillPositionForm();
     server.on('PUT /positions/:id/requirements', () =>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -74,6 +74,10 @@ function CertificationInput({ onAdd }: { onAdd: (name: string) => void }) {
     onAdd(name);
     setText('');
   };
+  // Closing the sheet unmounts the input, which must not discard a typed name.
+  const addNameOnUnmount = useEffectEvent(addName);
+  useEffect(() => () => addNameOnUnmount(), []);
+
   return (
     <Input
       aria-label={t('positions.newCertification')}
