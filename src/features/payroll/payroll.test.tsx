@@ -47,6 +47,13 @@ describe('staff', () => {
     ).toBeOnTheScreen();
   });
 
+  test('Pay leads with the last payment when nothing is unpaid', async () => {
+    await renderPay(['Pay']);
+
+    expect(await screen.findByText('Last payment')).toBeOnTheScreen();
+    expect(screen.queryByText('£0.00')).not.toBeOnTheScreen();
+  });
+
   test('Pay says when there are no payslips', async () => {
     await renderPay(['Pay'], { periods: [] });
 
