@@ -65,6 +65,23 @@ async function expectRequestBody(server, route, body) {
   );
 }
 
+test('Home’s to-do list leads to the clock-ins to confirm', async () => {
+  const server = createFakeServer();
+  server.on('GET /clock-events/pending', {
+    items: [],
+    nextCursor: null,
+    totalCount: 2,
+  });
+  await renderApp({
+    server,
+    user: buildUser({ permissions: MANAGER_PERMISSIONS }),
+  });
+
+  await pressButton('2 clock-ins to confirm');
+
+  expect(await screen.findByRole('tab', { name: /^Clock-ins/ })).toBeSelected();
+});
+
 test('the tab badge counts submitted timesheets and pending clock-ins', async () => {
   const app = await renderAsManager({ submitted: [FLAGGED, UNFLAGGED] });
   app.server.on('GET /clock-events/pending', {

@@ -3,7 +3,10 @@ import { openScreen } from '@/navigation/navigationRef';
 
 import { ApprovalsScreen } from './ApprovalsScreen';
 import { useApprovalCounts } from './hooks/useApprovalCounts';
-import { useApprovalTodoItems } from './hooks/useApprovalTodoItems';
+import {
+  useApprovalTodoItems,
+  useClockInTodoItems,
+} from './hooks/useApprovalTodoItems';
 
 function useBadgeCount(): number {
   const { timesheetCount, clockInCount } = useApprovalCounts();
@@ -22,6 +25,12 @@ export const approvalsFeature: FeatureDefinition = {
     },
   ],
   todoSources: [
+    {
+      id: 'clockInsToConfirm',
+      order: 50,
+      useTodoItems: useClockInTodoItems,
+      permission: 'attendance.confirm',
+    },
     {
       id: 'timesheetsToApprove',
       order: 60,

@@ -18,6 +18,7 @@ export function useApprovalCounts(eventId?: string) {
   );
   return {
     summary,
+    clockEventPage,
     timesheetCount: summary
       ? summary.needsCheckCount + summary.asScheduledCount
       : 0,

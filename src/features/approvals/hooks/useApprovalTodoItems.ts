@@ -6,6 +6,23 @@ import { openScreen } from '@/navigation/navigationRef';
 
 import { useApprovalCounts } from './useApprovalCounts';
 
+export function useClockInTodoItems(): TodoItem[] | undefined {
+  const { t } = useTranslation('approvals');
+  const { clockEventPage, clockInCount } = useApprovalCounts();
+  if (!clockEventPage) return undefined;
+  if (clockInCount === 0) return [];
+
+  return [
+    {
+      id: 'confirm-clock-ins',
+      icon: 'user-check',
+      tone: 'warning',
+      title: t('clockInTodo', { count: clockInCount }),
+      onPress: () => openScreen('Approvals', { segment: 'clockIns' }),
+    },
+  ];
+}
+
 export function useApprovalTodoItems(): TodoItem[] | undefined {
   const { t } = useTranslation('approvals');
   const { summary, timesheetCount } = useApprovalCounts();
