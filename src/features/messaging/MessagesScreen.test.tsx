@@ -3,6 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { createFakeServer } from '@test/fakeServer';
 import { buildMessage, buildThread } from '@test/messages';
 import { renderApp } from '@test/renderApp';
+import { buildUser, CLIENT_PERMISSIONS } from '@test/users';
 
 const buildPage = (...items) => ({ items, nextCursor: null });
 
@@ -18,6 +19,21 @@ test('says so when there are no threads', async () => {
   await renderMessages();
 
   expect(await screen.findByText('No messages')).toBeOnTheScreen();
+});
+
+test('a client’s user without threads is pointed to the managers', async () => {
+  const server = createFakeServer();
+  server.on('GET /threads', buildPage());
+  const user = buildUser({
+    orgType: 'client',
+    permissions: CLIENT_PERMISSIONS,
+  });
+
+  await renderApp({ server, user, screen: ['Messages'] });
+
+  expect(
+    await screen.findByText(/message the managers of your events/),
+  ).toBeOnTheScreen();
 });
 
 test('a row has the unread count and a preview', async () => {

@@ -12,6 +12,7 @@ import { toIsoDate } from '@/formatting';
 import { useNow } from '@/hooks/useNow';
 import { usePagedList } from '@/hooks/usePagedList';
 import { useSearchText } from '@/hooks/useSearchText';
+import { useCurrentUser } from '@/hooks/useSession';
 import { openScreen } from '@/navigation/navigationRef';
 import { api } from '@/services/api/generated';
 
@@ -22,6 +23,7 @@ export function MessagesScreen() {
   const { q, fieldProps } = useSearchText();
   const threads = usePagedList(api.endpoints.listThreads, { q });
   const today = toIsoDate(useNow());
+  const isClientUser = useCurrentUser().orgType === 'client';
   const noMatches = useNoMatchesState();
   const newMessage = {
     label: t('new.title'),
@@ -51,7 +53,9 @@ export function MessagesScreen() {
             : {
                 icon: 'message-square',
                 title: t('empty.title'),
-                message: t('empty.threads'),
+                message: t(
+                  isClientUser ? 'empty.clientThreads' : 'empty.threads',
+                ),
                 action: newMessage,
               }
         }

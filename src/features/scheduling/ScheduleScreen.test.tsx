@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { fixDateForTests } from '@test/fixedDate';
 import { renderApp } from '@test/renderApp';
@@ -81,4 +81,14 @@ test('an empty schedule says so', async () => {
   await renderSchedule();
 
   expect(await screen.findByText('No shifts yet')).toBeOnTheScreen();
+});
+
+test('an empty schedule does not say "yet" to someone who has worked', async () => {
+  await renderSchedule(
+    buildShift({ start: '2027-01-05T09:00:00Z', status: 'completed' }),
+  );
+
+  expect(await screen.findByText('No upcoming shifts')).toBeOnTheScreen();
+  await act(async () => {});
+  expect(screen.queryByText('No shifts yet')).not.toBeOnTheScreen();
 });

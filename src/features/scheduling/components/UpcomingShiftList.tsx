@@ -5,6 +5,7 @@ import { WeekStrip } from '@/components';
 import { formatDate, MINUTE_MS, toIsoDate } from '@/formatting';
 import { useNow } from '@/hooks/useNow';
 
+import { useNoShiftsTitle } from '../hooks/useNoShiftsTitle';
 import { useUpcomingShifts } from '../hooks/useShifts';
 import { isCountedShift } from '../weekTotals';
 import { ShiftList } from './ShiftList';
@@ -30,6 +31,7 @@ export function UpcomingShiftList({
   const bookedDates = (allShifts ?? [])
     .filter((shift) => isCountedShift(shift, nowMs))
     .map(({ workDate }) => workDate);
+  const noShiftsTitle = useNoShiftsTitle({ isEmpty: allShifts?.length === 0 });
   const emptyKey = isFiltered ? 'fromDate' : 'upcoming';
 
   return (
@@ -48,9 +50,9 @@ export function UpcomingShiftList({
       }
       empty={{
         icon: 'calendar',
-        title: t(`empty.${emptyKey}.title`, {
-          date: formatDate(pickedDate, 'short'),
-        }),
+        title: isFiltered
+          ? t('empty.fromDate.title', { date: formatDate(pickedDate, 'short') })
+          : noShiftsTitle,
         message: t(`empty.${emptyKey}.message`),
         action: { label: t('findOpenShifts'), onPress: onShowOpenShifts },
       }}
