@@ -22,3 +22,11 @@ export function mockUnitedStatesLocale(): void {
     },
   ]);
 }
+
+/** Switches the phone's language and region, until mocks are restored. */
+export function mockLanguageTag(languageTag: string): void {
+  const [locale] = localization.getLocales();
+  jest
+    .spyOn(localization, 'getLocales')
+    .mockReturnValue([{ ...locale, languageTag }]);
+}

@@ -1,9 +1,10 @@
-import { mockUnitedStatesLocale } from '@test/locale';
+import { mockLanguageTag, mockUnitedStatesLocale } from '@test/locale';
 
 import {
   formatDistance,
   formatDuration,
   formatHours,
+  formatMoney,
   formatRate,
   getCurrencySymbol,
   parseCents,
@@ -13,6 +14,12 @@ afterEach(() => jest.restoreAllMocks());
 
 test('a rate shows the currency and two decimals', () => {
   expect(formatRate(1550, 'GBP')).toBe('£15.50/h');
+});
+
+test('money uses the separators and symbol position of the phone’s locale', () => {
+  mockLanguageTag('de-DE');
+
+  expect(formatMoney(123450, 'EUR')).toBe('1.234,50\u00a0€');
 });
 
 test('the currency symbol has no digits or separators', () => {
