@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, false, func, literal, not_, or_, select
+from sqlalchemy import ColumnElement, case, false, func, literal, or_, select
 
 from crewpin.attendance.models import ClockEvent
 from crewpin.core.access import ActingUser
@@ -52,8 +52,8 @@ def serialize_for_sender(event: ClockEvent) -> JsonObject:
 def select_clock_events(viewer: ActingUser) -> AnySelect:
     """Coordinates are for the worker alone. A client's user gets no distance for a fix outside the geofence."""
     is_own = ClockEvent.user_id == viewer.id
-    is_off_site = ClockEvent.distance_m - ClockEvent.accuracy_m > Venue.radius_m
-    distance_m = case((not_(is_off_site), ClockEvent.distance_m)) if viewer.is_client else ClockEvent.distance_m
+    is_inside_geofence = ClockEvent.distance_m <= Venue.radius_m
+    distance_m = case((is_inside_geofence, ClockEvent.distance_m)) if viewer.is_client else ClockEvent.distance_m
     return (
         select(
             *_COMMON_COLUMNS,

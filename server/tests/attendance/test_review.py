@@ -172,8 +172,11 @@ def test_manager_sees_a_rejected_attempts_distance_but_not_its_coordinates(staff
     assert (attempt["distanceM"], attempt["lat"], attempt["lng"]) == (2000, None, None)
 
 
-def test_clients_user_gets_no_distance_for_an_off_site_attempt(staffed, clock_in, create_client_user, create_client):
-    clock_in(staffed.worker_client, staffed.shift, **build_fix(2000, 20))
+@pytest.mark.parametrize("accuracy_m", [20, 3000])
+def test_clients_user_gets_no_distance_for_an_off_site_attempt(
+    staffed, clock_in, create_client_user, create_client, accuracy_m
+):
+    clock_in(staffed.worker_client, staffed.shift, **build_fix(2000, accuracy_m))
     client = create_client(create_client_user(org_id=staffed.event.org_id, permissions=set(Permission)))
 
     assert client.get(f"/shifts/{staffed.shift.id}/clock-events").json["items"][0]["distanceM"] is None
