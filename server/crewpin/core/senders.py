@@ -4,6 +4,7 @@ import smtplib
 import ssl
 from collections.abc import Mapping
 from dataclasses import dataclass
+from http import HTTPStatus
 from typing import Protocol
 
 import flask_mail
@@ -68,4 +69,7 @@ def _post_json(url: str, payload: Mapping[str, object]) -> None:
     # Imported on first use, because only the job process sends.
     import requests  # noqa: PLC0415
 
-    requests.post(url, json=payload, timeout=SEND_TIMEOUT_S).raise_for_status()
+    # Following a 301 or 302 would turn the request into a GET without the payload, whose 200 is no delivery.
+    response = requests.post(url, json=payload, timeout=SEND_TIMEOUT_S, allow_redirects=False)
+    if response.status_code >= HTTPStatus.MULTIPLE_CHOICES:
+        raise requests.HTTPError(f"status_code={response.status_code}", response=response)

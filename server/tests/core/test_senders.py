@@ -59,8 +59,9 @@ def test_push_relay_receives_the_documented_payload(relay):
     assert relay.payloads == [push]
 
 
-def test_relay_error_status_raises(relay):
-    relay.status = 503
+@pytest.mark.parametrize("status", [301, 404, 503])
+def test_relay_status_other_than_2xx_raises(relay, status):
+    relay.status = status
 
     with pytest.raises(requests.HTTPError):
         RelaySmsSender(relay.url).send_sms(to="+447700900123", text="123456")
