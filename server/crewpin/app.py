@@ -148,6 +148,13 @@ def _build_flask_settings(config: Config) -> dict[str, object]:
             "hide_parameters": True,
             "json_serializer": encode_json,
             "json_deserializer": orjson.loads,
-            "connect_args": {"options": CONNECTION_OPTIONS, "connect_timeout": 5},
+            "connect_args": {
+                "options": CONNECTION_OPTIONS,
+                "connect_timeout": 5,
+                # Otherwise a query to a host that has vanished holds its connection for 15 minutes or more.
+                "tcp_user_timeout": 10_000,
+                "keepalives_idle": 10,
+                "keepalives_interval": 5,
+            },
         },
     }

@@ -3,6 +3,7 @@ from dataclasses import replace
 from sqlalchemy import make_url
 
 from crewpin.app import create_app
+from crewpin.core.database import db
 
 
 def test_health_makes_no_query(anonymous_client, record_queries):
@@ -23,3 +24,9 @@ def test_not_ready_without_a_database(config, dependencies):
     response = app.test_client().get("/ready")
 
     assert (response.status_code, response.json["code"]) == (503, "service_unavailable")
+
+
+def test_pooled_connection_gives_up_on_a_silent_host(app):
+    parameters = db.session.connection().connection.driver_connection.info.get_parameters()
+
+    assert (parameters["tcp_user_timeout"], parameters["keepalives_idle"]) == ("10000", "10")
