@@ -96,7 +96,8 @@ def paginate_sections(
 def _load_rows(query: AnySelect, *, after: SortKey | None, row_limit: int) -> tuple[Sequence[AnyRow], list[SortKey]]:
     """Return the rows that follow the sort key `after`, and their own sort keys.
 
-    sqlakeyset.select_page gives its added columns a new name on every call, so its statement is never cached.
+    sqlakeyset.select_page takes 2 to 7 times the CPU: it compiles columns to compare them, and gives its added columns
+    a new name on every call, which defeats the statement cache. This calls the two helpers that it is built on.
     """
     column_count = len(query.selected_columns)
     order_columns = parse_ob_clause(query)
