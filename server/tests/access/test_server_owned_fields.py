@@ -5,13 +5,16 @@ from uuid import uuid4
 
 import pytest
 
-from tests.access.matrix import ENTRIES
+from tests.access.matrix import ENTRIES, FACE_STEP_ROUTES, PUBLIC_ROUTES
+from tests.access.matrix.entry import normalize_route
 from tests.factories.files import upload_pdf
+from tests.support.client import get_openapi_document
 
 SERVER_OWNED_FIELDS = {
     *("id", "orgId", "roleId", "permissions", "status", "isFaceExempt", "faceDescriptor", "passwordHash"),
     *("createdAt", "senderId", "reporterId", "reviewerId", "reviewStatus", "confirmedBy", "confirmedAt"),
     *("distanceM", "faceMatch", "flags", "hours", "amountCents", "grossCents", "rateCents", "workDate", "score"),
+    *("userId", "ownerId", "recordedBy"),
 }
 # The routes on which one of those names is an input.
 INPUT_FIELDS_BY_ROUTE = {
@@ -21,15 +24,33 @@ INPUT_FIELDS_BY_ROUTE = {
     "PATCH /roles/*": {"permissions"},
     "POST /events": {"orgId"},
     "PATCH /events/*": {"orgId"},
-    "POST /shifts": {"rateCents"},
-    "PATCH /shifts/*": {"rateCents"},
+    "POST /shifts": {"rateCents", "userId"},
+    "PATCH /shifts/*": {"rateCents", "userId"},
     "PATCH /events/*/shifts": {"rateCents"},
     "POST /shifts/*/tracking-status": {"status"},
-    "POST /clock-events": {"id"},
+    "POST /clock-events": {"id", "userId"},
     "POST /threads/*/messages": {"id"},
     "POST /incidents": {"id"},
     "POST /timesheets/*/pay-adjustments": {"id", "hours"},
+    "POST /shifts/*/replace": {"userId"},
+    "POST /events/*/walk-ins": {"userId"},
+    "POST /timesheets": {"userId"},
+    "POST /timesheet-queue/dismiss": {"userId"},
+    "POST /certifications": {"userId"},
+    "POST /documents": {"userId"},
+    "POST /training-assignments": {"userId"},
 }
+
+
+def test_every_route_with_a_json_body_has_an_entry_with_one():
+    json_routes = {
+        normalize_route(f"{method.upper()} {path}")
+        for path, operations in get_openapi_document()["paths"].items()
+        for method, operation in operations.items()
+        if "requestBody" in operation and "application/json" in operation["requestBody"]["content"]
+    }
+
+    assert json_routes - PUBLIC_ROUTES - FACE_STEP_ROUTES == {each.route for each in ENTRIES if each.body is not None}
 
 
 def test_every_body_refuses_server_owned_fields(admin_client, subtests):

@@ -74,10 +74,13 @@ def test_unexpected_error_hides_its_text(app, admin_client, monkeypatch):
     assert "internal detail" not in response.text
 
 
-def test_responses_have_security_headers(anonymous_client):
-    headers = anonymous_client.get("/health").headers
+@pytest.mark.parametrize("path", ["/health", "/me", "/unknown", "/auth/password?token=expired"])
+def test_responses_have_security_headers(agency, anonymous_client, path):
+    headers = anonymous_client.get(path).headers
 
     assert (headers["Cache-Control"], headers["X-Content-Type-Options"]) == ("no-store", "nosniff")
+    assert (headers["Referrer-Policy"], headers["Strict-Transport-Security"]) == ("no-referrer", "max-age=31536000")
+    assert {"default-src 'none'", "frame-ancestors 'none'"} <= set(headers["Content-Security-Policy"].split("; "))
 
 
 def test_log_line_has_the_request_id_and_no_query(anonymous_client, capsys, caplog, monkeypatch):

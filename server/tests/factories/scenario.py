@@ -26,6 +26,9 @@ class Scenario:
         user_ids = {name: str(user.id) for name, user in self.users.items()}
         return {**user_ids, **self.shared_ids, **self.private_ids, "new_id": str(uuid4())}
 
+    def find_private_ids(self, content):
+        return [name for name, value in self.private_ids.items() if value.encode() in content]
+
 
 @pytest.fixture
 def scenario_users(create_user, create_manager, create_admin, create_client_user, enrol_face):

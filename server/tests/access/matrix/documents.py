@@ -34,7 +34,6 @@ ENTRIES = [
     Entry("GET /training-modules", "admin", "training.manage events.manage"),
     Entry("GET /training-modules/$module", "admin", "training.manage"),
     Entry("GET /training-modules/$module/candidates", "admin", "training.manage"),
-    Entry("GET /training-modules/$module/candidates", "admin", "training.manage"),
     Entry("POST /training-modules", "admin", "training.manage", {"title": "Safe lifting", **CONTENT_URL}),
     Entry("PATCH /training-modules/$module", "admin", "training.manage", {"passMark": 50}),
     Entry("DELETE /training-modules/$unassigned_module", "admin", "training.manage"),
