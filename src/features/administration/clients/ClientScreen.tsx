@@ -34,6 +34,7 @@ export function ClientScreen({ navigation, route }: ScreenProps<'Client'>) {
               <IconButton
                 icon="edit-2"
                 label={t('clients.rename')}
+                requiresConnection
                 onPress={() => setIsRenaming(true)}
               />
             )
@@ -44,6 +45,7 @@ export function ClientScreen({ navigation, route }: ScreenProps<'Client'>) {
         <Button
           label={t('userForm.addTitle')}
           icon="user-plus"
+          requiresConnection
           onPress={() => navigation.navigate('UserForm', { orgId })}
         />
       }

@@ -30,6 +30,7 @@ export function ClientsScreen({ navigation }: ScreenProps<'Clients'>) {
 
   const addClient = {
     label: t('clients.add'),
+    requiresConnection: true,
     onPress: () => setIsAdding(true),
   };
   const openClient = ({ id }: Organization) =>

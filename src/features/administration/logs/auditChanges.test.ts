@@ -8,6 +8,18 @@ test.each([
   ['status', 'active', 'deactivated', 'Status: Active → Deactivated'],
   ['isFaceExempt', 'false', 'true', 'Face checks: On → Off'],
   ['rateCents', '1550', '1600', 'Rate: £15.50/h → £16.00/h'],
+  [
+    'clockIn',
+    '2027-01-08T09:25:00Z',
+    '2027-01-08T09:00:00Z',
+    'Clock-in: Fri 8 Jan, 09:25 → 09:00',
+  ],
+  [
+    'clockOut',
+    '2027-01-08T23:30:00Z',
+    '2027-01-09T00:30:00Z',
+    'Clock-out: Fri 8 Jan, 23:30 → Sat 9 Jan, 00:30',
+  ],
   ['name', 'active', 'true', 'Name: active → true'],
   ['unknownField', 'a', 'b', 'unknownField: a → b'],
 ])(

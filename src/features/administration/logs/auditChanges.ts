@@ -3,6 +3,8 @@ import {
   formatDuration,
   formatHours,
   formatRate,
+  formatTime,
+  toIsoDate,
 } from '@/formatting';
 import { en } from '@/locales/en';
 import { i18n } from '@/locales/i18n';
@@ -42,6 +44,18 @@ function formatValue(field: string, value: string, currency: string): string {
   }
 }
 
+/** A clock time that moved within its day does not repeat the date. */
+function formatNewValue(
+  { field, old, new: value }: AuditChange,
+  currency: string,
+): string {
+  if (value === null) return i18n.t('administration:audit.removed');
+  const isClockTime = field === 'clockIn' || field === 'clockOut';
+  return isClockTime && old !== null && toIsoDate(old) === toIsoDate(value)
+    ? formatTime(value)
+    : formatValue(field, value, currency);
+}
+
 /** The titles of the permissions that are in `list` and not in `otherList`. Both are comma-separated. */
 function describeDifference(
   list: string | null,
@@ -73,10 +87,7 @@ export function describeChange(
   const label = isKeyOf(FIELD_TEXTS, field)
     ? i18n.t(`administration:audit.fields.${field}`)
     : field;
-  const newValue =
-    change.new === null
-      ? i18n.t('administration:audit.removed')
-      : formatValue(field, change.new, currency);
+  const newValue = formatNewValue(change, currency);
   if (change.old === null) {
     return [i18n.t('administration:audit.valueSet', { label, newValue })];
   }

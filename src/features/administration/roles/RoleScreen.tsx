@@ -87,6 +87,7 @@ export function RoleScreen({ route }: ScreenProps<'Role'>) {
           <IconButton
             icon="trash-2"
             label={t('roles.delete')}
+            requiresConnection
             onPress={remove.openSheet}
           />
         )

@@ -23,6 +23,7 @@ export function RolesScreen({ navigation }: ScreenProps<'Roles'>) {
   const roles = usePagedList(api.endpoints.listRoles, {});
   const addRole = {
     label: t('roles.add'),
+    requiresConnection: true,
     onPress: () => navigation.navigate('Role'),
   };
 

@@ -7,6 +7,7 @@ import {
   ListRow,
   QueryView,
   Stack,
+  useIsOffline,
 } from '@/components';
 import { useConfirmedWrite } from '@/hooks/useConfirmedWrite';
 import { useUpdateUserMutation, type User } from '@/services/api/generated';
@@ -15,6 +16,7 @@ import { buildRoleOptions, useRolesQuery } from './useOptions';
 
 export function RoleRow({ user }: { user: User }) {
   const { t } = useTranslation('administration');
+  const isOffline = useIsOffline();
   const rolesQuery = useRolesQuery();
   const [updateUser] = useUpdateUserMutation();
   const [roleId, setRoleId] = useState(user.roleId);
@@ -37,6 +39,7 @@ export function RoleRow({ user }: { user: User }) {
         tone="violet"
         title={t('user.role.action')}
         subtitle={user.roleName}
+        isDisabled={isOffline}
         onPress={openSheet}
       />
       <ConfirmationSheet

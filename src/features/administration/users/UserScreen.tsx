@@ -49,6 +49,7 @@ export function UserScreen({ navigation, route }: ScreenProps<'User'>) {
                 <IconButton
                   icon="edit-2"
                   label={t('userForm.editTitle')}
+                  requiresConnection
                   onPress={() => navigation.navigate('UserForm', { userId })}
                 />
               )}

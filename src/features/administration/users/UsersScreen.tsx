@@ -37,6 +37,7 @@ export function UsersScreen() {
     message: t('users.firstMessage'),
     action: {
       label: t('users.addPeople'),
+      requiresConnection: true,
       onPress: () => openScreen('UserForm'),
     },
   };
@@ -64,12 +65,14 @@ export function UsersScreen() {
               <IconButton
                 icon="upload"
                 label={t('import.title')}
+                requiresConnection
                 onPress={() => openScreen('UserImport')}
               />
               <IconButton
                 icon="plus"
                 variant="filled"
                 label={t('userForm.addTitle')}
+                requiresConnection
                 onPress={() => openScreen('UserForm')}
               />
             </>

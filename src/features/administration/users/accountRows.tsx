@@ -1,6 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmationSheet, ListRow, type ListRowProps } from '@/components';
+import {
+  ConfirmationSheet,
+  ListRow,
+  useIsOffline,
+  type ListRowProps,
+} from '@/components';
 import { formatDateTime } from '@/formatting';
 import { useConfirmedWrite } from '@/hooks/useConfirmedWrite';
 import {
@@ -44,10 +49,17 @@ function AccountActionRow({
   const { openSheet, sheetProps } = useConfirmedWrite(write, {
     successMessage: t(`user.${action}.done`, { name, email }),
   });
+  const isOffline = useIsOffline();
   const label = t(`user.${action}.action`);
   return (
     <>
-      <ListRow title={label} hasChevron={false} onPress={openSheet} {...row} />
+      <ListRow
+        title={label}
+        hasChevron={false}
+        isDisabled={isOffline}
+        onPress={openSheet}
+        {...row}
+      />
       <ConfirmationSheet
         {...sheetProps}
         title={t(`user.${action}.title`, { name })}

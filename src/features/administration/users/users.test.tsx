@@ -239,3 +239,18 @@ describe('the user page', () => {
     expect(device.system.openedUrls).toEqual(['tel:+447700900010']);
   });
 });
+
+test.each([
+  [['Users'], 'Add a person'],
+  [['Users'], 'Import people'],
+  [['User', { userId: 'user-2' }], /^Change role/],
+  [['User', { userId: 'user-2' }], /^Turn off face checks/],
+])('offline, %j disables %s', async (route, name) => {
+  const server = createAdministrationServer();
+  const app = await renderApp({ server, user: admin, screen: route });
+  await screen.findByRole('button', { name });
+
+  await app.setOnline(false);
+
+  expect(screen.getByRole('button', { name })).toBeDisabled();
+});

@@ -62,6 +62,7 @@ function NoEventsCard() {
   const canCreate = useHasPermission('events.manage');
   const action = {
     label: t('events.create'),
+    requiresConnection: true,
     onPress: () => openScreen('EventForm'),
   };
   return (
