@@ -245,6 +245,14 @@ test('deletes the picked files when the session ends', async () => {
 describe('a reviewer', () => {
   const pending = { user: REVIEWER, reviewStatus: 'pending' };
 
+  test('sees no "Valid" badge on an unverified certification', async () => {
+    await renderScreen(DETAIL_SCREEN, { ...pending, status: 'valid' });
+
+    await screen.findByText('In review');
+
+    expect(screen.queryByText('Valid')).toBeNull();
+  });
+
   test('verifies the version that they saw', async () => {
     const { server } = await renderScreen(DETAIL_SCREEN, pending);
 

@@ -50,7 +50,7 @@ test('opens the points of a shift from the history', async () => {
   await renderScreen(['LocationHistory']);
 
   await userEvent.press(
-    await screen.findByRole('button', { name: /2 points/ }),
+    await screen.findByRole('button', { name: /2 locations/ }),
   );
 
   expect(await screen.findByText('To the venue')).toBeOnTheScreen();

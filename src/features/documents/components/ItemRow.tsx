@@ -18,7 +18,6 @@ export function ItemRow({ item }: { item: Item }) {
       title={getItemTitle(item)}
       subtitle={describeItem(item)}
       badge={badge}
-      hasChevron={!badge}
       onPress={() => openItem(item)}
     />
   );

@@ -18,8 +18,16 @@ interface ItemSummaryProps {
   children: ReactNode;
 }
 
+/** "Valid" only means unexpired, which would mislead beside "In review" or "Rejected". */
+function listShownStates(item: Item) {
+  if (!isCertification(item)) return item.status ? [item.status] : [];
+  const { status, reviewStatus } = item;
+  return status === 'valid' ? [reviewStatus] : [status, reviewStatus];
+}
+
 export function ItemSummary({ item, children }: ItemSummaryProps) {
   const tone = getItemBadge(item)?.tone ?? 'primary';
+  const states = listShownStates(item);
   return (
     <Card accent={tone}>
       <Row>
@@ -31,12 +39,11 @@ export function ItemSummary({ item, children }: ItemSummaryProps) {
           <Text color="secondary">{describeExpiry(item)}</Text>
         </Stack>
       </Row>
-      {item.status && (
+      {states.length > 0 && (
         <Row gap="sm" canWrap>
-          <Badge {...getStateBadge(item.status)} />
-          {isCertification(item) && (
-            <Badge {...getStateBadge(item.reviewStatus)} />
-          )}
+          {states.map((state) => (
+            <Badge key={state} {...getStateBadge(state)} />
+          ))}
         </Row>
       )}
       <Divider />

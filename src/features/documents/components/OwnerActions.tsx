@@ -37,7 +37,7 @@ export function OwnerMenu({ item, onEdit, onDelete }: OwnerMenuProps) {
   return (
     <>
       <IconButton
-        icon="more-horizontal"
+        icon="more-vertical"
         label={t('common:actions.more')}
         onPress={() => setOpenSheet('menu')}
       />

@@ -33,7 +33,7 @@ export function PendingRow({
     <ListRow
       leading={<Avatar name={userName} />}
       title={userName}
-      subtitle={name}
+      subtitle={joinDetails(name, describeExpiry(certification))}
       badge={status === 'valid' ? undefined : getStateBadge(status)}
       onPress={() => openItem(certification)}
     />

@@ -22,6 +22,7 @@ import {
 
 import { PendingScreen } from '../components/PendingScreen';
 import { formatShiftTimes } from '../shiftLines';
+import { useBackAction } from '../useBackAction';
 import { formatWeekHours } from './weekHours';
 
 export function FillProposalsScreen({
@@ -32,6 +33,7 @@ export function FillProposalsScreen({
   const { eventId } = route.params;
   const eventQuery = useGetEventQuery({ eventId });
   const query = useListProposalsQuery({ eventId });
+  const backAction = useBackAction();
   const [fillShifts] = useFillShiftsMutation();
   // By user, because a refetch can propose the same person for another shift.
   const [declinedUserIds, setDeclinedUserIds] = useState<string[]>([]);
@@ -124,11 +126,13 @@ export function FillProposalsScreen({
                 tone: 'warning',
                 title: t('proposals.emptyTitle'),
                 message: t('proposals.emptyMessage'),
+                action: backAction,
               }
             : {
                 icon: 'check-circle',
                 tone: 'success',
                 title: t('readiness.gaps.unfilled.empty'),
+                action: backAction,
               }
         }
       />

@@ -24,6 +24,7 @@ import { FillAutomaticallyButton } from '../components/FillAutomaticallyButton';
 import { PendingScreen } from '../components/PendingScreen';
 import { GAP_KINDS, GAPS } from '../eventRules';
 import { formatLineName, formatShiftTimes } from '../shiftLines';
+import { useBackAction } from '../useBackAction';
 import { AssigneeSheet, type Assignee } from './AssigneeSheet';
 
 export function ReadinessScreen({
@@ -35,6 +36,7 @@ export function ReadinessScreen({
   const eventQuery = useGetEventQuery({ eventId });
   const query = useListReadinessGapsQuery({ eventId });
   const [assignee, setAssignee] = useState<Assignee | null>(null);
+  const backAction = useBackAction();
   const event = eventQuery.currentData;
   if (!event)
     return (
@@ -143,6 +145,7 @@ export function ReadinessScreen({
           icon: 'check-circle',
           tone: 'success',
           title: t(`readiness.gaps.${gap}.empty`),
+          action: backAction,
         }}
       />
       <AssigneeSheet

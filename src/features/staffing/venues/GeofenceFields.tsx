@@ -27,12 +27,12 @@ export function GeofenceFields({ form }: { form: UseFormReturn<VenueValues> }) {
 
   return (
     <Section title={t('venues.area')}>
+      <CurrentLocationButton onLocate={setPosition} />
       <GeofenceMap
         position={parseCoordinates(coordinates)}
         radiusM={radiusM}
         onChange={setPosition}
       />
-      <CurrentLocationButton onLocate={setPosition} />
       <StepperField
         control={control}
         name="radiusM"

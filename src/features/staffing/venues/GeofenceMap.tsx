@@ -64,7 +64,7 @@ export function GeofenceMap({
         />
       </View>
       <Text variant="detail" color="secondary">
-        {t('venues.mapHint')}
+        {t(position ? 'venues.mapHint' : 'venues.emptyMapHint')}
       </Text>
     </Stack>
   );

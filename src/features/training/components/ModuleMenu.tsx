@@ -28,7 +28,7 @@ export function ModuleMenu({ module }: { module: TrainingModule }) {
   return (
     <>
       <IconButton
-        icon="more-horizontal"
+        icon="more-vertical"
         label={t('common:actions.more')}
         onPress={() => setSheet('menu')}
       />
