@@ -90,6 +90,7 @@ class Shift(Model):
         ),
         Index(SINGLE_CLOCK_IN_CONSTRAINT, "user_id", unique=True, postgresql_where=text("status = 'in_progress'")),
         Index(None, "event_id", "user_id"),
+        Index("ix_shifts_open", "event_id", "end", postgresql_where=text("status = 'open'")),
         Index(None, "user_id", "start", "id"),
         Index(None, "user_id", "end"),
         Index(None, "status", "end"),

@@ -27,7 +27,7 @@ class Timesheet(Model):
         Index(None, "user_id", "clock_in", "id"),
         Index(None, "event_id", "clock_in", "id"),
         Index(None, "clock_in", "id"),
-        Index(None, "work_date"),
+        Index(None, "work_date", "event_id"),
         Index("ix_timesheets_unapproved", "status", "event_id", postgresql_where=text("status <> 'approved'")),
         Index(None, "remind_at", postgresql_where=text("remind_at IS NOT NULL")),
     )

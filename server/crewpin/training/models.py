@@ -34,7 +34,7 @@ class TrainingAssignment(Model):
     __table_args__ = (
         UniqueConstraint("user_id", "module_id"),
         CheckConstraint("(status = 'completed') = (score IS NOT NULL)", name="score_when_completed"),
-        Index(None, "module_id", "status", "due_date", "id"),
+        Index(None, "module_id", "status", "due_date", "user_id"),
         Index(None, "status", "due_date", "id"),
     )
 

@@ -75,6 +75,7 @@ class User(Model):
         Index(None, "sort_name", "id"),
         Index(None, "role_id", "sort_name", "id"),
         Index(None, "org_id", "sort_name", "id"),
+        Index("ix_users_deactivated", "id", postgresql_where=text("status = 'deactivated'")),
         Index(None, "search_text", postgresql_using="gin", postgresql_ops={"search_text": "gin_trgm_ops"}),
     )
 
