@@ -1,9 +1,10 @@
 """Creating, deleting and paying a pay run."""
 
+from collections.abc import Collection
 from datetime import date, datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import Select, func, insert, literal, select, update
+from sqlalchemy import ColumnElement, Select, and_, func, insert, literal, select, update
 
 from crewpin.core.access import ActingUser
 from crewpin.core.bulk import match_any_id
@@ -17,8 +18,9 @@ from crewpin.payroll.errors import NothingToPayError, PayRunNotFoundError, PayRu
 from crewpin.payroll.formatting import format_date, format_money
 from crewpin.payroll.models import PayPeriod, PayRun
 from crewpin.payroll.rules import UnpaidLine, filter_payable_lines
+from crewpin.timesheets.changes import add_history_entries
 from crewpin.timesheets.enums import HistoryAction
-from crewpin.timesheets.models import PayLine, Timesheet, TimesheetHistoryEntry
+from crewpin.timesheets.models import PayLine, Timesheet
 from crewpin.users.agency import get_agency_settings
 from crewpin.users.models import User
 from crewpin.users.queries import select_user_ids_with_permission
@@ -39,13 +41,22 @@ def select_pay_runs() -> AnySelect:
     ).order_by(PayRun.to_date.desc(), PayRun.created_at.desc(), PayRun.id.desc())
 
 
-def load_unpaid_lines(to_date: date, *, lock: bool = False) -> list[UnpaidLine]:
-    """Load the lines up to to_date that are in no run, oldest first."""
+def build_is_unpaid(to_date: date) -> ColumnElement[bool]:
+    """Match the lines up to to_date that are in no run."""
+    return and_(PayLine.pay_period_id.is_(None), PayLine.work_date <= to_date)
+
+
+def load_unpaid_lines(
+    to_date: date, *, user_ids: Collection[UUID] | None = None, lock: bool = False
+) -> list[UnpaidLine]:
+    """Load the unpaid lines of user_ids or, by default, of everyone, oldest first."""
     query = (
         select(PayLine.id, PayLine.user_id, PayLine.kind, PayLine.work_date, PayLine.hours, PayLine.amount_cents)
-        .where(PayLine.pay_period_id.is_(None), PayLine.work_date <= to_date)
+        .where(build_is_unpaid(to_date))
         .order_by(PayLine.created_at, PayLine.id)
     )
+    if user_ids is not None:
+        query = query.where(match_any_id(PayLine.user_id, user_ids))
     return [UnpaidLine(*row) for row in db.session.execute(query.with_for_update() if lock else query)]
 
 
@@ -94,7 +105,8 @@ def mark_pay_run_paid(pay_run_id: UUID, *, paid_at: date, user: ActingUser, now:
         update(PayLine).where(PayLine.pay_period_id.in_(_select_period_ids(pay_run_id))).values(paid_at=paid_at),
         execution_options={"synchronize_session": False},
     )
-    _add_paid_history_entries(pay_run_id, actor_id=user.id, now=now)
+    paid_timesheet_ids = select(PayLine.timesheet_id).where(PayLine.pay_period_id.in_(_select_period_ids(pay_run_id)))
+    add_history_entries(Timesheet.id.in_(paid_timesheet_ids), HistoryAction.PAID, actor_id=user.id, at=now)
     _notify_staff(pay_run, now=now)
     _publish_run_changed(pay_run_id)
     return pay_run
@@ -137,21 +149,6 @@ def _create_pay_periods(pay_run_id: UUID, *, line_ids: list[UUID]) -> None:
         update(PayLine).where(is_taken, PayLine.user_id == periods.c.user_id).values(pay_period_id=periods.c.id),
         execution_options={"synchronize_session": False},
     )
-
-
-def _add_paid_history_entries(pay_run_id: UUID, *, actor_id: UUID, now: datetime) -> None:
-    paid_timesheet_ids = select(PayLine.timesheet_id).where(PayLine.pay_period_id.in_(_select_period_ids(pay_run_id)))
-    entries = select(
-        Timesheet.id.label("timesheet_id"),
-        literal(now).label("at"),
-        literal(HistoryAction.PAID.value).label("action"),
-        literal(actor_id).label("actor_id"),
-        Timesheet.clock_in,
-        Timesheet.clock_out,
-        Timesheet.break_min,
-        Timesheet.hours,
-    ).where(Timesheet.id.in_(paid_timesheet_ids))
-    db.session.execute(insert(TimesheetHistoryEntry).from_select(entries.selected_columns.keys(), entries))
 
 
 def _notify_staff(pay_run: PayRun, *, now: datetime) -> None:

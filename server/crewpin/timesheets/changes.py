@@ -6,7 +6,7 @@ from datetime import datetime, timedelta
 from decimal import Decimal
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, insert, literal, select
 
 from crewpin.core.audit import AuditAction, record_audit_entry
 from crewpin.core.database import db
@@ -104,6 +104,21 @@ def add_history_entry(
         **asdict(get_worked_time(timesheet)),
     )
     db.session.add(entry)
+
+
+def add_history_entries(condition: ColumnElement[bool], action: HistoryAction, *, actor_id: UUID, at: datetime) -> None:
+    """Add an entry to each timesheet that matches condition, with one statement."""
+    entries = select(
+        Timesheet.id.label("timesheet_id"),
+        literal(at).label("at"),
+        literal(action.value).label("action"),
+        literal(actor_id).label("actor_id"),
+        Timesheet.clock_in,
+        Timesheet.clock_out,
+        Timesheet.break_min,
+        Timesheet.hours,
+    ).where(condition)
+    db.session.execute(insert(TimesheetHistoryEntry).from_select(entries.selected_columns.keys(), entries))
 
 
 def audit_worked_time(

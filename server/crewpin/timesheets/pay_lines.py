@@ -1,11 +1,13 @@
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, insert, literal, select
 
+from crewpin.core.bulk import match_any_id
 from crewpin.core.database import db
+from crewpin.core.pagination import AnySelect
 from crewpin.scheduling.models import Event, Venue
 from crewpin.timesheets.enums import PayLineKind
 from crewpin.timesheets.models import PayLine, Timesheet
@@ -13,31 +15,10 @@ from crewpin.timesheets.rules import calculate_amount_cents
 from crewpin.users.models import Organization
 
 
-def build_timesheet_lines(timesheets: Sequence[Timesheet], *, now: datetime) -> list[PayLine]:
-    """Return one unsaved line for each timesheet, with one query."""
-    event_rows = db.session.execute(
-        select(Event.id, Event.name, Organization.name.label("client_name"), Venue.time_zone)
-        .join(Organization, Organization.id == Event.org_id)
-        .join(Venue, Venue.id == Event.venue_id)
-        .where(Event.id.in_({timesheet.event_id for timesheet in timesheets}))
-    )
-    events_by_id = {row.id: row for row in event_rows}
-    return [
-        PayLine(
-            timesheet_id=timesheet.id,
-            user_id=timesheet.user_id,
-            kind=PayLineKind.TIMESHEET,
-            work_date=timesheet.work_date,
-            hours=timesheet.hours,
-            rate_cents=timesheet.rate_cents,
-            amount_cents=timesheet.amount_cents,
-            created_at=now,
-            client_name=events_by_id[timesheet.event_id].client_name,
-            event_name=events_by_id[timesheet.event_id].name,
-            time_zone=events_by_id[timesheet.event_id].time_zone,
-        )
-        for timesheet in timesheets
-    ]
+def add_timesheet_lines(timesheet_ids: Collection[UUID], *, now: datetime) -> None:
+    """Insert one line for each timesheet, with one statement."""
+    lines = _select_timesheet_lines(now).where(match_any_id(Timesheet.id, timesheet_ids))
+    db.session.execute(insert(PayLine).from_select(lines.selected_columns.keys(), lines))
 
 
 def build_adjustment_line(
@@ -46,10 +27,33 @@ def build_adjustment_line(
     """The amount brings the sum of stored_lines to the value of the net hours, so rounding never accumulates."""
     net_hours = hours + sum(stored.hours for stored in stored_lines)
     stored_cents = sum(stored.amount_cents for stored in stored_lines)
-    (line,) = build_timesheet_lines([timesheet], now=now)
+    row = db.session.execute(_select_timesheet_lines(now).where(Timesheet.id == timesheet.id)).one()
+    line = PayLine(**row._asdict())
     line.id = line_id
     line.kind = PayLineKind.ADJUSTMENT
     line.hours = hours
     line.amount_cents = calculate_amount_cents(net_hours, timesheet.rate_cents) - stored_cents
     line.reason = reason
     return line
+
+
+def _select_timesheet_lines(now: datetime) -> AnySelect:
+    return (
+        select(
+            func.gen_random_uuid().label("id"),
+            Timesheet.id.label("timesheet_id"),
+            Timesheet.user_id,
+            literal(PayLineKind.TIMESHEET.value).label("kind"),
+            Timesheet.work_date,
+            Timesheet.hours,
+            Timesheet.rate_cents,
+            Timesheet.amount_cents,
+            literal(now).label("created_at"),
+            Organization.name.label("client_name"),
+            Event.name.label("event_name"),
+            Venue.time_zone,
+        )
+        .join_from(Timesheet, Event)
+        .join(Organization, Organization.id == Event.org_id)
+        .join(Venue, Venue.id == Event.venue_id)
+    )

@@ -3,6 +3,8 @@ from datetime import timedelta
 import pytest
 
 from crewpin.timesheets.enums import TimesheetFlag
+from crewpin.timesheets.models import PayLine
+from tests.support.database import load_all
 
 
 @pytest.fixture
@@ -138,6 +140,34 @@ def test_bulk_approval_flags_overlapping_timesheets_and_approves_the_rest(client
     result = approve_in_bulk(client, first, second, create_timesheet(status="submitted"))
 
     assert (result["approvedCount"], first.flags, second.flags) == (1, ["overlap"], ["overlap"])
+
+
+def test_bulk_approval_flags_a_timesheet_that_overlaps_an_approved_one(client, create_timesheet, create_user):
+    owner = create_user()
+    approved = create_timesheet(user=owner, status="approved", worked_min=485)
+    overlapping = create_timesheet(user=owner, status="submitted", start=approved.scheduled_end)
+
+    assert (approve_in_bulk(client, overlapping)["approvedCount"], overlapping.flags) == (0, ["overlap"])
+
+
+def test_bulk_approval_creates_a_pay_line_for_each_timesheet(client, create_timesheet):
+    timesheets = [create_timesheet(status="submitted", break_min=break_min) for break_min in (0, 30)]
+
+    approve_in_bulk(client, *timesheets)
+
+    expected_lines = {(timesheet.id, timesheet.amount_cents) for timesheet in timesheets}
+    assert {(line.timesheet_id, line.amount_cents) for line in load_all(PayLine)} == expected_lines
+
+
+def test_bulk_approval_records_the_review_on_each_timesheet(client, create_timesheet, manager):
+    timesheets = [create_timesheet(status="submitted") for _ in range(2)]
+
+    approve_in_bulk(client, *timesheets)
+
+    for timesheet in timesheets:
+        detail = client.get(f"/timesheets/{timesheet.id}").json
+        assert (detail["version"], detail["reviewerId"]) == (2, str(manager.id))
+        assert [(entry["action"], entry["actorId"]) for entry in detail["history"]] == [("approved", str(manager.id))]
 
 
 @pytest.mark.parametrize("path", ["/timesheets", "/timesheet-queue", "/timesheet-queue/summary"])
