@@ -10,7 +10,7 @@ from crewpin.core.downloads import document_download, send_download
 from crewpin.core.pagination import PageQuerySchema, build_page_schema, paginate
 from crewpin.core.permissions import Permission
 from crewpin.core.thread_pool import run_in_thread_pool
-from crewpin.payroll import export, periods, preview, runs, schemas
+from crewpin.payroll import booked_shifts, export, periods, preview, runs, schemas
 from crewpin.payroll.models import PayPeriod, PayRun
 
 run_blueprint = ApiBlueprint("PayRuns", __name__)
@@ -38,7 +38,7 @@ def preview_pay_run(dates: JsonObject) -> JsonObject:
 @run_blueprint.arguments(schemas.BookedShiftQuerySchema, location="query")
 @run_blueprint.response(200, build_page_schema(schemas.BookedShiftSchema))
 def list_pay_run_preview_shifts(arguments: JsonObject) -> Response:
-    query = preview.select_booked_shifts(
+    query = booked_shifts.select_booked_shifts(
         from_date=arguments["from_date"], to_date=arguments["to_date"], state=arguments["state"]
     )
     return paginate(query, arguments).to_response()

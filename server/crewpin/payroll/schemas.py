@@ -3,8 +3,8 @@ from marshmallow import ValidationError, fields, validates_schema
 from crewpin.core.database import JsonObject
 from crewpin.core.pagination import PageQuerySchema
 from crewpin.core.schemas import Instant, Schema
+from crewpin.payroll.booked_shifts import BookedShiftState
 from crewpin.payroll.export import ExportFormat
-from crewpin.payroll.preview import BookedShiftState
 from crewpin.timesheets.enums import PayLineKind
 from crewpin.timesheets.schemas import WorkedShiftSchema
 

@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from crewpin.attendance.models import ClockEvent
-from crewpin.payroll.preview import BookedShiftState
+from crewpin.payroll.booked_shifts import BookedShiftState
 from crewpin.scheduling.models import FormerAssignee
 from tests.factories.payroll import RUN_DATES
 from tests.support.database import save
@@ -129,6 +129,19 @@ def test_preview_counts_a_negative_adjustment_that_must_wait(
     preview = get_preview()
 
     assert (preview["grossCents"], preview["deferredAdjustmentCount"]) == (0, 1)
+
+
+def test_preview_defers_only_the_adjustment_that_its_owners_pay_does_not_cover(
+    get_preview, create_timesheet, create_pay_adjustment, create_pay_run
+):
+    paid_timesheet = create_timesheet(status="approved")
+    create_pay_run()
+    create_pay_adjustment(paid_timesheet, hours=-1)
+    create_pay_adjustment(create_timesheet(status="approved"), hours=-1)
+
+    preview = get_preview()
+
+    assert (preview["staffCount"], preview["lineCount"], preview["deferredAdjustmentCount"]) == (1, 2, 1)
 
 
 def test_shifts_of_an_event_are_listed_by_name(payroll_client, create_shift, create_user, managed_event):
