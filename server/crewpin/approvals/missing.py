@@ -47,12 +47,15 @@ def _select_ended_shifts(now: datetime) -> AnySelect:
         (Shift.status == ShiftStatus.IN_PROGRESS, MissingTimesheetState.CLOCKED_IN.value),
         else_=MissingTimesheetState.NO_RECORD.value,
     )
+    # A scalar subquery is one lookup per shift. For NOT EXISTS, PostgreSQL expects most assigned shifts to have ended,
+    # like most shifts overall, and reads every timesheet.
+    timesheet_id = select(Timesheet.id).where(Timesheet.shift_id == Shift.id, Timesheet.user_id == Shift.user_id)
     return select(Shift.id, Shift.user_id, *_SCHEDULE_COLUMNS, state, *_NO_TIMESHEET_COLUMNS, null(), null()).where(
         # A completed shift always has a timesheet, so the shifts of the past need not be read.
         Shift.status.in_([ShiftStatus.ASSIGNED, ShiftStatus.IN_PROGRESS]),
         Shift.end <= now,
         Shift.no_show_at.is_(None),
-        ~exists().where(Timesheet.shift_id == Shift.id, Timesheet.user_id == Shift.user_id),
+        timesheet_id.scalar_subquery().is_(None),
     )
 
 

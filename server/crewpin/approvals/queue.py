@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, null, select, union_all
+from sqlalchemy import func, null, select, true, union_all
 
 from crewpin.approvals.missing import build_missing_subquery
 from crewpin.core.access import ActingUser
@@ -11,8 +11,7 @@ from crewpin.core.database import JsonObject, db
 from crewpin.core.pagination import AnySelect
 from crewpin.core.serialization import serialize_rows
 from crewpin.scheduling.models import Event, Shift, Venue
-from crewpin.scheduling.scope import build_event_scope
-from crewpin.timesheets.listing import select_timesheet_columns
+from crewpin.scheduling.scope import build_event_id_scope
 from crewpin.timesheets.models import Timesheet
 from crewpin.timesheets.queries import build_needs_check, build_queue_scope
 from crewpin.users.models import User
@@ -20,10 +19,18 @@ from crewpin.users.models import User
 MAX_BULK_APPROVAL_COUNT = 5000
 
 
-def select_queue(reviewer: ActingUser, *, event_id: UUID | None) -> AnySelect:
-    """Timesheets that need a check come first. Each of the two groups is ordered by event, oldest first."""
+def select_queue_keys(reviewer: ActingUser, *, event_id: UUID | None) -> AnySelect:
+    """Select the rows for serialize_timesheets.
+
+    Timesheets that need a check come first. Each of the two groups is ordered by event, oldest first.
+    """
     needs_check = build_needs_check(reviewer).label("needs_check")
-    query = select_timesheet_columns(reviewer).add_columns(needs_check).where(build_queue_scope(reviewer))
+    query = (
+        select(Timesheet.id, needs_check)
+        .join_from(Timesheet, Event)
+        .join(User, User.id == Timesheet.user_id)
+        .where(build_queue_scope(reviewer))
+    )
     if event_id:
         query = query.where(Timesheet.event_id == event_id)
     return query.order_by(needs_check.desc(), Event.start, Event.id, User.sort_name, Timesheet.id)
@@ -31,19 +38,34 @@ def select_queue(reviewer: ActingUser, *, event_id: UUID | None) -> AnySelect:
 
 def select_missing_timesheets(reviewer: ActingUser, *, event_id: UUID | None, now: datetime) -> AnySelect:
     missing = build_missing_subquery(now)
-    is_assignee = Shift.user_id.is_not_distinct_from(missing.c.user_id).label("is_assignee")
-    query = (
-        select(missing, is_assignee, User.name.label("user_name"), Event.name.label("event_name"), Venue.time_zone)
-        .select_from(missing)
-        .join(Shift, Shift.id == missing.c.shift_id)
+    details = (
+        select(
+            Shift.user_id.is_not_distinct_from(missing.c.user_id).label("is_assignee"),
+            User.name.label("user_name"),
+            User.sort_name,
+            Event.name.label("event_name"),
+            Event.start.label("event_start"),
+            Venue.time_zone,
+        )
+        .join_from(Shift, Event)
+        .join(Venue)
         .join(User, User.id == missing.c.user_id)
-        .join(Event, Event.id == missing.c.event_id)
-        .join(Venue, Venue.id == Event.venue_id)
-        .where(build_event_scope(reviewer))
+        .where(Shift.id == missing.c.shift_id)
+        # The LIMIT keeps this one lookup per row. As plain joins, with row estimates that are far off,
+        # PostgreSQL compares every event with every row.
+        .limit(1)
+        .lateral()
+    )
+    query = (
+        select(missing, details.c.is_assignee, details.c.user_name, details.c.event_name, details.c.time_zone)
+        .join_from(missing, details, true())
+        .where(build_event_id_scope(missing.c.event_id, reviewer))
     )
     if event_id:
-        query = query.where(Event.id == event_id)
-    return query.order_by(Event.start, Event.id, User.sort_name, User.id, missing.c.shift_id)
+        query = query.where(missing.c.event_id == event_id)
+    return query.order_by(
+        details.c.event_start, missing.c.event_id, details.c.sort_name, missing.c.user_id, missing.c.shift_id
+    )
 
 
 def summarize_queue(reviewer: ActingUser, *, event_id: UUID | None, now: datetime) -> JsonObject:
@@ -53,22 +75,22 @@ def summarize_queue(reviewer: ActingUser, *, event_id: UUID | None, now: datetim
     missing = build_missing_subquery(now)
     items = union_all(
         select(Timesheet.event_id, needs_check.label("needs_check")).where(queue_scope),
-        select(missing.c.event_id, null()),
+        select(missing.c.event_id, null()).where(build_event_id_scope(missing.c.event_id, reviewer)),
     ).subquery()
-    event_rows = db.session.execute(
+    counts = (
         select(
-            Event.id,
-            Event.name,
-            Event.start,
-            Venue.time_zone,
+            items.c.event_id.label("id"),
             func.count().filter(items.c.needs_check).label("needs_check_count"),
             func.count().filter(~items.c.needs_check).label("as_scheduled_count"),
             func.count().filter(items.c.needs_check.is_(None)).label("missing_count"),
         )
-        .join(items, items.c.event_id == Event.id)
-        .join(Venue, Venue.id == Event.venue_id)
-        .where(build_event_scope(reviewer))
-        .group_by(Event.id, Venue.id)
+        .group_by(items.c.event_id)
+        .subquery()
+    )
+    event_rows = db.session.execute(
+        select(counts, Event.name, Event.start, Venue.time_zone)
+        .join_from(counts, Event, Event.id == counts.c.id)
+        .join(Venue)
         .order_by(Event.start, Event.id)
     ).all()
     selected_rows = [row for row in event_rows if event_id in (None, row.id)]

@@ -1,3 +1,5 @@
+from functools import partial
+
 from flask import Response, jsonify
 
 from crewpin.approvals import queue, schemas
@@ -9,6 +11,7 @@ from crewpin.core.dependencies import get_now
 from crewpin.core.pagination import build_page_schema, paginate
 from crewpin.core.permissions import Permission
 from crewpin.timesheets import approval
+from crewpin.timesheets.listing import serialize_timesheets
 
 blueprint = ApiBlueprint("Approvals", __name__, tag="Timesheets")
 
@@ -18,8 +21,9 @@ blueprint = ApiBlueprint("Approvals", __name__, tag="Timesheets")
 @blueprint.arguments(schemas.QueueQuerySchema, location="query")
 @blueprint.response(200, build_page_schema(schemas.QueuedTimesheetSchema))
 def list_timesheet_queue(arguments: JsonObject) -> Response:
-    query = queue.select_queue(get_acting_user(), event_id=arguments.get("event_id"))
-    return paginate(query, arguments).to_response()
+    reviewer = get_acting_user()
+    query = queue.select_queue_keys(reviewer, event_id=arguments.get("event_id"))
+    return paginate(query, arguments, serialize=partial(serialize_timesheets, viewer=reviewer)).to_response()
 
 
 @blueprint.get("/timesheet-queue/missing")

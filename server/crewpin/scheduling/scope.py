@@ -4,7 +4,18 @@ from collections.abc import Collection
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, Uuid, bindparam, or_, select, true
+from sqlalchemy import (
+    ColumnElement,
+    CompoundSelect,
+    SQLColumnExpression,
+    Uuid,
+    any_,
+    bindparam,
+    func,
+    or_,
+    select,
+    true,
+)
 
 from crewpin.core.access import ActingUser
 from crewpin.core.bulk import match_any_id
@@ -23,6 +34,15 @@ def build_event_scope(user: ActingUser) -> ColumnElement[bool]:
     if user.has_permission(Permission.EVENTS_ALL):
         return true()
     return Event.id.in_(select(EventManager.event_id).where(EventManager.user_id == user.id).correlate(None))
+
+
+def build_event_id_scope(event_id: SQLColumnExpression[UUID], user: ActingUser) -> ColumnElement[bool]:
+    """build_event_scope for a query that does not join Event."""
+    if user.has_permission(Permission.EVENTS_ALL) and not user.is_client:
+        return true()
+    event_ids = select(Event.id).where(build_event_scope(user)).correlate(None).scalar_subquery()
+    # Unlike IN, a comparison with an array can use an index inside an OR and inside each branch of a UNION.
+    return event_id == any_(func.array(event_ids))
 
 
 def get_event_in_scope(event_id: UUID, *, user: ActingUser, lock: bool = False) -> Event:

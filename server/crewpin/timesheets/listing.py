@@ -1,13 +1,15 @@
 """Timesheets as the API returns them."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import and_, func, null, select
 
 from crewpin.core.access import ActingUser
+from crewpin.core.bulk import match_any_id
 from crewpin.core.database import JsonObject, db
 from crewpin.core.pagination import AnySelect
-from crewpin.core.serialization import serialize_row, serialize_rows
+from crewpin.core.serialization import AnyRow, serialize_row, serialize_rows
 from crewpin.scheduling.models import Event, Venue
 from crewpin.timesheets.enums import HistoryAction, PayLineKind, TimesheetStatus
 from crewpin.timesheets.errors import TimesheetNotFoundError
@@ -26,7 +28,7 @@ _PAY_COLUMNS = (Timesheet.rate_cents, Timesheet.amount_cents, PayLine.pay_period
 _IS_LINE_OF_TIMESHEET = and_(PayLine.timesheet_id == Timesheet.id, PayLine.kind == PayLineKind.TIMESHEET)
 
 
-def select_timesheet_columns(viewer: ActingUser) -> AnySelect:
+def _select_timesheet_columns(viewer: ActingUser) -> AnySelect:
     """The pay columns are null for a client's user."""
     pay_columns = [null().label(column.key) if viewer.is_client else column for column in _PAY_COLUMNS]
     return (
@@ -67,8 +69,9 @@ def select_timesheet_columns(viewer: ActingUser) -> AnySelect:
     )
 
 
-def select_timesheets(viewer: ActingUser, filters: JsonObject) -> AnySelect:
-    query = select_timesheet_columns(viewer).where(build_visible_scope(viewer))
+def select_timesheet_keys(viewer: ActingUser, filters: JsonObject) -> AnySelect:
+    """Select the rows for serialize_timesheets."""
+    query = select(Timesheet.id, Timesheet.clock_in).where(build_visible_scope(viewer))
     for column in (Timesheet.status, Timesheet.shift_id, Timesheet.event_id, Timesheet.user_id):
         if column.key in filters:
             query = query.where(column == filters[column.key])
@@ -77,8 +80,18 @@ def select_timesheets(viewer: ActingUser, filters: JsonObject) -> AnySelect:
     return query.order_by(Timesheet.clock_in.desc(), Timesheet.id.desc())
 
 
+def serialize_timesheets(rows: Sequence[AnyRow], *, viewer: ActingUser) -> list[JsonObject]:
+    """Add the timesheet's columns to each row that has its id.
+
+    A list sorts the ids alone, so that the other tables are joined for one page and not for every match.
+    """
+    query = _select_timesheet_columns(viewer).where(match_any_id(Timesheet.id, (row.id for row in rows)))
+    timesheets_by_id = {item["id"]: item for item in serialize_rows(db.session.execute(query).all())}
+    return [item | timesheets_by_id[item["id"]] for item in serialize_rows(rows)]
+
+
 def load_timesheet_detail(timesheet_id: UUID, *, viewer: ActingUser) -> JsonObject:
-    query = select_timesheet_columns(viewer).add_columns(build_reviewer_scope(viewer).label("can_review"))
+    query = _select_timesheet_columns(viewer).add_columns(build_reviewer_scope(viewer).label("can_review"))
     row = db.session.execute(query.where(Timesheet.id == timesheet_id, build_visible_scope(viewer))).one_or_none()
     if row is None:
         raise TimesheetNotFoundError(f"timesheet_id={timesheet_id} user_id={viewer.id}")

@@ -7,8 +7,7 @@ from sqlalchemy import ColumnElement, and_, false, func, or_, select, true
 from crewpin.core.access import ActingUser
 from crewpin.core.database import db
 from crewpin.core.permissions import Permission
-from crewpin.scheduling.models import Event
-from crewpin.scheduling.scope import build_event_scope, list_event_viewer_ids
+from crewpin.scheduling.scope import build_event_id_scope, list_event_viewer_ids
 from crewpin.timesheets.enums import TimesheetStatus
 from crewpin.timesheets.errors import TimesheetNotFoundError
 from crewpin.timesheets.models import Timesheet
@@ -23,9 +22,7 @@ def build_reviewer_scope(user: ActingUser) -> ColumnElement[bool]:
     """Match the timesheets of the events for which user may approve."""
     if not user.has_permission(Permission.TIMESHEETS_APPROVE):
         return false()
-    if user.has_permission(Permission.EVENTS_ALL):
-        return true()
-    return Timesheet.event_id.in_(select(Event.id).where(build_event_scope(user)).correlate(None))
+    return build_event_id_scope(Timesheet.event_id, user)
 
 
 def build_visible_scope(user: ActingUser) -> ColumnElement[bool]:

@@ -1,3 +1,4 @@
+from functools import partial
 from http import HTTPStatus
 from uuid import UUID
 
@@ -24,7 +25,9 @@ READ_PERMISSIONS = (Permission.TIMESHEETS_SUBMIT, Permission.TIMESHEETS_APPROVE,
 @blueprint.response(200, build_page_schema(schemas.TimesheetSchema))
 def list_timesheets(arguments: JsonObject) -> Response:
     """List the caller's own timesheets and those that they may review, newest first."""
-    return paginate(listing.select_timesheets(get_acting_user(), arguments), arguments).to_response()
+    viewer = get_acting_user()
+    query = listing.select_timesheet_keys(viewer, arguments)
+    return paginate(query, arguments, serialize=partial(listing.serialize_timesheets, viewer=viewer)).to_response()
 
 
 @blueprint.get("/timesheets/summary")

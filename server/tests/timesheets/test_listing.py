@@ -24,6 +24,21 @@ def test_manager_lists_the_submitted_timesheets_of_their_events(create_client, c
     assert list_ids(create_client(manager), status="submitted") == [str(submitted.id)]
 
 
+def test_manager_pages_their_own_and_their_events_timesheets_newest_first(
+    create_client, create_timesheet, create_event, manager
+):
+    oldest = create_timesheet()
+    own = create_timesheet(user=manager, event=create_event(), start=oldest.clock_in + timedelta(hours=1))
+    newest = create_timesheet(start=oldest.clock_in + timedelta(hours=2))
+    client = create_client(manager)
+
+    cursor = client.get("/timesheets?limit=1").json["nextCursor"]
+
+    assert list_ids(client, limit=1) + list_ids(client, cursor=cursor) == [
+        str(each.id) for each in (newest, own, oldest)
+    ]
+
+
 def test_list_filters_by_shift(create_client, create_timesheet, manager):
     timesheet = create_timesheet()
     create_timesheet()
