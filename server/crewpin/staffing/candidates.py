@@ -5,9 +5,10 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import Float, func, null, select
+from sqlalchemy import Float, FromClause, func, null, select, true
 
 from crewpin.core.access import ActingUser
+from crewpin.core.bulk import match_any_id
 from crewpin.core.database import JsonObject, db
 from crewpin.core.pagination import AnySelect
 from crewpin.core.permissions import Permission
@@ -83,34 +84,47 @@ def _build_vacancies(shifts: Sequence[Shift]) -> list[Vacancy]:
     shifts_by_terms = defaultdict(list)
     for shift in shifts:
         shifts_by_terms[shift.position_id, shift.start, shift.end].append(shift)
+    first_shifts_by_week = defaultdict(list)
+    for first_shift, *_ in shifts_by_terms.values():
+        first_shifts_by_week[compute_week_start(first_shift.work_date)].append(first_shift)
+
+    candidates_by_shift_id: dict[UUID, list[Candidate]] = {}
+    for first_shifts in first_shifts_by_week.values():
+        # With this many, a vacancy can be filled whomever the others take, and is ordered after any that cannot.
+        candidates_by_shift_id |= _load_eligible_candidates(first_shifts, row_limit=2 * len(shifts))
     return [
         Vacancy(
             shift_ids=[shift.id for shift in group],
             start=group[0].start,
             end=group[0].end,
-            # With this many, a vacancy can be filled whomever the others take, and is ordered after any that cannot.
-            candidates=_list_eligible_candidates(group[0], row_limit=2 * len(shifts)),
+            candidates=candidates_by_shift_id[group[0].id],
         )
         for group in shifts_by_terms.values()
     ]
 
 
-def _list_eligible_candidates(shift: Shift, *, row_limit: int) -> list[Candidate]:
-    """List the eligible people with the fewest hours. Sorting comes first, so that only the first few are checked."""
-    week_totals = _select_week_hours(shift).add_columns(Shift.user_id).group_by(Shift.user_id).subquery()
+def _load_eligible_candidates(shifts: Sequence[Shift], *, row_limit: int) -> dict[UUID, list[Candidate]]:
+    """Map the id of each of shifts, which are in one week, to the eligible people with the fewest hours."""
+    week_totals = _select_week_hours(shifts[0]).add_columns(Shift.user_id).group_by(Shift.user_id).subquery()
     week_hours = func.coalesce(week_totals.c.hours, 0).label("week_hours")
     workers = (
         SELECT_WORKER_IDS.add_columns(User.name, week_hours, _HAS_SIGNED_IN)
         .outerjoin(week_totals, week_totals.c.user_id == User.id)
         .where(~Role.permissions.contains([Permission.SHIFTS_MANAGE]))
-        .order_by(week_hours, _HAS_SIGNED_IN.desc(), User.name)
         .subquery()
     )
-    reason = build_first_reason(build_booking_checks(Booking.from_shift(shift, workers.c.id)))
-    query = (
-        select(workers)
-        .where(reason.is_(None))
-        .order_by(workers.c.week_hours, workers.c.has_signed_in.desc(), workers.c.name)
-        .limit(row_limit)
-    )
-    return [Candidate(*row) for row in db.session.execute(query)]
+    ranking = _select_by_rank(workers).cte().prefix_with("MATERIALIZED")
+    # The people are ranked once. Each shift reads them in that order, and checks them only until it has row_limit.
+    ranked = _select_by_rank(ranking).subquery()
+    reason = build_first_reason(build_booking_checks(Booking.from_shift_columns(ranked.c.id)))
+    eligible = _select_by_rank(ranked).where(reason.is_(None)).limit(row_limit).lateral()
+    query = select(Shift.id, eligible).join_from(Shift, eligible, true())
+
+    candidates_by_shift_id: dict[UUID, list[Candidate]] = {shift.id: [] for shift in shifts}
+    for shift_id, *values in db.session.execute(query.where(match_any_id(Shift.id, candidates_by_shift_id))):
+        candidates_by_shift_id[shift_id].append(Candidate(*values))
+    return candidates_by_shift_id
+
+
+def _select_by_rank(workers: FromClause) -> AnySelect:
+    return select(workers).order_by(workers.c.week_hours, workers.c.has_signed_in.desc(), workers.c.name)
