@@ -20,14 +20,20 @@ CONSTRAINT_ERRORS = {"uq_roles_name": RoleNameTakenError}
 
 
 def select_roles(actor: ActingUser) -> AnySelect:
-    user_count = select(func.count()).where(User.role_id == Role.id, IS_LISTED_USER).scalar_subquery()
-    return select(
-        Role.id,
-        Role.name,
-        Role.permissions,
-        user_count.label("user_count"),
-        match_roles_within(actor.permissions).label("is_editable"),
-    ).order_by(Role.name, Role.id)
+    counts = (
+        select(User.role_id, func.count().label("user_count")).where(IS_LISTED_USER).group_by(User.role_id).subquery()
+    )
+    return (
+        select(
+            Role.id,
+            Role.name,
+            Role.permissions,
+            func.coalesce(counts.c.user_count, 0).label("user_count"),
+            match_roles_within(actor.permissions).label("is_editable"),
+        )
+        .outerjoin(counts, counts.c.role_id == Role.id)
+        .order_by(Role.name, Role.id)
+    )
 
 
 def load_role_details(role_id: UUID, *, actor: ActingUser) -> JsonObject:

@@ -71,4 +71,5 @@ def load_counts(user: ActingUser, *, now: datetime) -> JsonObject:
 
 
 def _count_shifts(condition: ColumnElement[bool]) -> int:
-    return db.session.scalars(select(func.count()).join_from(Shift, Event).where(condition)).one()
+    # PostgreSQL skips an outer join that condition does not use, as with an agency-wide scope.
+    return db.session.scalars(select(func.count()).outerjoin_from(Shift, Event).where(condition)).one()

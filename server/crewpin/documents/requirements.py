@@ -4,8 +4,8 @@ from collections.abc import Iterable
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Date, SQLColumnExpression, cast, delete, exists, func, select
-from sqlalchemy.dialects.postgresql import distinct_on, insert
+from sqlalchemy import ColumnElement, Date, SQLColumnExpression, cast, delete, exists, func, select, true
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
 
 from crewpin.core.database import db
@@ -16,7 +16,8 @@ from crewpin.scheduling.enums import ShiftStatus
 from crewpin.scheduling.models import Event, Shift, Venue
 from crewpin.users.models import AgencySettings
 
-IS_BOOKED = Shift.status.in_([ShiftStatus.ASSIGNED, ShiftStatus.IN_PROGRESS])
+BOOKED_STATUSES = (ShiftStatus.ASSIGNED, ShiftStatus.IN_PROGRESS)
+IS_BOOKED = Shift.status.in_(BOOKED_STATUSES)
 
 
 def list_required_names(position_id: UUID | None = None) -> list[str]:
@@ -78,38 +79,43 @@ def select_lapsing_certifications(now: datetime) -> AnySelect:
             RequiredCertification.position_id == Shift.position_id,
             RequiredCertification.folded_name == Certification.folded_name,
         )
+        .correlate_except(RequiredCertification)
         .label("is_required")
     )
-    last_booked_end = select(func.max(Shift.end)).where(Shift.end > now, IS_BOOKED).correlate(None).scalar_subquery()
-    lapses = (
-        select(Certification.id, Shift.id.label("shift_id"), Shift.event_id, Shift.start, is_required)
-        .ext(distinct_on(Certification.id))
-        .join_from(Certification, Shift, Shift.user_id == Certification.user_id)
+    lapse = (
+        select(Shift.id.label("shift_id"), Shift.event_id, Shift.start, is_required)
         .where(
+            Shift.user_id == Certification.user_id,
             IS_BOOKED,
             Shift.end > now,
-            # Implied by the next condition, but it excludes most certifications before the join.
-            Certification.expires_at < _build_last_day(last_booked_end),
             Certification.expires_at < _build_last_day(Shift.end),
-            build_is_current(),
         )
-        .order_by(Certification.id, is_required.desc(), Shift.start)
-        .subquery()
+        .order_by(is_required.desc(), Shift.start)
+        .limit(1)
+        .lateral()
     )
     return (
         SELECT_CERTIFICATIONS.add_columns(
-            lapses.c.shift_id,
-            lapses.c.start.label("shift_start"),
-            lapses.c.is_required,
-            lapses.c.event_id,
+            lapse.c.shift_id,
+            lapse.c.start.label("shift_start"),
+            lapse.c.is_required,
+            lapse.c.event_id,
             Event.name.label("event_name"),
             Venue.time_zone,
         )
-        .join(lapses, lapses.c.id == Certification.id)
-        .join(Event, Event.id == lapses.c.event_id)
+        .join(lapse, true())
+        .join(Event, Event.id == lapse.c.event_id)
         .join(Venue, Venue.id == Event.venue_id)
-        .order_by(lapses.c.start, Certification.id)
+        # The first condition is implied by the join, but it excludes most certifications before it.
+        .where(Certification.expires_at < (_find_last_booked_day() or date.min), build_is_current())
+        .order_by(lapse.c.start, Certification.id)
     )
+
+
+def _find_last_booked_day() -> date | None:
+    # A maximum per status reads one index entry each. One maximum over IS_BOOKED would read every booking.
+    last_ends = [select(func.max(Shift.end)).where(Shift.status == each).scalar_subquery() for each in BOOKED_STATUSES]
+    return db.session.scalar(select(_build_last_day(func.greatest(*last_ends))))
 
 
 def _build_last_day(shift_end: SQLColumnExpression[datetime]) -> ColumnElement[date]:

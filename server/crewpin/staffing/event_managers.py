@@ -17,15 +17,17 @@ from crewpin.scheduling.local_time import format_local_start
 from crewpin.scheduling.models import Event, EventManager
 from crewpin.scheduling.venues import get_venue
 from crewpin.staffing.errors import InvalidFieldError
-from crewpin.users.models import User
+from crewpin.users.models import Role, User
 from crewpin.users.queries import IS_AGENCY_USER, select_user_ids_with_permission
 
 _SELECT_POSSIBLE_MANAGER_IDS = select_user_ids_with_permission(Permission.EVENTS_VIEW).where(IS_AGENCY_USER)
 
 
 def list_possible_managers() -> list[JsonObject]:
-    query = _SELECT_POSSIBLE_MANAGER_IDS.add_columns(User.name).order_by(User.sort_name)
-    return serialize_rows(db.session.execute(query).all())
+    # Given the role ids as values, PostgreSQL knows that few users have them, and does not scan all users.
+    role_ids = db.session.scalars(select(Role.id).where(Role.permissions.contains([Permission.EVENTS_VIEW]))).all()
+    query = _SELECT_POSSIBLE_MANAGER_IDS.add_columns(User.name).where(User.role_id.in_(role_ids))
+    return serialize_rows(db.session.execute(query.order_by(User.sort_name)).all())
 
 
 def add_creator_if_needed(manager_ids: Collection[UUID], *, creator: ActingUser) -> set[UUID]:

@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_, select
+from sqlalchemy import ColumnElement, and_, any_, func, or_, select
 
 from crewpin.core.access import ActingUser
 from crewpin.core.bulk import match_any_id
@@ -61,6 +61,12 @@ def load_live_map(user: ActingUser, *, event_id: UUID | None, now: datetime) -> 
 
 def _list_tracked_shifts(event_filter: ColumnElement[bool], *, now: datetime) -> list[AnyRow]:
     """List by name, with one shift per person: the one in progress, or else the latest."""
+    is_tracked = and_(
+        Shift.status.in_([ShiftStatus.ASSIGNED, ShiftStatus.IN_PROGRESS, ShiftStatus.COMPLETED]),
+        Shift.end.between(now - TRACKING_AFTER_SHIFT_END, now + MAX_TIME_TO_SHIFT_END),
+        or_(Shift.on_the_way_at.is_not(None), Shift.clock_in_at.is_not(None)),
+    )
+    tracked_event_ids = select(Shift.event_id).where(is_tracked).distinct().correlate(None).scalar_subquery()
     query = (
         select(
             Shift.id,
@@ -79,13 +85,9 @@ def _list_tracked_shifts(event_filter: ColumnElement[bool], *, now: datetime) ->
         .join(Venue)
         .join(User, User.id == Shift.user_id)
         .outerjoin(LatestLocation, and_(LatestLocation.shift_id == Shift.id, LatestLocation.user_id == Shift.user_id))
-        .where(
-            event_filter,
-            IS_ACTIVE_USER,
-            Shift.status.in_([ShiftStatus.ASSIGNED, ShiftStatus.IN_PROGRESS, ShiftStatus.COMPLETED]),
-            Shift.end.between(now - TRACKING_AFTER_SHIFT_END, now + MAX_TIME_TO_SHIFT_END),
-            or_(Shift.on_the_way_at.is_not(None), Shift.clock_in_at.is_not(None)),
-        )
+        .where(event_filter, IS_ACTIVE_USER, is_tracked)
+        # Implied by is_tracked, but without it PostgreSQL reads all events and users for the joins.
+        .where(Event.id == any_(func.array(tracked_event_ids)))
         .order_by(User.sort_name, Shift.status == ShiftStatus.IN_PROGRESS, Shift.start)
     )
     rows = db.session.connection().execute(query)

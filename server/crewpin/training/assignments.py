@@ -30,7 +30,8 @@ def select_candidates(module_id: UUID, *, search: str) -> AnySelect:
     has_module = exists().where(TrainingAssignment.module_id == module_id, TrainingAssignment.user_id == User.id)
     return (
         SELECT_TRAINEE_IDS.add_columns(User.name, Role.name.label("role_name"))
-        .where(~has_module, match_search_terms(User.sort_name, search))
+        # With IS FALSE, PostgreSQL reads the module's assignments once, instead of looking up each user's.
+        .where(has_module.is_(False), match_search_terms(User.sort_name, search))
         .order_by(User.sort_name, User.id)
     )
 

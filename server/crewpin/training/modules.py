@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Label, exists, func, or_, select, true
+from sqlalchemy import ColumnElement, Label, ScalarSelect, exists, func, or_, select, true
 
 from crewpin.core.database import JsonObject, db
 from crewpin.core.pagination import AnySelect
@@ -14,11 +14,12 @@ from crewpin.users.agency import get_agency_date
 from crewpin.users.models import User
 from crewpin.users.queries import IS_ACTIVE_USER, select_user_ids_with_permission
 
+IS_OPEN = TrainingAssignment.status == TrainingStatus.ASSIGNED
 IS_COMPLETED = TrainingAssignment.status == TrainingStatus.COMPLETED
 
 
 def build_is_overdue(now: datetime) -> ColumnElement[bool]:
-    return ~IS_COMPLETED & (TrainingAssignment.due_date < get_agency_date(now))
+    return IS_OPEN & (TrainingAssignment.due_date < get_agency_date(now))
 
 
 def build_progress_counts(now: datetime) -> list[Label[int]]:
@@ -29,12 +30,23 @@ def build_progress_counts(now: datetime) -> list[Label[int]]:
     ]
 
 
+def _select_assignment_count(*conditions: ColumnElement[bool]) -> ScalarSelect[int]:
+    """Count the enclosing query's module's assignments to active users."""
+    is_deactivated = exists().where(User.id == TrainingAssignment.user_id, ~IS_ACTIVE_USER)
+    query = select(func.count()).where(TrainingAssignment.module_id == TrainingModule.id, ~is_deactivated, *conditions)
+    return query.correlate(TrainingModule).scalar_subquery()
+
+
 def select_modules(now: datetime) -> AnySelect:
-    """The progress counts are of active users."""
-    progress = (
-        select(*build_progress_counts(now))
-        .join_from(TrainingAssignment, User, User.id == TrainingAssignment.user_id)
-        .where(TrainingAssignment.module_id == TrainingModule.id, IS_ACTIVE_USER)
+    """The progress counts are of active users. Each reads one range of an index, and no table rows."""
+    counts = (
+        select(
+            _select_assignment_count(IS_COMPLETED).label("completed_count"),
+            _select_assignment_count(IS_OPEN).label("open_count"),
+            _select_assignment_count(build_is_overdue(now)).label("overdue_count"),
+        )
+        # Without a LIMIT, PostgreSQL inlines the subquery and runs a count again for each use of it.
+        .limit(1)
         .lateral()
     )
     return (
@@ -44,9 +56,11 @@ def select_modules(now: datetime) -> AnySelect:
             TrainingModule.content_url,
             TrainingModule.pass_mark,
             func.jsonb_array_length(TrainingModule.questions).label("question_count"),
-            progress,
+            (counts.c.completed_count + counts.c.open_count).label("assigned_count"),
+            counts.c.completed_count,
+            counts.c.overdue_count,
         )
-        .join_from(TrainingModule, progress, true())
+        .join_from(TrainingModule, counts, true())
         .order_by(TrainingModule.title, TrainingModule.id)
     )
 

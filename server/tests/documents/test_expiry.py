@@ -4,7 +4,9 @@ import pytest
 
 from crewpin.core.database import db
 from crewpin.documents.jobs import send_expiry_reminders
+from crewpin.documents.models import RequiredCertification
 from tests.factories.files import upload_pdf
+from tests.support.database import save
 
 TODAY = date(2027, 3, 1)
 
@@ -60,6 +62,31 @@ def test_lapsing_list_names_the_first_shift_that_ends_after_the_expiry(
     shifts = [create_shift(user=owner, start=datetime(2027, 3, day, 14, tzinfo=UTC)) for day in (5, 6, 7)]
 
     assert [item["shiftId"] for item in list_lapsing()] == [str(shifts[1].id)]
+
+
+def test_lapsing_list_prefers_a_shift_that_requires_the_certification(
+    create_certification, create_shift, create_position, owner, list_lapsing
+):
+    certification = create_certification(owner, expires_at=date(2027, 3, 5))
+    position = create_position()
+    save(RequiredCertification(position_id=position.id, name=certification.name))
+    create_shift(user=owner, start=datetime(2027, 3, 6, 14, tzinfo=UTC))
+    requiring_shift = create_shift(user=owner, start=datetime(2027, 3, 7, 14, tzinfo=UTC), position_id=position.id)
+
+    assert [(item["shiftId"], item["isRequired"]) for item in list_lapsing()] == [(str(requiring_shift.id), True)]
+
+
+def test_lapsing_list_counts_a_shift_in_progress(create_certification, create_shift, owner, list_lapsing, clock):
+    create_certification(owner, expires_at=TODAY - timedelta(days=1))
+    shift = create_shift(user=owner, clock_in_at=clock.now)
+
+    assert [item["shiftId"] for item in list_lapsing()] == [str(shift.id)]
+
+
+def test_lapsing_list_is_empty_without_bookings(create_certification, owner, list_lapsing):
+    create_certification(owner, expires_at=TODAY - timedelta(days=1))
+
+    assert list_lapsing() == []
 
 
 def test_lapsing_list_omits_a_renewed_certification(create_certification, create_shift, owner, list_lapsing):
