@@ -5,15 +5,17 @@ from datetime import datetime
 from uuid import UUID
 
 from PIL import Image, ImageDraw, ImageFont
-from reportlab.lib.pagesizes import A4
-from reportlab.pdfgen.canvas import Canvas
 
 from crewpin.core.database import db
 from crewpin.core.dependencies import get_config
 from crewpin.files.storage import finalize_file
 from crewpin.files.uploads import store_upload
-from crewpin.payroll.payslip import BOLD_FONT, FONT_DIRECTORY, REGULAR_FONT
 from crewpin.users.models import User
+from dev.processes import SERVER_DIRECTORY
+
+FONT_DIRECTORY = SERVER_DIRECTORY / "crewpin/payroll/fonts"
+REGULAR_FONT = "Inter-Regular"
+BOLD_FONT = "Inter-SemiBold"
 
 
 def add_file(owner: User, file_name: str, content: bytes, *, now: datetime) -> UUID:
@@ -26,14 +28,13 @@ def add_file(owner: User, file_name: str, content: bytes, *, now: datetime) -> U
 
 
 def draw_certificate_pdf(title: str, holder_name: str) -> bytes:
+    image = Image.new("RGB", (1190, 1684), "#FFFFFF")
+    draw = ImageDraw.Draw(image)
+    draw.rounded_rectangle((80, 80, 1110, 1604), 24, outline="#111827", width=2)
+    for text, size, y in [(title, 52, 560), (holder_name, 36, 660), ("Sample document", 22, 740)]:
+        draw.text((595, y), text, fill="#111827", font=_load_font(REGULAR_FONT, size), anchor="ms")
     output = io.BytesIO()
-    canvas = Canvas(output, pagesize=A4)
-    width, height = A4
-    canvas.roundRect(40, 40, width - 80, height - 80, 12)
-    for text, size, y in [(title, 26, 560), (holder_name, 18, 510), ("Sample document", 11, 470)]:
-        canvas.setFont(REGULAR_FONT, size)
-        canvas.drawCentredString(width / 2, y, text)
-    canvas.save()
+    image.save(output, "PDF", resolution=144)
     return output.getvalue()
 
 

@@ -92,11 +92,27 @@ def test_payslip_prints_an_accented_name(client, create_approved, create_pay_run
     assert "Zoë Müller-Işık" in read_latest_payslip(client)
 
 
+@pytest.mark.parametrize(
+    "name", ["王秀英", "山田 さくら", "김민준", "محمد عبد الله", "שרה כהן", "प्रिया शर्मा", "สมชาย ใจดี"]
+)
+def test_payslip_has_a_glyph_for_each_character_of_a_name(
+    name, create_timesheet, create_user, create_pay_run, create_client
+):
+    user = create_user(name=name)
+    create_timesheet(user=user, status="approved")
+    create_pay_run()
+    client = create_client(user)
+
+    content = client.get(f"/pay-periods/{get_latest_period(client)['id']}/payslip").data
+
+    assert set(name) <= set(read_pdf_text(content))
+
+
 def test_payslip_prints_markup_as_text(client, create_approved, create_pay_run, create_pay_adjustment):
-    create_pay_adjustment(create_approved(), hours=1, reason="<b>Bar & door")
+    create_pay_adjustment(create_approved(), hours=1, reason="<b>Bar & *door* #1")
     create_pay_run()
 
-    assert "Adjustment: <b>Bar & door" in read_latest_payslip(client)
+    assert "Adjustment: <b>Bar & *door* #1" in read_latest_payslip(client)
 
 
 def test_long_payslip_continues_on_further_pages(client, create_approved, create_pay_run):
