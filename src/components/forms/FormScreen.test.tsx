@@ -20,10 +20,11 @@ async function renderDirtyForm(write, resolver) {
       </FormScreen>
     );
   }
+  const EmptyScreen = () => null;
   const screens = [
-    { name: 'Roles', component: () => null },
+    { name: 'Roles', component: EmptyScreen },
     { name: 'Role', component: Form },
-    { name: 'Chat', component: () => null },
+    { name: 'Chat', component: EmptyScreen },
   ];
   await renderApp({
     features: buildFeatures(undefined, { screens }),

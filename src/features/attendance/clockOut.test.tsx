@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@/formatting';
 import { pressButton } from '@test/actions';
@@ -101,7 +101,7 @@ test.each([
   expect(app.getSentEvents()).toMatchObject([
     { lat: null, lng: null, accuracyM: null },
   ]);
-  app.device.location.setFix(buildFix(40));
+  await act(async () => app.device.location.setFix(buildFix(40)));
 });
 
 test('warns before an off-site clock-out', async () => {
