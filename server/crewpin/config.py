@@ -36,6 +36,8 @@ class Config:
     mail_password: str | None = field(default=None, repr=False)
     sms_relay_url: str | None = field(default=None, repr=False)
     push_relay_url: str | None = field(default=None, repr=False)
+    app_store_url: str | None = None
+    play_store_url: str | None = None
     database_pool_size: int = 10
     trusted_proxy_count: int = 0
 
@@ -59,6 +61,8 @@ def load_config(environment: Mapping[str, str]) -> Config:
         mail_password=environment.get("MAIL_PASSWORD") or None,
         sms_relay_url=_read_optional_url(environment, "SMS_RELAY_URL"),
         push_relay_url=_read_optional_url(environment, "PUSH_RELAY_URL"),
+        app_store_url=_read_optional_url(environment, "APP_STORE_URL"),
+        play_store_url=_read_optional_url(environment, "PLAY_STORE_URL"),
         database_pool_size=_read_integer(environment, "DATABASE_POOL_SIZE", default=Config.database_pool_size),
         trusted_proxy_count=_read_integer(environment, "TRUSTED_PROXY_COUNT", default=Config.trusted_proxy_count),
     )

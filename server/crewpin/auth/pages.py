@@ -10,7 +10,7 @@ from crewpin.auth.password_links import get_link_user
 from crewpin.auth.passwords import MIN_PASSWORD_LENGTH, set_password_by_link
 from crewpin.core.access import allow_anonymous
 from crewpin.core.database import db
-from crewpin.core.dependencies import get_now
+from crewpin.core.dependencies import get_config, get_now
 from crewpin.users.agency import get_agency_settings
 
 CONTENT_SECURITY_POLICY = "default-src 'none'; style-src 'unsafe-inline'; form-action 'self'; frame-ancestors 'none'"
@@ -36,7 +36,14 @@ def submit_password_form() -> Response:
     except WeakPasswordError as error:
         return _render_form(token, errors={"password": error.message})
     db.session.commit()
-    return _render_page("password_saved", HTTPStatus.OK, email=user.email)
+    config = get_config()
+    return _render_page(
+        "password_saved",
+        HTTPStatus.OK,
+        email=user.email,
+        app_store_url=config.app_store_url,
+        play_store_url=config.play_store_url,
+    )
 
 
 @blueprint.errorhandler(InvalidLinkError)

@@ -1,3 +1,5 @@
+from dataclasses import replace
+
 import pytest
 
 NEW_PASSWORD = "copper-violin-meadow"
@@ -43,6 +45,16 @@ def test_page_for_an_unknown_token_says_what_to_do(anonymous_client):
 def test_form_sets_the_password(user, submit_form, log_in):
     assert "Password saved" in submit_form(NEW_PASSWORD, NEW_PASSWORD).text
     assert log_in(user.email, NEW_PASSWORD).status_code == 200
+
+
+def test_saved_page_links_to_each_configured_store(app, config, monkeypatch, submit_form):
+    store_url = "https://apps.example/crewpin"
+    monkeypatch.setitem(app.extensions, "crewpin.config", replace(config, app_store_url=store_url))
+
+    page = submit_form(NEW_PASSWORD, NEW_PASSWORD).text
+
+    assert f'href="{store_url}">Get Crewpin for iPhone' in page
+    assert "Android" not in page
 
 
 def test_form_reports_a_different_confirmation(submit_form):

@@ -124,3 +124,15 @@ button {
 button:active {
   background: #1d4ed8;
 }
+
+.store-link {
+  display: block;
+  margin-top: 16px;
+  padding: 13px 16px;
+  border: 1px solid var(--link);
+  border-radius: 12px;
+  color: var(--link);
+  font-weight: 600;
+  text-align: center;
+  text-decoration: none;
+}
