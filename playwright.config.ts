@@ -47,5 +47,6 @@ export default defineConfig({
       testDir: 'e2e/screenChecks',
       testMatch: 'screenshotIndex.ts',
     },
+    { name: 'screen times', testDir: 'benchmarks', workers: 1 },
   ],
 });

@@ -49,6 +49,7 @@ export function createPreviewControls(
         new Error('Unhandled error triggered from the preview'),
       ),
     navigate: openScreen as PreviewControls['navigate'],
+    getCurrentRouteName: () => navigationRef.getCurrentRoute()?.name,
     getRouteNames: () =>
       navigationRef.isReady()
         ? collectRouteNames(navigationRef.getRootState())

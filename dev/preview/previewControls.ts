@@ -50,6 +50,7 @@ export interface PreviewControls {
   /** Reports an error that was thrown outside rendering. */
   raiseUnhandledError(): void;
   navigate(route: string, params?: object): void;
+  getCurrentRouteName(): string | undefined;
   /** The stack screens and tabs that the current user can open. */
   getRouteNames(): string[];
 }
