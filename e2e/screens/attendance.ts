@@ -159,6 +159,7 @@ export const scenes: Scene[] = [
     getParams: async ({ api }) => ({
       shiftId: (await findCurrentShift(api)).id,
     }),
+    dataStates: ['loading', 'error'],
   },
   { ...CLOCK_OUT, prepare: openClockOut },
   {

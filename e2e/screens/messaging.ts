@@ -22,6 +22,13 @@ export const scenes: Scene[] = [
     dataStates: LIST_STATES,
   },
   {
+    screen: 'messages',
+    state: 'no-matches',
+    login: 'staff',
+    route: 'Messages',
+    prepare: ({ page }) => page.getByRole('searchbox').fill('Regatta'),
+  },
+  {
     screen: 'chat',
     login: 'staff',
     route: 'Chat',

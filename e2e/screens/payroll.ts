@@ -24,6 +24,16 @@ async function getPaidRun({ api }: SceneContext): Promise<object> {
 export const scenes: Scene[] = [
   { screen: 'pay', login: 'staff', route: 'Pay', dataStates: LIST_STATES },
   {
+    screen: 'pay',
+    state: 'offline-uncached',
+    login: 'staff',
+    prepare: async ({ page, phone }) => {
+      await phone.setState({ connectivity: 'offline' });
+      await phone.navigate('Pay');
+      await page.getByRole('button', { name: 'Retry' }).last().waitFor();
+    },
+  },
+  {
     screen: 'unpaid-earnings',
     login: 'staff',
     route: 'UnpaidEarnings',

@@ -152,6 +152,7 @@ test.each([
     await renderApp({ server, screen: ['ClockIn', { shiftId: 'shift-1' }] });
 
     expect(await screen.findByText(title)).toBeOnTheScreen();
+    expect(screen.getByText('Winter Gala · Bartender')).toBeOnTheScreen();
   },
 );
 
@@ -176,6 +177,9 @@ test('offers no face check for a shift that is in progress', async () => {
 
   expect(
     await screen.findByText('You’re already clocked in'),
+  ).toBeOnTheScreen();
+  expect(
+    screen.getByText('Clock out from Home when you finish.'),
   ).toBeOnTheScreen();
 });
 

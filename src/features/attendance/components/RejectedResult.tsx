@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ListGroup, ListRow } from '@/components';
 import { getClockInOpensAtMs } from '@/features/scheduling/shiftRules';
-import { formatDateTime, formatDistance } from '@/formatting';
+import {
+  formatDateTime,
+  formatDateTimeRange,
+  formatDistance,
+  joinDetails,
+} from '@/formatting';
 import type { Shift } from '@/services/api/generated';
 
 import type { RejectedClockIn } from '../clockInOutcome';
@@ -74,7 +79,19 @@ export function RejectedResult({
             time: formatDateTime(boundary, venue.timeZone),
           })}
           footer={<Button {...closeProps} />}
-        />
+        >
+          <ListGroup>
+            <ListRow
+              icon="calendar"
+              title={joinDetails(shift.event.name, shift.role)}
+              subtitle={formatDateTimeRange(
+                shift.start,
+                shift.end,
+                venue.timeZone,
+              )}
+            />
+          </ListGroup>
+        </ResultScreen>
       );
     }
     case 'refused':

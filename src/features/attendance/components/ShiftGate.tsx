@@ -35,6 +35,7 @@ export function ShiftGate({ type, shiftId, children }: ShiftGateProps) {
           <EmptyState
             icon="info"
             title={t(`shiftStatus.${status}`)}
+            message={t(`shiftStatusAdvice.${status}`)}
             action={{
               label: t('common:actions.close'),
               onPress: navigation.goBack,
