@@ -122,6 +122,7 @@ export function Button({
           variant="caption"
           color={variant === 'inverse' ? 'onSolid' : 'secondary'}
           align="center"
+          maxFontSizeMultiplier={1.5}
         >
           {t('states.needsConnection')}
         </Text>
@@ -157,5 +158,5 @@ const styles = StyleSheet.create({
   textButton: { minWidth: sizes.touchTarget, paddingHorizontal: 0 },
   label: { flexShrink: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  rowItem: { flexGrow: 1, minWidth: '28%' },
+  rowItem: { flexGrow: 1, minWidth: '28%', maxWidth: '100%' },
 });

@@ -82,6 +82,7 @@ const useStyles = createStyles((colors) => ({
     minHeight: sizes.touchTarget,
     maxWidth: '100%',
     justifyContent: 'center',
+    paddingVertical: spacing.xs,
   },
   chip: {
     flexDirection: 'row',

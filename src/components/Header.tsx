@@ -24,7 +24,12 @@ export function TabHeader({ title, subtitle, actions }: HeaderProps) {
   return (
     <View style={[styles.header, styles.tabHeader]}>
       <View style={styles.titles}>
-        <Text role="heading" variant="title" numberOfLines={2}>
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.5}
+        >
           {title}
         </Text>
         {subtitle ? (
@@ -90,7 +95,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     minHeight: 60,
     paddingVertical: spacing.sm,
-    paddingRight: spacing.lg,
+    paddingRight: spacing.gutter,
   },
   tabHeader: { paddingLeft: spacing.gutter },
   stackHeader: { paddingLeft: spacing.sm },

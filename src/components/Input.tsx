@@ -15,6 +15,9 @@ import {
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { IsInSheetContext } from './sheets/Sheet';
+import { MAX_FONT_SCALE, useFontScale } from './textLayout';
+
+const MULTILINE_MIN_HEIGHT = 104;
 
 interface InputFrameProps {
   children: ReactNode;
@@ -81,6 +84,7 @@ export function Input({
   const { SheetTextInput } = useDevice();
   const NativeInput = useContext(IsInSheetContext) ? SheetTextInput : TextInput;
   const [isFocused, setIsFocused] = useState(false);
+  const minHeight = MULTILINE_MIN_HEIGHT * useFontScale();
 
   return (
     <InputFrame
@@ -92,7 +96,7 @@ export function Input({
       {leading}
       <NativeInput
         keyboardAppearance={scheme}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={
           variant === 'filled' ? colors.textOnMuted : colors.textSecondary
         }
@@ -104,7 +108,11 @@ export function Input({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, props.multiline && styles.multiline, style]}
+        style={[
+          styles.input,
+          props.multiline && [styles.multiline, { minHeight }],
+          style,
+        ]}
         {...props}
       />
       {trailing}
@@ -178,6 +186,6 @@ const useStyles = createStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 104, paddingVertical: 14, textAlignVertical: 'top' },
+  multiline: { paddingVertical: 14, textAlignVertical: 'top' },
   action: { marginRight: -spacing.md },
 }));

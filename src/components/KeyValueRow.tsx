@@ -1,5 +1,7 @@
 import { StyleSheet } from 'react-native';
 
+import { spacing } from '@/theme';
+
 import { Row } from './Stack';
 import { Text, type ForegroundColor } from './Text';
 
@@ -9,9 +11,10 @@ interface KeyValueRowProps {
   color?: ForegroundColor;
 }
 
+/** The value moves to its own line if it does not fit beside the label. */
 export function KeyValueRow({ label, value, color }: KeyValueRowProps) {
   return (
-    <Row accessible align="flex-start">
+    <Row accessible canWrap gap="none" style={styles.row}>
       <Text color="secondary" style={styles.label}>
         {label}
       </Text>
@@ -29,6 +32,7 @@ export function KeyValueRow({ label, value, color }: KeyValueRowProps) {
 }
 
 const styles = StyleSheet.create({
-  label: { maxWidth: '55%' },
-  value: { flex: 1 },
+  row: { columnGap: spacing.md },
+  label: { maxWidth: '100%' },
+  value: { flexGrow: 1, maxWidth: '100%' },
 });

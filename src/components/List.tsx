@@ -128,6 +128,8 @@ export function List<Item>({
       refreshControl={refreshControl}
       onEndReached={loadMore}
       contentContainerStyle={{
+        // Centres the empty and error states.
+        flexGrow: items?.length ? 0 : 1,
         paddingTop: spacing.xs,
         paddingHorizontal: spacing.gutter,
         paddingBottom,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing, type Tone } from '@/theme';
 
@@ -7,10 +7,11 @@ import { Badge, type BadgeProps } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
+import { useFontScale, useIsCompactLayout, useIsLargeText } from './textLayout';
 import { Touchable } from './Touchable';
 
-/** From this font scale, a row's value and badge move under its text. */
-const STACKED_FONT_SCALE = 1.3;
+/** An action moves to its own line if it would leave the rest of the row less than this. */
+const MIN_CONTENT_WIDTH = 180;
 
 export interface ListRowProps {
   title: string;
@@ -31,7 +32,7 @@ export interface ListRowProps {
   hasChevron?: boolean;
   isDestructive?: boolean;
   isDisabled?: boolean;
-  /** The line limit of the title and the subtitle. There is none by default. */
+  /** The line limit of the title and the subtitle at the default text size. There is none by default. */
   numberOfLines?: number;
   accessibilityLabel?: string;
 }
@@ -54,7 +55,12 @@ export function ListRow({
   numberOfLines,
   accessibilityLabel,
 }: ListRowProps) {
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const fontScale = useFontScale();
+  const isLargeText = useIsLargeText();
+  const isCompact = useIsCompactLayout();
+  // A narrow screen has room for a value, but not between an avatar and a chevron.
+  const isStacked = isLargeText || (isCompact && Boolean(badge || leading));
+  const lineLimit = numberOfLines && Math.round(numberOfLines * fontScale);
   const status = Boolean(value || badge) && (
     <View
       style={[
@@ -80,16 +86,12 @@ export function ListRow({
         <Text
           variant="rowTitle"
           color={isDestructive ? 'danger' : 'default'}
-          numberOfLines={numberOfLines}
+          numberOfLines={lineLimit}
         >
           {title}
         </Text>
         {subtitle ? (
-          <Text
-            variant="detail"
-            color="secondary"
-            numberOfLines={numberOfLines}
-          >
+          <Text variant="detail" color="secondary" numberOfLines={lineLimit}>
             {subtitle}
           </Text>
         ) : null}
@@ -120,21 +122,30 @@ export function ListRow({
       ) : (
         <View style={styles.content}>{content}</View>
       )}
-      {action}
+      {action ? <View style={styles.action}>{action}</View> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
   content: {
-    flex: 1,
+    flexBasis: MIN_CONTENT_WIDTH,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     minHeight: 56,
     paddingVertical: spacing.md,
   },
+  action: { paddingVertical: spacing.sm },
   text: { flex: 1, gap: 2 },
   status: { gap: spacing.xs },
   inlineStatus: { alignItems: 'flex-end', maxWidth: '45%' },

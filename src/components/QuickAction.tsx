@@ -5,6 +5,9 @@ import { sizes, spacing, type Tone } from '@/theme';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useFontScale } from './textLayout';
+
+const MIN_WIDTH = 132;
 
 interface QuickActionProps {
   label: string;
@@ -13,12 +16,13 @@ interface QuickActionProps {
   onPress: () => void;
 }
 
-/** Two fit on each line of a wrapping Row. */
+/** Two fit on each line of a wrapping Row, or one with large text. */
 export function QuickAction({ label, icon, tone, onPress }: QuickActionProps) {
+  const minWidth = MIN_WIDTH * useFontScale();
   return (
-    <Card accent={tone} onPress={onPress} style={styles.card}>
+    <Card accent={tone} onPress={onPress} style={[styles.card, { minWidth }]}>
       <Icon name={icon} color={tone} />
-      <Text weight="medium" maxFontSizeMultiplier={1.4} style={styles.label}>
+      <Text weight="medium" style={styles.label}>
         {label}
       </Text>
     </Card>
@@ -32,7 +36,7 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     flexBasis: '40%',
     flexGrow: 1,
-    gap: spacing.sm + 2,
+    gap: spacing.sm,
     minHeight: sizes.control,
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,

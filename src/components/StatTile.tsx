@@ -45,6 +45,7 @@ export function StatTile({
       <Text
         variant={icon ? 'title' : 'section'}
         color={icon ? 'default' : tone}
+        align={icon ? 'left' : 'center'}
         isTabular
         maxFontSizeMultiplier={1.4}
       >

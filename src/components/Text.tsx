@@ -14,6 +14,8 @@ import {
   type Tone,
 } from '@/theme';
 
+import { MAX_FONT_SCALE } from './textLayout';
+
 export type ForegroundColor =
   Tone | 'default' | 'secondary' | 'onMuted' | 'onSolid';
 
@@ -49,7 +51,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === 'figure' ? 1.4 : 2}
+      maxFontSizeMultiplier={variant === 'figure' ? 1.4 : MAX_FONT_SCALE}
       style={[
         typography[variant],
         { color: getForegroundColor(colors, color), textAlign: align },

@@ -6,6 +6,7 @@ import { Card } from './Card';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
+import { useIsCompactLayout } from './textLayout';
 
 export interface TimelineEntry {
   id: string;
@@ -19,10 +20,20 @@ export interface TimelineEntry {
 
 export function Timeline({ entries }: { entries: readonly TimelineEntry[] }) {
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   return (
     <Card style={styles.card}>
       {entries.map(({ id, icon, tone, title, detail, time }, index) => {
         const isLast = index === entries.length - 1;
+        const timeText = time ? (
+          <Text
+            variant="caption"
+            color="secondary"
+            style={!isCompact && styles.inlineTime}
+          >
+            {time}
+          </Text>
+        ) : null;
         return (
           <View key={id} accessible style={styles.entry}>
             <View style={styles.rail}>
@@ -38,17 +49,9 @@ export function Timeline({ entries }: { entries: readonly TimelineEntry[] }) {
                   {detail}
                 </Text>
               ) : null}
+              {isCompact && timeText}
             </View>
-            {time ? (
-              <Text
-                variant="caption"
-                color="secondary"
-                align="right"
-                style={styles.time}
-              >
-                {time}
-              </Text>
-            ) : null}
+            {!isCompact && timeText}
           </View>
         );
       })}
@@ -68,5 +71,5 @@ const useStyles = createStyles((colors) => ({
   },
   text: { flex: 1, paddingTop: 2 },
   spacedText: { paddingBottom: spacing.gutter },
-  time: { maxWidth: '35%', paddingTop: spacing.xs },
+  inlineTime: { maxWidth: '35%', textAlign: 'right', paddingTop: spacing.xs },
 }));

@@ -41,7 +41,7 @@ test('a zone without an abbreviation is labelled by its offset', () => {
 test('a phone with a 12-hour clock shows AM and PM', () => {
   mockUnitedStatesLocale();
 
-  expect(formatTime('2027-01-14T23:00Z', NEW_YORK)).toBe('6:00 PM');
+  expect(formatTime('2027-01-14T23:00Z', NEW_YORK)).toBe('6:00\u00A0PM');
 });
 
 test.each([

@@ -17,7 +17,8 @@ const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 const JUST_NOW_SECONDS = 10;
 
 function getTimePattern(): string {
-  return getLocaleSettings().uses24HourClock ? 'HH:mm' : 'h:mm A';
+  // The no-break space keeps AM or PM on the line of its time.
+  return getLocaleSettings().uses24HourClock ? 'HH:mm' : 'h:mm\u00A0A';
 }
 
 /** Appends the label of timeZone if the phone's clock shows another time at that instant. */

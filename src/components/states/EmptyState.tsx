@@ -7,6 +7,9 @@ import { Button, type ButtonProps } from '../Button';
 import type { IconName } from '../Icon';
 import { IconTile } from '../IconTile';
 import { Text } from '../Text';
+import { useFontScale } from '../textLayout';
+
+const MAX_TEXT_WIDTH = 280;
 
 export interface EmptyStateProps {
   icon: IconName;
@@ -27,10 +30,11 @@ export function EmptyState({
   action,
   isCompact,
 }: EmptyStateProps) {
+  const maxWidth = MAX_TEXT_WIDTH * useFontScale();
   return (
     <View style={[styles.state, !isCompact && styles.fullSize]}>
       <IconTile icon={icon} tone={tone} size={isCompact ? 56 : 72} isRound />
-      <View style={styles.text}>
+      <View style={[styles.text, { maxWidth }]}>
         <Text
           role="heading"
           variant={isCompact ? 'cardTitle' : 'section'}
@@ -144,6 +148,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   fullSize: { flexGrow: 1, gap: spacing.lg, paddingVertical: 48 },
-  text: { gap: spacing.xs, maxWidth: 300 },
+  text: { gap: spacing.xs },
   action: { minWidth: 160 },
 });

@@ -1,6 +1,6 @@
-import { useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { DimensionValue } from 'react-native';
+import { View, type DimensionValue, type ViewProps } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -70,35 +70,70 @@ function SkeletonCard() {
   );
 }
 
-function SkeletonHero() {
-  return <Skeleton height={240} radius={radii.lg} />;
+/** Announces its placeholders as one element that is loading. */
+export function SkeletonGroup(props: Pick<ViewProps, 'children' | 'style'>) {
+  const { t } = useTranslation();
+  return (
+    <Stack
+      accessible
+      role="progressbar"
+      aria-label={t('states.loading')}
+      {...props}
+    />
+  );
 }
 
-const PLACEHOLDERS = {
-  rows: SkeletonRow,
-  cards: SkeletonCard,
-  hero: SkeletonHero,
-};
+export function SkeletonRows({ count }: { count: number }) {
+  return (
+    <ListGroup>
+      {Array.from({ length: count }, (_, index) => (
+        <SkeletonRow key={index} />
+      ))}
+    </ListGroup>
+  );
+}
 
 export function SkeletonList({
   variant = 'rows',
   count = 5,
 }: {
-  variant?: keyof typeof PLACEHOLDERS;
+  variant?: 'rows' | 'cards';
   count?: number;
 }) {
-  const { t } = useTranslation();
-  const Placeholder = PLACEHOLDERS[variant];
-  const placeholders = Array.from({ length: count }, (_, index) => (
-    <Placeholder key={index} />
-  ));
   return (
-    <Stack accessible role="progressbar" aria-label={t('states.loading')}>
+    <SkeletonGroup>
       {variant === 'rows' ? (
-        <ListGroup>{placeholders}</ListGroup>
+        <SkeletonRows count={count} />
       ) : (
-        placeholders
+        Array.from({ length: count }, (_, index) => (
+          <SkeletonCard key={index} />
+        ))
       )}
-    </Stack>
+    </SkeletonGroup>
+  );
+}
+
+/** A card with a label, a key figure and a line of detail. */
+export function SkeletonFigure({ children }: { children?: ReactNode }) {
+  return (
+    <Card>
+      <Skeleton width="30%" height={10} />
+      <Skeleton width="50%" height={32} />
+      <Skeleton width="65%" height={12} />
+      {children}
+    </Card>
+  );
+}
+
+/** For a screen that shows a key figure above the rows that make it up. */
+export function SkeletonSummary() {
+  return (
+    <SkeletonGroup>
+      <SkeletonFigure />
+      <View style={{ paddingTop: spacing.lg, paddingBottom: spacing.xs }}>
+        <Skeleton width="30%" height={18} />
+      </View>
+      <SkeletonRows count={4} />
+    </SkeletonGroup>
   );
 }

@@ -10,6 +10,7 @@ import { createFakeServer, refuse } from '@test/fakeServer';
 import { fixDateForTests } from '@test/fixedDate';
 import { buildMessage, buildMessages, buildThread } from '@test/messages';
 import { renderApp } from '@test/renderApp';
+import { setWindowDimensions } from '@test/windowDimensions';
 
 fixDateForTests('2027-01-14T12:00:00Z');
 
@@ -38,6 +39,15 @@ async function sendMessage(text) {
   typeMessage(text);
   await userEvent.press(screen.getByRole('button', { name: 'Send' }));
 }
+
+test('the empty composer fits one line of large text', async () => {
+  setWindowDimensions({ fontScale: 2 });
+
+  await renderChat();
+
+  // Twice the line height of 22, and 10 of padding on each side.
+  expect(screen.getByLabelText('Message')).toHaveStyle({ height: 64 });
+});
 
 test('separates days with a date', async () => {
   await renderChat([

@@ -15,6 +15,7 @@ import {
 } from '@/services/api/generated';
 import { spacing } from '@/theme';
 
+import { ChatSkeleton } from './components/ChatSkeleton';
 import { Composer } from './components/Composer';
 import { MessageList } from './components/MessageList';
 import { useConversation } from './hooks/useConversation';
@@ -79,7 +80,7 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>) {
           onLoadOlder={loadOlder}
         />
       ) : (
-        <QueryView query={query}>
+        <QueryView query={query} skeleton={<ChatSkeleton />}>
           {() => (
             <EmptyState
               icon="message-square"

@@ -4,7 +4,13 @@ import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, QueryView, Screen, StackHeader } from '@/components';
+import {
+  Button,
+  QueryView,
+  Screen,
+  SkeletonSummary,
+  StackHeader,
+} from '@/components';
 import { useAgencyDate } from '@/hooks/useAgencyDate';
 import { useRefreshAll } from '@/hooks/useRefreshAll';
 import { useWrite } from '@/hooks/useWrite';
@@ -84,7 +90,7 @@ export function NewPayRunScreen({ navigation }: ScreenProps<'NewPayRun'>) {
         onSelectPreset={selectDates}
       />
       {isValid && (
-        <QueryView query={previewQuery}>
+        <QueryView query={previewQuery} skeleton={<SkeletonSummary />}>
           {(preview) => (
             <RunPreview
               preview={preview}

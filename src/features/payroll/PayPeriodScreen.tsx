@@ -6,6 +6,7 @@ import {
   IconButton,
   QueryView,
   Screen,
+  SkeletonSummary,
   StackHeader,
   Text,
 } from '@/components';
@@ -74,7 +75,7 @@ export function PayPeriodScreen({ route }: ScreenProps<'PayPeriod'>) {
       }
       onRefresh={query.refetch}
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SkeletonSummary />}>
         {({ grossCents, currency, hours, payrollId, paidAt, lines }) => (
           <>
             <TotalCard

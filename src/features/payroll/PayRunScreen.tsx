@@ -9,6 +9,7 @@ import {
   ListRow,
   QueryView,
   Screen,
+  SkeletonSummary,
   StackHeader,
 } from '@/components';
 import {
@@ -110,7 +111,9 @@ export function PayRunScreen({ route }: ScreenProps<'PayRun'>) {
         )
       }
     >
-      <QueryView query={query}>{(data) => <RunDetails run={data} />}</QueryView>
+      <QueryView query={query} skeleton={<SkeletonSummary />}>
+        {(data) => <RunDetails run={data} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -1,6 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { List, QueryView, Screen, Skeleton, StackHeader } from '@/components';
+import {
+  List,
+  QueryView,
+  Screen,
+  Skeleton,
+  SkeletonFigure,
+  StackHeader,
+} from '@/components';
 import { formatHours } from '@/formatting';
 import { usePagedList } from '@/hooks/usePagedList';
 import { useRefreshAll } from '@/hooks/useRefreshAll';
@@ -28,7 +35,11 @@ export function PayScreen({ navigation }: ScreenProps<'Pay'>) {
           !periods.error && (
             <QueryView
               query={summaryQuery}
-              skeleton={<Skeleton height={248} />}
+              skeleton={
+                <SkeletonFigure>
+                  <Skeleton height={120} />
+                </SkeletonFigure>
+              }
               isCompact
             >
               {(summary) => <EarningsCard summary={summary} />}

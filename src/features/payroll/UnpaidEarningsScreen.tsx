@@ -1,6 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, QueryView, Screen, StackHeader } from '@/components';
+import {
+  EmptyState,
+  QueryView,
+  Screen,
+  SkeletonSummary,
+  StackHeader,
+} from '@/components';
 import { formatHours, joinDetails } from '@/formatting';
 import { useGetPaySummaryQuery } from '@/services/api/generated';
 
@@ -17,7 +23,7 @@ export function UnpaidEarningsScreen() {
       }
       onRefresh={query.refetch}
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SkeletonSummary />}>
         {({ unpaidLines, unpaidCents, unpaidHours, currency }) =>
           unpaidLines.length === 0 ? (
             <EmptyState

@@ -10,7 +10,6 @@ import {
   playHaptic,
   QueryView,
   Screen,
-  SkeletonList,
   StackHeader,
   Text,
 } from '@/components';
@@ -24,6 +23,7 @@ import {
 } from '@/services/api/generated';
 
 import { AvailabilityCalendar } from './components/AvailabilityCalendar';
+import { CalendarSkeleton } from './components/skeletons';
 import { useUpcomingShifts } from './hooks/useShifts';
 
 export function AvailabilityScreen({
@@ -81,10 +81,7 @@ export function AvailabilityScreen({
         )
       }
     >
-      <QueryView
-        query={query}
-        skeleton={<SkeletonList variant="hero" count={1} />}
-      >
+      <QueryView query={query} skeleton={<CalendarSkeleton />}>
         {() => (
           <>
             <Text color="secondary">{t('availability.hint')}</Text>

@@ -22,6 +22,7 @@ import { ShiftActionButton } from './components/ShiftActionButton';
 import { ShiftFacts } from './components/ShiftFacts';
 import { ShiftMapHeader } from './components/ShiftMapHeader';
 import { ShiftSummary } from './components/ShiftSummary';
+import { ShiftDetailSkeleton } from './components/skeletons';
 import { useLiveLocation } from './hooks/useLiveLocation';
 import { useShift } from './hooks/useShifts';
 import type { LocalShift } from './queuedClockEvents';
@@ -41,6 +42,7 @@ export function ShiftDetailScreen({ route }: ScreenProps<'ShiftDetail'>) {
       <MissingDataState
         error={query.isFetching ? undefined : query.error}
         onRetry={query.refetch}
+        skeleton={<ShiftDetailSkeleton />}
       />
     </Screen>
   );

@@ -24,7 +24,7 @@ function TodoList({ sources }: { sources: TodoSourceEntry[] }) {
       {items.length > 0 ? (
         <ListGroup>
           {items.map(({ id, ...row }) => (
-            <ListRow key={id} numberOfLines={2} {...row} />
+            <ListRow key={id} {...row} />
           ))}
         </ListGroup>
       ) : (

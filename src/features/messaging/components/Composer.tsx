@@ -2,7 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 
-import { DiscardGuard, IconButton, Row, Text } from '@/components';
+import {
+  DiscardGuard,
+  IconButton,
+  MAX_FONT_SCALE,
+  Row,
+  Text,
+  useFontScale,
+} from '@/components';
 import { formatNumber } from '@/formatting';
 import {
   createStyles,
@@ -15,6 +22,7 @@ import {
 
 const MAX_MESSAGE_LENGTH = 2000;
 const COUNTER_THRESHOLD = 1800;
+const INPUT_PADDING = 10;
 
 interface ComposerProps {
   initialText?: string;
@@ -27,6 +35,8 @@ export function Composer({ initialText = '', onSend }: ComposerProps) {
   const { scheme, colors } = useTheme();
   const styles = useStyles();
   const [text, setText] = useState(initialText);
+  const singleLineHeight =
+    typography.bodyLarge.lineHeight * useFontScale() + 2 * INPUT_PADDING;
   const message = text.trim();
   // The server counts code points, and `length` counts UTF-16 units.
   const length = Array.from(message).length;
@@ -60,10 +70,13 @@ export function Composer({ initialText = '', onSend }: ComposerProps) {
           placeholder={t('composer.label')}
           placeholderTextColor={colors.textOnMuted}
           keyboardAppearance={scheme}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           value={text}
           onChangeText={setText}
-          style={[styles.input, text === '' && styles.emptyInput]}
+          style={[
+            styles.input, // iOS keeps a multiline input's height after its text is cleared.
+            text === '' && { height: singleLineHeight },
+          ]}
         />
         <IconButton
           icon="send"
@@ -84,14 +97,12 @@ const useStyles = createStyles((colors) => ({
     minHeight: sizes.touchTarget,
     maxHeight: 132,
     paddingHorizontal: spacing.lg,
-    paddingTop: 10,
-    paddingBottom: 10,
+    paddingTop: INPUT_PADDING,
+    paddingBottom: INPUT_PADDING,
     borderRadius: radius.sheet,
     color: colors.text,
     backgroundColor: colors.muted,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  // iOS keeps a multiline input's height after its text is cleared.
-  emptyInput: { height: sizes.touchTarget },
 }));

@@ -76,6 +76,7 @@ export const ThreadRow = memo(function ThreadRow({
               variant="caption"
               color={unreadCount > 0 ? 'primary' : 'secondary'}
               isTabular
+              maxFontSizeMultiplier={1.3}
             >
               {formatLastActivity(lastMessageAt, today)}
             </Text>

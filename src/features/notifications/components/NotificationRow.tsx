@@ -44,6 +44,7 @@ export const NotificationRow = memo(function NotificationRow({
             variant="caption"
             color={isUnread ? 'primary' : 'secondary'}
             isTabular
+            maxFontSizeMultiplier={1.3}
           >
             {time}
           </Text>

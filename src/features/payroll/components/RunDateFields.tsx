@@ -1,7 +1,7 @@
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DateField, FilterChips, Row, Stack } from '@/components';
+import { DateField, FieldRow, FilterChips } from '@/components';
 import type { PayRunDates } from '@/services/api/generated';
 
 import type { DatePreset } from '../runDates';
@@ -37,14 +37,10 @@ export function RunDateFields({
         value={selectedPreset?.name ?? ''}
         onChange={selectPreset}
       />
-      <Row align="flex-start">
-        <Stack isFlexible>
-          <DateField control={control} name="from" label={t('newRun.from')} />
-        </Stack>
-        <Stack isFlexible>
-          <DateField control={control} name="to" label={t('newRun.to')} />
-        </Stack>
-      </Row>
+      <FieldRow>
+        <DateField control={control} name="from" label={t('newRun.from')} />
+        <DateField control={control} name="to" label={t('newRun.to')} />
+      </FieldRow>
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, EmptyState, MissingDataState, SkeletonList } from '@/components';
+import { Card, EmptyState, MissingDataState } from '@/components';
 import { useNow } from '@/hooks/useNow';
 import { useHasPermission } from '@/hooks/useSession';
 import { openScreen } from '@/navigation/navigationRef';
@@ -9,6 +9,7 @@ import { useUpcomingShifts } from '../hooks/useShifts';
 import { findCurrentShift } from '../shiftRules';
 import { NextShiftCard } from './NextShiftCard';
 import { OnShiftCard } from './OnShiftCard';
+import { ShiftCardSkeleton } from './skeletons';
 
 /** Home's card for the shift in progress or the next one. */
 export function CurrentShiftSection() {
@@ -28,8 +29,7 @@ export function CurrentShiftSection() {
   if (shift) return <NextShiftCard shift={shift} nowMs={nowMs} />;
   // Most managers work no shifts of their own, and their Home is about their events.
   if (isManager) return null;
-  if (!shifts && (isFetching || !error))
-    return <SkeletonList variant="hero" count={1} />;
+  if (!shifts && (isFetching || !error)) return <ShiftCardSkeleton />;
 
   return (
     <Card>

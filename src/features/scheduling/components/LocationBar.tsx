@@ -1,7 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Icon, Row, Stack, Text, type IconName } from '@/components';
+import {
+  Button,
+  Icon,
+  Row,
+  Stack,
+  Text,
+  useFontScale,
+  type IconName,
+} from '@/components';
 import { useDevice } from '@/device';
 import { formatDistance, formatTime, joinDetails } from '@/formatting';
 import type { Shift } from '@/services/api/generated';
@@ -10,6 +18,9 @@ import { spacing, useTheme, type Tone } from '@/theme';
 import { evaluateFix, type GeofenceStatus } from '../geofence';
 import type { LiveLocation } from '../hooks/useLiveLocation';
 import { getClockInOpensAtMs } from '../shiftRules';
+
+/** The action moves to its own line if it would leave the message less than this. */
+const MIN_MESSAGE_WIDTH = 180;
 
 interface BarContent {
   tone: Tone;
@@ -105,25 +116,26 @@ function useBarContent({ shift, location }: LocationBarProps): BarContent {
 export function LocationBar(props: LocationBarProps) {
   const { colors } = useTheme();
   const { tone, icon, title, detail, action } = useBarContent(props);
+  const flexBasis = MIN_MESSAGE_WIDTH * useFontScale();
   return (
-    <Row style={[styles.bar, { backgroundColor: colors.tones[tone].solid }]}>
-      <Icon name={icon} size={22} color="onSolid" />
-      <Stack accessible gap="none" isFlexible>
-        <Text aria-live="polite" variant="rowTitle" color="onSolid">
-          {title}
-        </Text>
-        <Text variant="detail" color="onSolid">
-          {detail}
-        </Text>
-      </Stack>
+    <Row
+      canWrap
+      justify="flex-end"
+      style={[styles.bar, { backgroundColor: colors.tones[tone].solid }]}
+    >
+      <Row style={[styles.message, { flexBasis }]}>
+        <Icon name={icon} size={22} color="onSolid" />
+        <Stack accessible gap="none" isFlexible>
+          <Text aria-live="polite" variant="rowTitle" color="onSolid">
+            {title}
+          </Text>
+          <Text variant="detail" color="onSolid">
+            {detail}
+          </Text>
+        </Stack>
+      </Row>
       {action && (
-        <Button
-          variant="inverse"
-          size="small"
-          tone={tone}
-          style={styles.action}
-          {...action}
-        />
+        <Button variant="inverse" size="small" tone={tone} {...action} />
       )}
     </Row>
   );
@@ -131,5 +143,5 @@ export function LocationBar(props: LocationBarProps) {
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
-  action: { maxWidth: '45%' },
+  message: { flexGrow: 1, flexShrink: 1 },
 });

@@ -82,15 +82,8 @@ export function ShiftListItem({ shift, nowMs, hasDate }: ShiftListItemProps) {
             <ShiftBadge phase={phase} />
           )}
         </Row>
-        <Text weight="medium" numberOfLines={2}>
-          {summary}
-        </Text>
-        <IconText
-          icon="map-pin"
-          variant="detail"
-          color="secondary"
-          numberOfLines={2}
-        >
+        <Text weight="medium">{summary}</Text>
+        <IconText icon="map-pin" variant="detail" color="secondary">
           {joinDetails(
             shift.venue.name,
             shift.openSlotCount !== undefined &&

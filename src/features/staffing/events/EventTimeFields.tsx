@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   DateField,
+  FieldRow,
   IconText,
   Section,
   SwitchField,
@@ -11,7 +12,6 @@ import {
 import { getLocaleSettings } from '@/formatting';
 import type { Venue } from '@/services/api/generated';
 
-import { FieldRow } from '../components/FieldRow';
 import { formatTimeZone } from '../venues/timeZones';
 import type { EventForm } from './useLinkedTimes';
 

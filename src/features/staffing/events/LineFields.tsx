@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   DateField,
+  FieldRow,
   MoneyField,
   SelectField,
   StepperField,
@@ -13,7 +14,6 @@ import {
 import { formatDuration } from '@/formatting';
 import { useCurrentUser } from '@/hooks/useSession';
 
-import { FieldRow } from '../components/FieldRow';
 import type { LineValues } from './lineValues';
 import { inferEndDate } from './period';
 

@@ -1,7 +1,7 @@
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DateField, Row, SelectField, Stack, TimeField } from '@/components';
+import { DateField, FieldRow, SelectField, TimeField } from '@/components';
 import { formatIsoTime } from '@/formatting';
 
 import type { ClockFieldName, TimesFormValues } from '../timesForm';
@@ -20,22 +20,18 @@ export function ClockFields({ control, name, timeZone }: ClockFieldsProps) {
   const isRepeated = listTimestamps({ date, time }, timeZone).length > 1;
   return (
     <>
-      <Row align="flex-start">
-        <Stack isFlexible>
-          <DateField
-            control={control}
-            name={`${name}Date`}
-            label={t(`times.${name}.date`)}
-          />
-        </Stack>
-        <Stack isFlexible>
-          <TimeField
-            control={control}
-            name={name}
-            label={t(`times.${name}.time`)}
-          />
-        </Stack>
-      </Row>
+      <FieldRow>
+        <DateField
+          control={control}
+          name={`${name}Date`}
+          label={t(`times.${name}.date`)}
+        />
+        <TimeField
+          control={control}
+          name={name}
+          label={t(`times.${name}.time`)}
+        />
+      </FieldRow>
       {isRepeated && (
         <SelectField
           control={control}

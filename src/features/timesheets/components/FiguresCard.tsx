@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Card, Row, Stack, Text } from '@/components';
+import { Card, Row, Stack, Text, useIsLargeText } from '@/components';
 import { formatMoney, formatNumber } from '@/formatting';
 import { useCurrentUser } from '@/hooks/useSession';
 
@@ -24,10 +25,11 @@ export function FiguresCard({
 }: FiguresCardProps) {
   const { t } = useTranslation('timesheets');
   const { currency } = useCurrentUser();
+  const isLargeText = useIsLargeText();
   return (
     <Card>
       <Row accessible aria-live="polite" justify="space-between" canWrap>
-        <Stack gap="none">
+        <Stack gap="none" style={isLargeText && styles.fullWidth}>
           <Text variant="overline" color="secondary">
             {t('hours')}
           </Text>
@@ -36,7 +38,7 @@ export function FiguresCard({
           </Text>
         </Stack>
         {rateCents !== null && (
-          <Stack gap="none" align="flex-end">
+          <Stack gap="none" align={isLargeText ? 'flex-start' : 'flex-end'}>
             <Text variant="overline" color="secondary">
               {t('grossPay')}
             </Text>
@@ -54,3 +56,5 @@ export function FiguresCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ fullWidth: { width: '100%' } });

@@ -1,12 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import { Row, StatTile } from '@/components';
+import { Row, Skeleton, StatTile } from '@/components';
 import { formatHours } from '@/formatting';
 import { useGetTimesheetSummaryQuery } from '@/services/api/generated';
+import { radius } from '@/theme';
+
+const TILE_HEIGHT = 58;
 
 export function SummaryTiles() {
   const { t } = useTranslation('timesheets');
-  const { data: summary } = useGetTimesheetSummaryQuery();
+  const { data: summary, isLoading } = useGetTimesheetSummaryQuery();
+  if (isLoading) return <Skeleton height={TILE_HEIGHT} radius={radius.md} />;
   if (!summary) return null;
   return (
     <Row gap="sm">

@@ -1,6 +1,16 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Badge, Card, Divider, IconText, Row, Stack, Text } from '@/components';
+import {
+  Badge,
+  Card,
+  Divider,
+  IconText,
+  Row,
+  Stack,
+  Text,
+  useIsCompactLayout,
+} from '@/components';
 import {
   formatDate,
   formatMoney,
@@ -23,8 +33,13 @@ function Column({
   value: string;
   isLast?: boolean;
 }) {
+  const isCompact = useIsCompactLayout();
   return (
-    <Stack gap="none" align={isLast ? 'flex-end' : 'flex-start'}>
+    <Stack
+      gap="none"
+      align={isLast && !isCompact ? 'flex-end' : 'flex-start'}
+      style={isCompact && styles.gridCell}
+    >
       <Text variant="caption" color="secondary">
         {label}
       </Text>
@@ -40,11 +55,17 @@ export function TimesheetCard({ timesheet }: { timesheet: Timesheet }) {
   const { currency } = useCurrentUser();
   const { timeZone, amountCents, rejectReason, isNoShow } = timesheet;
   const badge = getStatusBadge(timesheet);
+  const isCompact = useIsCompactLayout();
   return (
     <Card
       accent={badge.tone}
       onPress={() => openScreen('Timesheet', { timesheetId: timesheet.id })}
     >
+      {isCompact && (
+        <Row>
+          <Badge {...badge} />
+        </Row>
+      )}
       <Row align="flex-start">
         <Stack gap="none" isFlexible>
           <Text variant="cardTitle">{timesheet.eventName}</Text>
@@ -52,7 +73,7 @@ export function TimesheetCard({ timesheet }: { timesheet: Timesheet }) {
             {joinDetails(formatDate(timesheet.workDate), timesheet.role)}
           </Text>
         </Stack>
-        <Badge {...badge} />
+        {!isCompact && <Badge {...badge} />}
       </Row>
       {rejectReason ? (
         <IconText icon="message-circle" variant="detail" color="danger">
@@ -81,3 +102,8 @@ export function TimesheetCard({ timesheet }: { timesheet: Timesheet }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // Two cells fit on a line, with the gap between them.
+  gridCell: { width: '47%' },
+});

@@ -4,7 +4,7 @@ import {
   getVisibleData,
   QueryView,
   Screen,
-  SkeletonList,
+  SkeletonSummary,
   StackHeader,
 } from '@/components';
 import {
@@ -30,10 +30,7 @@ export function TimesheetGate({
   if (timesheet) return children(timesheet);
   return (
     <Screen header={<StackHeader title={title} />}>
-      <QueryView
-        query={query}
-        skeleton={<SkeletonList variant="cards" count={3} />}
-      >
+      <QueryView query={query} skeleton={<SkeletonSummary />}>
         {children}
       </QueryView>
     </Screen>

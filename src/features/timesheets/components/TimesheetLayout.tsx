@@ -1,7 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Screen, Section, StackHeader, Timeline } from '@/components';
+import {
+  Badge,
+  Row,
+  Screen,
+  Section,
+  StackHeader,
+  Timeline,
+  useIsCompactLayout,
+} from '@/components';
 import { formatDate, joinDetails } from '@/formatting';
 import { useRefreshAll } from '@/hooks/useRefreshAll';
 import { useCurrentUser } from '@/hooks/useSession';
@@ -29,6 +37,8 @@ export function TimesheetLayout({
   const user = useCurrentUser();
   const refreshAll = useRefreshAll();
   const isOwner = timesheet.userId === user.id;
+  const isCompact = useIsCompactLayout();
+  const badge = <Badge {...getStatusBadge(timesheet)} />;
   return (
     <Screen
       header={
@@ -39,12 +49,13 @@ export function TimesheetLayout({
             formatDate(timesheet.workDate),
             timesheet.role,
           )}
-          actions={<Badge {...getStatusBadge(timesheet)} />}
+          actions={!isCompact && badge}
         />
       }
       footer={footer}
       onRefresh={refreshAll}
     >
+      {isCompact && <Row>{badge}</Row>}
       <StatusBanner timesheet={timesheet} />
       {children}
       <Section title={t('history.title')}>

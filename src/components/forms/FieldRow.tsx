@@ -1,13 +1,14 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Row } from '@/components';
+import { Row } from '../Stack';
+import { useFontScale } from '../textLayout';
 
 const MIN_FIELD_WIDTH = 140;
 
 /** Fields side by side. They stack on a narrow screen or with large text. */
 export function FieldRow({ children }: { children: ReactNode }) {
-  const flexBasis = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = MIN_FIELD_WIDTH * useFontScale();
   return (
     <Row align="flex-start" canWrap>
       {Children.map(children, (child) => (
