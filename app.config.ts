@@ -93,7 +93,14 @@ export default function createConfig(): ExpoConfig {
           androidForegroundServiceIcon: NOTIFICATION_ICON,
         },
       ],
-      ['expo-notifications', { icon: NOTIFICATION_ICON, color: BRAND_COLOR }],
+      [
+        'expo-notifications',
+        {
+          icon: NOTIFICATION_ICON,
+          color: BRAND_COLOR,
+          enableBackgroundRemoteNotifications: true,
+        },
+      ],
       ['expo-secure-store', { faceIDPermission: false }],
       [
         'expo-splash-screen',

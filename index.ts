@@ -4,6 +4,7 @@ import { createElement } from 'react';
 
 import { App } from '@/App';
 import { createNativeDependencies } from '@/device/native/createNativeDependencies';
+import { defineReminderTask } from '@/features/scheduling/reminders';
 import { defineTrackingTask } from '@/features/tracking/tracker/trackingTask';
 
 import { version } from './package.json';
@@ -21,5 +22,6 @@ const dependencies = createNativeDependencies({
   hasGoogleMapsKey,
 });
 
+defineReminderTask(dependencies);
 defineTrackingTask(dependencies);
 registerRootComponent(() => createElement(App, { dependencies }));

@@ -72,8 +72,12 @@ export function createFakePushGateway() {
   const messageEmitter = createEmitter<NotificationContent>();
   const { onTap, tapNotification } = createTapSource();
   const registeredSessionTokens: string[] = [];
+  let task: ((data: NotificationData) => Promise<void>) | undefined;
 
   const pushGateway: PushGateway = {
+    defineTask(handler) {
+      task = handler;
+    },
     async register(sessionToken) {
       registeredSessionTokens.push(sessionToken);
     },
@@ -85,6 +89,7 @@ export function createFakePushGateway() {
     ...pushGateway,
     registeredSessionTokens,
     tapNotification,
+    runTask: async (data: NotificationData) => task?.(data),
     deliverMessage: messageEmitter.emit,
   };
 }

@@ -17,6 +17,7 @@ export function createPollingPushGateway(target: PushTokenTarget) {
       const key = JSON.stringify(delivery);
       if (!deliveredKeys.has(key)) {
         deliveredKeys.add(key);
+        void gateway.runTask(delivery.data ?? {});
         gateway.deliverMessage({
           title: delivery.title ?? '',
           body: delivery.text,

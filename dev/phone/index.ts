@@ -4,6 +4,7 @@ import { createElement } from 'react';
 
 import { App } from '@/App';
 import { createNativeDependencies } from '@/device/native/createNativeDependencies';
+import { defineReminderTask } from '@/features/scheduling/reminders';
 import { defineTrackingTask } from '@/features/tracking/tracker/trackingTask';
 import { createPollingPushGateway } from '@dev/fakes/pollingPushGateway';
 
@@ -28,5 +29,6 @@ const dependencies = {
   }),
 };
 
+defineReminderTask(dependencies);
 defineTrackingTask(dependencies);
 registerRootComponent(() => createElement(App, { dependencies }));

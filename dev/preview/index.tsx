@@ -4,6 +4,7 @@ import './preview.css';
 import { registerRootComponent } from 'expo';
 
 import { App } from '@/App';
+import { defineReminderTask } from '@/features/scheduling/reminders';
 import { defineTrackingTask } from '@/features/tracking/tracker/trackingTask';
 import { features } from '@/navigation/features';
 
@@ -23,6 +24,7 @@ const previewFeatures = [...features, crashFeature];
 
 window.crewpinPreview = controls;
 applyFontScale(store.getState().fontScale);
+defineReminderTask(device);
 defineTrackingTask(device);
 setInterval(controls.deliverBackgroundFix, BACKGROUND_FIX_INTERVAL_MS);
 store.observeValue('fix', controls.deliverBackgroundFix);

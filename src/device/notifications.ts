@@ -31,6 +31,8 @@ export interface LocalNotifications {
 }
 
 export interface PushGateway {
+  /** Call at the top level of an entry point. The system runs handler for a push, also while the app is closed. */
+  defineTask(handler: (data: NotificationData) => Promise<void>): void;
   /** Stores this phone's push token on the session. Does nothing in a build without push credentials. */
   register(sessionToken: string): Promise<void>;
   /** Delivers pushes that arrive in the foreground; the system does not display those. */

@@ -74,8 +74,8 @@ def notify_workers(
             kind=kind,
             title=WORKER_TITLES[kind],
             body=f"{labels[shift.event_id].describe_shift(shift)}\n{detail}".strip(),
-            # Someone who was taken off the shift can no longer open it.
-            data={"shiftId": shift.id} if shift.user_id == user_id else {},
+            # Someone who was taken off the shift can no longer open it, but their phone cancels its reminders.
+            data={"shiftId": shift.id} if shift.user_id == user_id else {"formerShiftId": shift.id},
             key=f"{kind}:{shift.id}" if realert_after else None,
         )
         for user_id, shift in recipients

@@ -124,6 +124,14 @@ def test_reassigning_tells_both_people(staffed, create_user, get_notifications):
     assert list_kinds(get_notifications(replacement)) == ["shift_assigned"]
 
 
+def test_unassignment_notice_names_the_former_shift(staffed):
+    staffed.manager_client.patch(f"/shifts/{staffed.shift.id}", json={"userId": None})
+
+    (notification,) = staffed.worker_client.get("/notifications").json["items"]
+
+    assert notification["data"] == {"formerShiftId": str(staffed.shift.id)}
+
+
 def test_null_assignee_reopens_the_shift(staffed):
     assert patch_shift(staffed, userId=None).json["status"] == "open"
 

@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import * as TaskManager from 'expo-task-manager';
 import { Platform } from 'react-native';
 
 import {
@@ -15,10 +16,12 @@ jest.mock('expo-notifications', () => ({
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
+  registerTaskAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
 }));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 
 const notifications = jest.mocked(Notifications);
 const CONTENT = {
@@ -122,6 +125,24 @@ test('passes only pushes to the message handler', () => {
 
   expect(handler.mock.calls).toEqual([[CONTENT]]);
 });
+
+test.each([
+  ['a push', { data: { dataString: '{"kind":"a"}' } }, [[{ kind: 'a' }]]],
+  ['a tap', { actionIdentifier: 'default', notification: PUSH }, []],
+])(
+  'the registered task passes on only the data of a push: %s',
+  async (_, payload, expectedCalls) => {
+    const handler = jest.fn();
+    createGateway().gateway.defineTask(handler);
+    const [[taskName, executeTask]] = jest.mocked(TaskManager.defineTask).mock
+      .calls;
+
+    await executeTask({ data: payload });
+
+    expect(notifications.registerTaskAsync).toHaveBeenCalledWith(taskName);
+    expect(handler.mock.calls).toEqual(expectedCalls);
+  },
+);
 
 test('stores the device token on the session', async () => {
   notifications.getDevicePushTokenAsync.mockResolvedValue({

@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import * as TaskManager from 'expo-task-manager';
 import { Platform } from 'react-native';
 
 import { i18n } from '@/locales/i18n';
@@ -14,6 +15,7 @@ import { savePushToken, type PushTokenTarget } from '../pushToken';
 import type { Unsubscribe } from '../types';
 
 const CHANNEL_ID = 'default';
+const PUSH_TASK_NAME = 'crewpin-push';
 
 type NotificationSource = 'push' | 'local';
 
@@ -121,6 +123,20 @@ export function createNativeLocalNotifications(): LocalNotifications {
 
 export function createNativePushGateway(target: PushTokenTarget): PushGateway {
   return {
+    defineTask(handler) {
+      TaskManager.defineTask<Notifications.NotificationTaskPayload>(
+        PUSH_TASK_NAME,
+        async ({ data: payload }) => {
+          // On Android the task also runs for a tap, whose payload has no `data`.
+          if ('data' in payload && payload.data.dataString) {
+            await handler(
+              JSON.parse(payload.data.dataString) as NotificationData,
+            );
+          }
+        },
+      );
+      void Notifications.registerTaskAsync(PUSH_TASK_NAME);
+    },
     async register(sessionToken) {
       // The call rejects in a build without APNs or Firebase credentials.
       const deviceToken = await Notifications.getDevicePushTokenAsync().catch(

@@ -6,7 +6,11 @@ import { fixDateForTests } from '@test/fixedDate';
 import { renderApp } from '@test/renderApp';
 import { buildShift, serveShifts } from '@test/shifts';
 
-import { buildReminders, replaceReminders } from './reminders';
+import {
+  buildReminders,
+  defineReminderTask,
+  replaceReminders,
+} from './reminders';
 
 fixDateForTests('2027-01-14T12:00:00Z');
 
@@ -104,6 +108,41 @@ test('cancels the reminder of a shift that is cancelled', async () => {
   await waitFor(() =>
     expect(app.device.localNotifications.getNotifications()).toEqual([]),
   );
+});
+
+describe('a push in the background', () => {
+  async function receivePush(data) {
+    const app = await renderWithReminder();
+    defineReminderTask(app.device);
+    await app.setAppState('background');
+    await app.device.pushGateway.runTask(data);
+    return app;
+  }
+
+  test.each([
+    [{ kind: 'shift_cancelled', shiftId: 'shift-1' }, 0],
+    [{ kind: 'shift_unassigned', formerShiftId: 'shift-1' }, 0],
+    [{ kind: 'shift_cancelled', shiftId: 'shift-2' }, 1],
+    [{ kind: 'shift_changed', shiftId: 'shift-1' }, 1],
+  ])('with data %j leaves %d reminders', async (data, reminderCount) => {
+    const { device } = await receivePush(data);
+
+    expect(device.localNotifications.getNotifications()).toHaveLength(
+      reminderCount,
+    );
+  });
+
+  test('is not undone by the cached shifts', async () => {
+    const app = await receivePush({
+      kind: 'shift_cancelled',
+      shiftId: 'shift-1',
+    });
+    app.server.on('GET /shifts', refuse(503, 'unavailable', 'Try again.'));
+
+    await app.setAppState('active');
+
+    expect(app.device.localNotifications.getNotifications()).toEqual([]);
+  });
 });
 
 test('cancels the reminders when the session ends', async () => {

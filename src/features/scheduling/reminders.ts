@@ -1,4 +1,8 @@
-import type { LocalNotification, LocalNotifications } from '@/device';
+import type {
+  Dependencies,
+  LocalNotification,
+  LocalNotifications,
+} from '@/device';
 import { formatTimeRange, joinDetails, MINUTE_MS } from '@/formatting';
 import { i18n } from '@/locales/i18n';
 import type { Shift } from '@/services/api/generated';
@@ -13,6 +17,12 @@ const REMINDER_LEADS = [
   { name: 'hourBefore', leadMs: 60 * MINUTE_MS },
 ] as const;
 
+const SHIFT_REMOVAL_KINDS = ['shift_cancelled', 'shift_unassigned'];
+
+function buildReminderId(shiftId: string, leadName: string): string {
+  return `${SHIFT_REMINDER_KIND}:${shiftId}:${leadName}`;
+}
+
 /** shifts are sorted by start, so the limit drops the latest reminders. */
 export function buildReminders(
   shifts: readonly Shift[],
@@ -22,7 +32,7 @@ export function buildReminders(
     .filter((shift) => shift.status === 'assigned')
     .flatMap((shift) =>
       REMINDER_LEADS.map(({ name, leadMs }) => ({
-        id: `${SHIFT_REMINDER_KIND}:${shift.id}:${name}`,
+        id: buildReminderId(shift.id, name),
         title: i18n.t(`scheduling:reminders.${name}`, {
           event: shift.event.name,
         }),
@@ -38,11 +48,14 @@ export function buildReminders(
     .slice(0, MAX_REMINDER_COUNT);
 }
 
-/** Makes reminders the only shift reminders that are scheduled. Other notifications are untouched. */
+/**
+ * Makes reminders the only shift reminders that are scheduled. Other notifications are untouched.
+ * Returns false if the permission to schedule them is missing.
+ */
 export async function replaceReminders(
   notifications: LocalNotifications,
   reminders: readonly LocalNotification[],
-): Promise<void> {
+): Promise<boolean> {
   const scheduledIds = await notifications.getScheduledIds();
   const staleIds = scheduledIds.filter(
     (id) =>
@@ -51,9 +64,25 @@ export async function replaceReminders(
   );
   await Promise.all(staleIds.map((id) => notifications.cancel(id)));
 
-  if ((await notifications.getPermission()) === 'granted') {
+  if ((await notifications.getPermission()) !== 'granted') return false;
+  await Promise.all(
+    reminders.map((reminder) => notifications.schedule(reminder)),
+  );
+  return true;
+}
+
+/** Call at the top level of an entry point. Cancels a shift's reminders when a push says that the user is off it. */
+export function defineReminderTask({
+  pushGateway,
+  localNotifications,
+}: Dependencies): void {
+  pushGateway.defineTask(async (data) => {
+    const shiftId = data.shiftId ?? data.formerShiftId;
+    if (!shiftId || !SHIFT_REMOVAL_KINDS.includes(data.kind ?? '')) return;
     await Promise.all(
-      reminders.map((reminder) => notifications.schedule(reminder)),
+      REMINDER_LEADS.map(({ name }) =>
+        localNotifications.cancel(buildReminderId(shiftId, name)),
+      ),
     );
-  }
+  });
 }
