@@ -131,7 +131,7 @@ def get_pay_period(pay_period_id: UUID) -> Response:
 @require_permission(Permission.PAY_VIEW, Permission.PAYROLL_RUN)
 @document_download("application/pdf")
 def download_payslip(pay_period_id: UUID) -> Response:
-    # Imported on first use, to keep reportlab out of an idle worker.
+    # Imported on first use, to keep Typst out of an idle worker.
     from crewpin.payroll.payslip import render_payslip  # noqa: PLC0415
 
     payslip = periods.load_payslip(pay_period_id, viewer=get_acting_user())

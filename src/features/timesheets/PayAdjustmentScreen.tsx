@@ -57,6 +57,7 @@ function AdjustmentPreview({
     timesheet.hours,
     sumAdjustmentHours(timesheet),
   ]);
+  const netHours = sumHours([approvedHours, hours]);
   return (
     <Card>
       <KeyValueRow
@@ -70,12 +71,16 @@ function AdjustmentPreview({
       <Divider />
       <KeyValueRow
         label={t('payAdjustment.newTotal')}
-        value={formatHours(sumHours([approvedHours, hours]))}
+        value={formatHours(netHours)}
       />
       {rateCents !== null && (
         <KeyValueRow
           label={t('payAdjustment.amount')}
-          value={formatMoney(calculateAmountCents(hours, rateCents), currency)}
+          value={formatMoney(
+            calculateAmountCents(netHours, rateCents) -
+              calculateAmountCents(approvedHours, rateCents),
+            currency,
+          )}
           color={hours < 0 ? 'danger' : 'success'}
         />
       )}
