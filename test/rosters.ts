@@ -39,6 +39,7 @@ export function buildRosterItem(
     end: END,
     status: 'assigned',
     state: 'not_arrived',
+    isReplaced: false,
     claimable: false,
     confirmedAt: null,
     onTheWayAt: null,

@@ -53,7 +53,13 @@ export function buildPlannedEvent(
     slotCount: 3,
     filledCount: 1,
     readyCount: 0,
-    gapCounts: { unfilled: 2, ineligible: 0, neverSignedIn: 0, unconfirmed: 1 },
+    gapCounts: {
+      unfilled: 2,
+      noShow: 0,
+      ineligible: 0,
+      neverSignedIn: 0,
+      unconfirmed: 1,
+    },
     attendanceCounts: {
       toConfirm: 0,
       notArrived: 0,

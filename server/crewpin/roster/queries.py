@@ -15,7 +15,7 @@ from crewpin.core.database import JsonObject, db
 from crewpin.core.permissions import Permission
 from crewpin.core.serialization import encode_json, serialize_rows
 from crewpin.core.shared_calls import SharedCalls
-from crewpin.scheduling.attendance_state import build_attendance_state, serialize_attendance_counts
+from crewpin.scheduling.attendance_state import IS_REPLACED, build_attendance_state, serialize_attendance_counts
 from crewpin.scheduling.enums import AttendanceState, ClockEventStatus, ShiftStatus
 from crewpin.scheduling.models import Event, Shift, Venue
 from crewpin.scheduling.scope import get_event_in_scope
@@ -84,6 +84,7 @@ def _load_shifts(view: RosterView, *, now: datetime) -> list[JsonObject]:
             Shift.end,
             Shift.status,
             build_attendance_state(now).label("state"),
+            IS_REPLACED.label("is_replaced"),
             Shift.claimable,
             Shift.confirmed_at,
             Shift.on_the_way_at,

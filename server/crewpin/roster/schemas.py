@@ -18,6 +18,7 @@ class RosterItemSchema(Schema):
     end = fields.DateTime(required=True)
     status = fields.Enum(ShiftStatus, by_value=True, required=True)
     state = fields.Enum(AttendanceState, by_value=True, required=True)
+    is_replaced = fields.Boolean(required=True, metadata={"description": "True for a no-show who has a replacement."})
     claimable = fields.Boolean(required=True)
     confirmed_at = fields.DateTime(required=True, allow_none=True)
     on_the_way_at = fields.DateTime(required=True, allow_none=True)

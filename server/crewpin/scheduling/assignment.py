@@ -69,6 +69,7 @@ def reopen_shifts(shifts: Sequence[Shift]) -> None:
         shift.confirmed_at = None
         shift.on_the_way_at = None
         shift.no_show_at = None
+        shift.replaced_at = None
         shift.is_tracking_unavailable = False
         shift.tracking_stopped_at = None
 

@@ -9,6 +9,9 @@ from crewpin.core.serialization import to_camel_case
 from crewpin.scheduling.enums import AttendanceState, ClockEventStatus, ShiftStatus
 from crewpin.scheduling.models import Shift
 
+# Such a shift is only a record: its slot is the replacement's shift. Undoing the no-show makes it a slot again.
+IS_REPLACED = and_(Shift.no_show_at.is_not(None), Shift.replaced_at.is_not(None))
+
 
 def build_attendance_state(now: datetime) -> ColumnElement[str]:
     """Return the AttendanceState value of a shift that is not cancelled."""

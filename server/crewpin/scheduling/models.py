@@ -115,6 +115,8 @@ class Shift(Model):
     confirmed_at: Mapped[datetime | None]
     on_the_way_at: Mapped[datetime | None]
     no_show_at: Mapped[datetime | None]
+    # When a copy of the shift was given to a replacement for the no-show.
+    replaced_at: Mapped[datetime | None]
     is_tracking_unavailable: Mapped[bool] = mapped_column(default=False)
     tracking_stopped_at: Mapped[datetime | None]
     # Copies from the clock events that apply, so that lists and the tracking window need no join.

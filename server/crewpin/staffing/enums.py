@@ -11,6 +11,7 @@ class IneligibilityReason(StrEnum):
 
 class ReadinessGap(StrEnum):
     UNFILLED = "unfilled"
+    NO_SHOW = "no_show"
     INELIGIBLE = "ineligible"
     NEVER_SIGNED_IN = "never_signed_in"
     UNCONFIRMED = "unconfirmed"

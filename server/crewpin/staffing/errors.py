@@ -6,6 +6,11 @@ class ShiftTakenError(ConflictError):
     message = "Someone else has already taken this shift."
 
 
+class AlreadyReplacedError(ConflictError):
+    code = "already_replaced"
+    message = "This person has already been replaced."
+
+
 class NotEligibleError(ConflictError):
     code = "not_eligible"
 

@@ -13,7 +13,7 @@ from crewpin.core.database import JsonObject, db
 from crewpin.core.pagination import AnySelect
 from crewpin.core.permissions import Permission
 from crewpin.core.serialization import AnyRow, serialize_rows, to_camel_case
-from crewpin.scheduling.attendance_state import build_attendance_state, serialize_attendance_counts
+from crewpin.scheduling.attendance_state import IS_REPLACED, build_attendance_state, serialize_attendance_counts
 from crewpin.scheduling.enums import ShiftStatus
 from crewpin.scheduling.models import Event, Shift, Venue
 from crewpin.scheduling.scope import build_event_scope
@@ -67,10 +67,11 @@ def serialize_events(rows: Sequence[AnyRow], *, now: datetime) -> list[JsonObjec
         gaps: Counter[str | None] = Counter()
         for row in count_rows[item["id"]]:
             states[row.state] += row.shift_count
-            gaps[row.gap] += row.shift_count
+            if not row.is_replaced:
+                gaps[row.gap] += row.shift_count
         item["managerIds"] = [manager["id"] for manager in item["managers"]]
-        item["slotCount"] = states.total()
-        item["filledCount"] = states.total() - gaps[ReadinessGap.UNFILLED]
+        item["slotCount"] = gaps.total()
+        item["filledCount"] = gaps.total() - gaps[ReadinessGap.UNFILLED]
         item["readyCount"] = gaps[None]
         item["gapCounts"] = {to_camel_case(gap): gaps[gap] for gap in ReadinessGap}
         item["attendanceCounts"] = serialize_attendance_counts(states)
@@ -79,7 +80,12 @@ def serialize_events(rows: Sequence[AnyRow], *, now: datetime) -> list[JsonObjec
 
 def _count_shifts(event_ids: list[UUID], *, now: datetime) -> dict[UUID, list[AnyRow]]:
     shifts = (
-        select(Shift.event_id, build_attendance_state(now).label("state"), build_readiness_gap().label("gap"))
+        select(
+            Shift.event_id,
+            build_attendance_state(now).label("state"),
+            build_readiness_gap().label("gap"),
+            IS_REPLACED.label("is_replaced"),
+        )
         .outerjoin(User, User.id == Shift.user_id)
         .where(match_any_id(Shift.event_id, event_ids), Shift.status != ShiftStatus.CANCELLED)
         .subquery()

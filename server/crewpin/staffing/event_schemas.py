@@ -17,6 +17,7 @@ class GapCountsSchema(Schema):
     """The number of shifts with each ReadinessGap."""
 
     unfilled = fields.Integer(required=True)
+    no_show = fields.Integer(required=True, metadata={"description": "Those who have not been replaced."})
     ineligible = fields.Integer(required=True)
     never_signed_in = fields.Integer(required=True)
     unconfirmed = fields.Integer(required=True)

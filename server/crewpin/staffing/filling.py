@@ -11,7 +11,7 @@ from crewpin.scheduling.enums import ShiftStatus
 from crewpin.scheduling.errors import ShiftCancelledError
 from crewpin.scheduling.models import Shift
 from crewpin.scheduling.scope import lock_active_event, lock_event_shifts, lock_shift_in_scope
-from crewpin.staffing.errors import ShiftTakenError
+from crewpin.staffing.errors import AlreadyReplacedError, ShiftTakenError
 
 
 def fill_shifts(event_id: UUID, user_id_by_shift_id: Mapping[UUID, UUID], *, actor: ActingUser, now: datetime) -> None:
@@ -34,7 +34,10 @@ def replace_assignee(shift_id: UUID, *, user_id: UUID, actor: ActingUser, now: d
     if shift.status is ShiftStatus.CANCELLED:
         raise ShiftCancelledError(f"shift_id={shift_id}")
     if shift.no_show_at is not None:
+        if shift.replaced_at is not None:
+            raise AlreadyReplacedError(f"shift_id={shift_id} replaced_at={shift.replaced_at}")
         check_shift_capacity(shift.event_id, added_count=1)
+        shift.replaced_at = now
         shift = copy_shift(shift)
         db.session.add(shift)
     assign_shifts({shift: user_id}, now=now)

@@ -3,12 +3,13 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, not_, or_, select
+from sqlalchemy import ColumnElement, case, not_, select
 
 from crewpin.core.access import ActingUser
 from crewpin.core.database import JsonObject, db
 from crewpin.core.serialization import serialize_rows
 from crewpin.notifications.kinds import NotificationKind
+from crewpin.scheduling.attendance_state import IS_REPLACED
 from crewpin.scheduling.enums import ShiftStatus
 from crewpin.scheduling.models import Shift
 from crewpin.scheduling.notices import notify_assignees
@@ -25,7 +26,8 @@ def build_readiness_gap() -> ColumnElement[str | None]:
     checks = build_requirement_checks(Booking.from_shift_columns(Shift.user_id))
     return case(
         (Shift.status == ShiftStatus.OPEN, ReadinessGap.UNFILLED.value),
-        (or_(Shift.status != ShiftStatus.ASSIGNED, Shift.no_show_at.is_not(None)), None),
+        (Shift.no_show_at.is_not(None), ReadinessGap.NO_SHOW.value),
+        (Shift.status != ShiftStatus.ASSIGNED, None),
         (not_(build_is_eligible(checks)), ReadinessGap.INELIGIBLE.value),
         (User.last_sign_in_at.is_(None), ReadinessGap.NEVER_SIGNED_IN.value),
         (Shift.confirmed_at.is_(None), ReadinessGap.UNCONFIRMED.value),
@@ -49,7 +51,7 @@ def list_readiness_gaps(event_id: UUID, *, user: ActingUser) -> list[JsonObject]
             case((Shift.user_id.is_not(None), reason)).label("reason"),
         )
         .outerjoin(User, User.id == Shift.user_id)
-        .where(Shift.event_id == event_id, gap.is_not(None))
+        .where(Shift.event_id == event_id, Shift.status != ShiftStatus.CANCELLED, ~IS_REPLACED, gap.is_not(None))
         .order_by(Shift.start, Shift.role, User.sort_name, Shift.id)
     )
     return serialize_rows(db.session.execute(query).all())

@@ -54,7 +54,7 @@ def test_counts_account_for_every_slot(manager_client, event_with_gaps):
     (item,) = manager_client.get("/events").json["items"]
 
     assert (item["slotCount"], item["filledCount"], item["readyCount"]) == (5, 4, 1)
-    assert item["gapCounts"] == {"unfilled": 1, "ineligible": 1, "neverSignedIn": 1, "unconfirmed": 1}
+    assert item["gapCounts"] == {"unfilled": 1, "noShow": 0, "ineligible": 1, "neverSignedIn": 1, "unconfirmed": 1}
 
 
 def test_readiness_lists_each_gap(manager_client, event_with_gaps):

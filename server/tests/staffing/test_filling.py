@@ -153,6 +153,42 @@ def test_replacement_takes_over_the_shift_of_someone_who_is_late(manager_client,
     assert shift.user_id == replacement.id
 
 
+def test_no_show_is_replaced_only_once(manager_client, event, create_shift, create_user, clock):
+    shift = create_shift(event=event, user=create_user(), no_show_at=clock.now)
+    manager_client.post(f"/shifts/{shift.id}/replace", json={"userId": create_user().id})
+
+    response = manager_client.post(f"/shifts/{shift.id}/replace", json={"userId": create_user().id})
+
+    assert (response.status_code, response.json["code"]) == (409, "already_replaced")
+
+
+def test_no_show_is_a_readiness_gap(manager_client, event, create_shift, create_user, clock):
+    create_shift(event=event, user=create_user(), no_show_at=clock.now)
+
+    detail = manager_client.get(f"/events/{event.id}").json
+
+    assert (detail["slotCount"], detail["readyCount"], detail["gapCounts"]["noShow"]) == (1, 0, 1)
+
+
+def test_replacement_takes_the_slot_of_a_no_show_in_the_counts(manager_client, event, create_shift, create_user, clock):
+    shift = create_shift(event=event, user=create_user(), no_show_at=clock.now)
+
+    manager_client.post(f"/shifts/{shift.id}/replace", json={"userId": create_user().id})
+
+    detail = manager_client.get(f"/events/{event.id}").json
+    assert (detail["slotCount"], detail["filledCount"], detail["readyCount"]) == (1, 1, 0)
+    assert (detail["gapCounts"]["noShow"], detail["attendanceCounts"]["noShow"]) == (0, 1)
+
+
+def test_roster_marks_a_replaced_no_show(manager_client, event, create_shift, create_user, clock):
+    shift = create_shift(event=event, user=create_user(), no_show_at=clock.now)
+
+    manager_client.post(f"/shifts/{shift.id}/replace", json={"userId": create_user().id})
+
+    items = manager_client.get(f"/events/{event.id}/roster").json["items"]
+    assert [item["shiftId"] for item in items if item["isReplaced"]] == [str(shift.id)]
+
+
 def test_replacement_for_a_no_show_gets_a_new_shift(manager_client, event, create_shift, create_user, clock):
     absentee, replacement = create_user(), create_user()
     shift = create_shift(event=event, user=absentee, no_show_at=clock.now)

@@ -5,11 +5,24 @@ import {
   applyRecordedEvent,
   canMarkNoShow,
   canRecord,
+  canReplace,
   findLatestOccurrence,
 } from './rosterRules';
 import { describeWarnings, getStatusBadge } from './rosterText';
 
 const NOW_MS = Date.parse(ROSTER_NOW);
+
+test.each([
+  [false, true],
+  [true, false],
+])(
+  'a no-show with isReplaced %s can be replaced: %s',
+  (isReplaced, expected) => {
+    const item = buildRosterItem('Ada', { state: 'no_show', isReplaced });
+
+    expect(canReplace(item, NOW_MS)).toBe(expected);
+  },
+);
 
 test.each([
   ['2027-01-14T13:29:59Z', false],

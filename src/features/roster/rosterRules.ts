@@ -29,6 +29,16 @@ export function getEarliestTime(item: RosterItem, type: ClockEventType) {
     : Date.parse(item.start) - MAX_EARLY_START_MS;
 }
 
+/** Whether a manager can clock someone in to a shift with these times. */
+export function isInManagerClockInWindow(
+  { start, end }: Pick<RosterItem, 'start' | 'end'>,
+  nowMs: number,
+): boolean {
+  return (
+    nowMs >= Date.parse(start) - MAX_EARLY_START_MS && nowMs <= Date.parse(end)
+  );
+}
+
 export function canRecord(
   item: RosterItem,
   type: ClockEventType,
@@ -38,8 +48,7 @@ export function canRecord(
   return (
     item.status === 'assigned' &&
     item.state !== 'no_show' &&
-    nowMs >= getEarliestTime(item, type) &&
-    nowMs <= Date.parse(item.end)
+    isInManagerClockInWindow(item, nowMs)
   );
 }
 
@@ -51,7 +60,11 @@ export function canMarkNoShow(item: RosterItem, nowMs: number): boolean {
 }
 
 export function canReplace(item: RosterItem, nowMs: number): boolean {
-  return item.status === 'assigned' && nowMs < Date.parse(item.end);
+  return (
+    item.status === 'assigned' &&
+    !item.isReplaced &&
+    nowMs < Date.parse(item.end)
+  );
 }
 
 /** The latest instant, up to `nowMs`, at which the clock in `timeZone` showed `time` (HH:mm). */

@@ -89,6 +89,8 @@ export function getStatusBadge(
   const { state, locationState, locationAt } = item;
   if (item.isSavedOnPhone)
     return { label: i18n.t('roster:row.savedOnPhone'), tone: 'violet' };
+  if (item.isReplaced)
+    return { label: i18n.t('roster:row.replaced'), tone: 'neutral' };
   if (state === 'expected') {
     return item.confirmedAt
       ? { label: i18n.t('roster:row.confirmed'), tone: 'primary' }

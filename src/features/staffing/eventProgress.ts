@@ -4,7 +4,7 @@ import type { Tone } from '@/theme';
 import { GAP_KINDS, GAPS, type EventPhase, type GapKind } from './eventRules';
 
 interface Problem {
-  kind: GapKind | 'notArrived' | 'toConfirm' | 'noShow';
+  kind: GapKind | 'notArrived' | 'toConfirm';
   count: number;
   tone: Tone;
 }
@@ -48,7 +48,7 @@ function getAttendanceProgress(event: Event, isLive: boolean): EventProgress {
       { value: arrivedCount, tone: 'success' },
       { value: counts.travelling, tone: 'primary' },
       { value: counts.toConfirm, tone: 'warning' },
-      { value: counts.notArrived + counts.noShow, tone: 'danger' },
+      { value: counts.notArrived + event.gapCounts.noShow, tone: 'danger' },
     ],
     problems: problems.filter(isPresent),
   };

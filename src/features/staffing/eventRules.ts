@@ -21,6 +21,7 @@ export type GapKind = keyof GapCounts;
 
 export const GAP_KINDS: readonly GapKind[] = [
   'unfilled',
+  'noShow',
   'ineligible',
   'neverSignedIn',
   'unconfirmed',
@@ -32,6 +33,7 @@ export const GAPS: Record<
   { gap: ReadinessItem['gap']; icon: IconName; tone: Tone }
 > = {
   unfilled: { gap: 'unfilled', icon: 'user-plus', tone: 'danger' },
+  noShow: { gap: 'no_show', icon: 'user-x', tone: 'danger' },
   ineligible: { gap: 'ineligible', icon: 'alert-triangle', tone: 'warning' },
   neverSignedIn: {
     gap: 'never_signed_in',

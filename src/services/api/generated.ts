@@ -3134,6 +3134,7 @@ export type ImportRow = {
   name: string;
   email: string;
   phone: string | null;
+  formattedPhone: string | null;
   payrollId: string | null;
   roleName: string;
   orgName: string;
@@ -4158,6 +4159,8 @@ export type PositionWorkerPage = {
 };
 export type GapCounts = {
   unfilled: number;
+  /** Those who have not been replaced. */
+  noShow: number;
   ineligible: number;
   neverSignedIn: number;
   unconfirmed: number;
@@ -4346,7 +4349,8 @@ export type ReadinessItem = {
   userId: string | null;
   userName: string | null;
   phone: string | null;
-  gap: "unfilled" | "ineligible" | "never_signed_in" | "unconfirmed";
+  gap:
+    "unfilled" | "no_show" | "ineligible" | "never_signed_in" | "unconfirmed";
   reason:
     | "already_booked"
     | "unavailable"
@@ -4380,6 +4384,8 @@ export type RosterItem = {
     | "expected"
     | "finished"
     | "no_show";
+  /** True for a no-show who has a replacement. */
+  isReplaced: boolean;
   claimable: boolean;
   confirmedAt: string | null;
   onTheWayAt: string | null;

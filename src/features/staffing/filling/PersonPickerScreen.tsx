@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, FilterChips, Screen, StackHeader } from '@/components';
+import { isInManagerClockInWindow } from '@/features/roster/rosterRules';
 import { joinDetails, MINUTE_MS } from '@/formatting';
 import { useNow } from '@/hooks/useNow';
 import type { ScreenProps } from '@/navigation/routes';
@@ -43,7 +44,9 @@ export function PersonPickerScreen({
   const title = t(`picker.titles.${params.mode}`);
   if (!event) return <PendingScreen title={title} queries={[query]} />;
 
-  const walkInLines = event.lines.filter(({ end }) => Date.parse(end) > nowMs);
+  const walkInLines = event.lines.filter((each) =>
+    isInManagerClockInWindow(each, nowMs),
+  );
   const line =
     params.mode === 'walkIn'
       ? (findLine({ lines: walkInLines }, [walkInShiftId]) ?? walkInLines[0])

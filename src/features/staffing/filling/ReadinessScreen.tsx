@@ -102,6 +102,7 @@ export function ReadinessScreen({
 
   const footers = {
     unfilled: <FillAutomaticallyButton eventId={eventId} />,
+    noShow: null,
     ineligible: null,
     neverSignedIn: null,
     unconfirmed: <RemindButton eventId={eventId} />,

@@ -7,6 +7,7 @@ import {
   BARTENDER_LINE,
   buildCandidate,
   buildPage,
+  buildPlannedEvent,
   renderAsAdmin,
   servePlanning,
 } from '@test/staffing';
@@ -101,8 +102,25 @@ describe('the picker', () => {
     ]);
   });
 
-  test('puts a walk-in on an open shift', async () => {
-    const server = await renderPicker({ mode: 'walkIn' });
+  async function renderWalkInPicker(lineStart) {
+    const server = serveFilling();
+    const lines = [{ ...BARTENDER_LINE, start: lineStart }];
+    server.on('GET /events/:id', buildPlannedEvent({ lines }));
+    await renderAsAdmin({
+      server,
+      screen: ['PersonPicker', { eventId, mode: 'walkIn' }],
+    });
+    return server;
+  }
+
+  test('offers a walk-in no line that starts in over 4 hours', async () => {
+    await renderWalkInPicker('2027-01-14T16:01:00Z');
+
+    expect(await screen.findByText('No shift to join')).toBeOnTheScreen();
+  });
+
+  test('puts a walk-in on an open shift that starts in 4 hours', async () => {
+    const server = await renderWalkInPicker('2027-01-14T16:00:00Z');
     server.on('POST /events/:id/walk-ins', {});
 
     await pressControl('radio', /Ada/);
