@@ -8,6 +8,7 @@ from crewpin.core.blueprint import ApiBlueprint
 from crewpin.core.database import JsonObject
 from crewpin.core.pagination import AnySelect, build_page_schema, paginate
 from crewpin.core.permissions import Permission
+from crewpin.users.contacts import format_phone
 from crewpin.users.models import User
 
 blueprint = ApiBlueprint("AuditEntries", __name__)
@@ -18,8 +19,17 @@ blueprint = ApiBlueprint("AuditEntries", __name__)
 @blueprint.arguments(AuditEntryListQuerySchema, location="query")
 @blueprint.response(200, build_page_schema(AuditEntrySchema))
 def list_audit_entries(arguments: JsonObject) -> Response:
-    """Newest first. A list value, such as permissions, is comma-separated."""
-    return paginate(_select_audit_entries(arguments), arguments).to_response()
+    """Newest first. A list value, such as permissions, is comma-separated, and a phone number is grouped."""
+    page = paginate(_select_audit_entries(arguments), arguments)
+    for entry in page.items:
+        entry["changes"] = [_format_change(change) for change in entry["changes"]]
+    return page.to_response()
+
+
+def _format_change(change: JsonObject) -> JsonObject:
+    if change["field"] != "phone":
+        return change
+    return {**change, "old": format_phone(change["old"]), "new": format_phone(change["new"])}
 
 
 def _select_audit_entries(filters: JsonObject) -> AnySelect:

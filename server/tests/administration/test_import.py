@@ -30,6 +30,18 @@ def test_rows_become_users(import_rows):
     assert (maya.name, maya.phone, maya.payroll_id) == ("Maya Rossi", "+12125550123", "00417")
 
 
+def test_preview_formats_phone_numbers(import_rows):
+    rows = import_rows(MAYA, LEO, dryRun=True)["rows"]
+
+    assert [row["formattedPhone"] for row in rows] == ["+1 212-555-0123", None]
+
+
+def test_row_error_formats_a_phone_number(import_rows):
+    (error,) = import_rows(MAYA, "Ada,ada@example.com,2125550123,,,")["errors"]
+
+    assert error["message"] == "+1 212-555-0123 is also on row 2."
+
+
 def test_role_defaults_by_organization(import_rows, create_organization):
     create_organization(name="Northbank FC")
 

@@ -106,6 +106,14 @@ def test_role_change_tells_the_users_app(admin_client, create_user, roles, get_f
     assert get_frames(user) == [{"type": "data.changed", "data": {"tags": ["Me"]}}]
 
 
+def test_audit_log_formats_phone_numbers(admin_client, create_user):
+    admin_client.patch(f"/users/{create_user(phone='+12125550123').id}", json={"phone": "+447700900123"})
+
+    (entry,) = admin_client.get("/audit-entries").json["items"]
+
+    assert entry["changes"] == [{"field": "phone", "old": "+1 212-555-0123", "new": "+44 7700 900123"}]
+
+
 def test_role_change_is_audited_with_old_and_new_values(admin_client, create_user, roles):
     admin_client.patch(f"/users/{create_user(name='Maya').id}", json={"roleId": str(roles["Manager"].id)})
 

@@ -12,6 +12,7 @@ from crewpin.administration.imports.schemas import ImportAction
 from crewpin.administration.user_queries import IS_LISTED_USER
 from crewpin.core.database import db
 from crewpin.core.permissions import Permission
+from crewpin.users.contacts import format_phone
 from crewpin.users.models import Organization, OrganizationType, Role, User
 
 DEFAULT_ROLE_NAMES = {OrganizationType.AGENCY: "Staff", OrganizationType.CLIENT: "Client"}
@@ -45,6 +46,10 @@ class _RefusedRowError(Exception):
         super().__init__(f"field={field}")
         self.field = field
         self.message = message
+
+
+def _format_value(field: str, value: str) -> str | None:
+    return format_phone(value) if field == "phone" else value
 
 
 class ImportPlanner:
@@ -99,12 +104,14 @@ class ImportPlanner:
                 continue
             first_row_number = self._first_row_numbers.setdefault((field, value), person.row_number)
             if first_row_number != person.row_number:
-                raise _RefusedRowError(field, f"{value} is also on row {first_row_number}.")
+                raise _RefusedRowError(field, f"{_format_value(field, value)} is also on row {first_row_number}.")
 
     def _check_not_taken(self, field: str, value: str | None, *, current_value: str | None) -> None:
         """Another user's phone or payroll id usually means the same person under a new email address."""
         if value is not None and value != current_value and (owner := self._owners.get((field, value))):
-            raise _RefusedRowError(field, f"{value} already belongs to {owner.name} ({owner.email}).")
+            raise _RefusedRowError(
+                field, f"{_format_value(field, value)} already belongs to {owner.name} ({owner.email})."
+            )
 
     def _resolve_organization(self, person: Person, user: User | None) -> Organization:
         if person.organization is None:

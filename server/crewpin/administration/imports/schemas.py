@@ -40,6 +40,7 @@ class ImportRowSchema(Schema):
     name = fields.String(required=True)
     email = fields.String(required=True)
     phone = fields.String(required=True, allow_none=True)
+    formatted_phone = fields.String(required=True, allow_none=True)
     payroll_id = fields.String(required=True, allow_none=True)
     role_name = fields.String(required=True)
     org_name = fields.String(required=True)

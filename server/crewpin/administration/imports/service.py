@@ -19,7 +19,7 @@ from crewpin.core.database import JsonObject, db, translate_constraint_errors
 from crewpin.core.permissions import Permission
 from crewpin.core.thread_pool import run_in_thread_pool
 from crewpin.users.agency import get_agency_settings
-from crewpin.users.contacts import CONTACT_CONSTRAINT_ERRORS
+from crewpin.users.contacts import CONTACT_CONSTRAINT_ERRORS, format_phone
 from crewpin.users.models import User
 
 
@@ -38,6 +38,7 @@ def import_users(content: bytes, *, actor: ActingUser | None, is_dry_run: bool, 
     people, errors = run_in_thread_pool(read_people, content, phone_region=get_agency_settings().phone_region)
     planned_rows, planning_errors = ImportPlanner(_lock_and_get_permissions(actor)).plan_rows(people)
     rows = [_describe_row(row) for row in planned_rows]
+    run_in_thread_pool(_add_formatted_phones, rows)
     if errors or planning_errors:
         return ImportResult(0, 0, rows, sorted(errors + planning_errors, key=lambda error: error.row_number))
 
@@ -118,3 +119,8 @@ def _describe_row(row: PlannedRow) -> JsonObject:
         "roleName": row.role.name,
         "orgName": row.organization.name,
     }
+
+
+def _add_formatted_phones(rows: Sequence[JsonObject]) -> None:
+    for row in rows:
+        row["formattedPhone"] = format_phone(row["phone"])

@@ -125,7 +125,7 @@ function describeRow(row: ImportRow, agencyName: string): string {
   const lines = [
     joinDetails(row.roleName, row.orgName !== agencyName && row.orgName),
     row.email,
-    joinDetails(row.phone, row.payrollId),
+    joinDetails(row.formattedPhone, row.payrollId),
   ];
   return lines.filter(Boolean).join('\n');
 }
