@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from crewpin.administration.errors import UnknownOrganizationError, UnknownRoleError
 from crewpin.administration.guards import check_can_grant, lock_accounts_as, lock_editable_user, protect_last_admin
@@ -16,6 +16,7 @@ from crewpin.core.access import ActingUser
 from crewpin.core.audit import AuditAction, record_audit_entry
 from crewpin.core.database import JsonObject, db, translate_constraint_errors
 from crewpin.core.permissions import Permission
+from crewpin.scheduling.models import EventManager
 from crewpin.users.agency import get_agency_settings
 from crewpin.users.contacts import CONTACT_CONSTRAINT_ERRORS
 from crewpin.users.models import Organization, Role, User, UserStatus
@@ -65,6 +66,9 @@ def update_user(user_id: UUID, values: JsonObject, *, actor: ActingUser, now: da
         revoke_user_sessions(user.id, now=now)
     if "organization" in changed_names or ("status" in changed_names and user.status is UserStatus.DEACTIVATED):
         end_access(user, actor=actor, now=now)
+    if "organization" in changed_names:
+        # Only the agency's users manage events. A client's user would be told about other clients' events.
+        db.session.execute(delete(EventManager).where(EventManager.user_id == user.id))
     record_user_changed(user, previous, actor_id=actor.id, now=now)
     publish_accounts_changed([user.id])
 

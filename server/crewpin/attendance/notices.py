@@ -42,6 +42,6 @@ def notify_pending_clock_event(clock_event: ClockEvent, *, event_id: UUID, now: 
 
 
 def _list_recipient_ids(event_id: UUID, *, worker_id: UUID) -> set[UUID]:
-    """Return the event's managers, or without any, everyone else who can confirm at the event."""
-    manager_ids = set(list_event_manager_ids(event_id)) - {worker_id}
+    """Return the event's managers who can confirm, or without any, everyone else who can at the event."""
+    manager_ids = set(list_event_manager_ids(event_id, Permission.ATTENDANCE_CONFIRM)) - {worker_id}
     return manager_ids or set(list_event_viewer_ids(event_id, Permission.ATTENDANCE_CONFIRM)) - {worker_id}

@@ -24,7 +24,7 @@ from crewpin.core.permissions import Permission
 from crewpin.scheduling.errors import EventCancelledError, EventNotFoundError, ShiftNotFoundError
 from crewpin.scheduling.models import Event, EventManager, Shift
 from crewpin.users.models import Organization, OrganizationType, User
-from crewpin.users.queries import IS_ACTIVE_USER, select_user_ids_with_permission
+from crewpin.users.queries import IS_AGENCY_USER, select_user_ids_with_permission
 
 
 def build_event_scope(user: ActingUser) -> ColumnElement[bool]:
@@ -61,9 +61,10 @@ def lock_shift_in_scope(shift_id: UUID, *, user: ActingUser) -> Shift:
     return shift
 
 
-def list_event_manager_ids(event_id: UUID) -> list[UUID]:
-    query = select(EventManager.user_id).join(User).where(EventManager.event_id == event_id, IS_ACTIVE_USER)
-    return list(db.session.scalars(query))
+def list_event_manager_ids(event_id: UUID, permission: Permission = Permission.EVENTS_VIEW) -> list[UUID]:
+    """List the event's active managers who have permission. A role can change after the appointment."""
+    query = select_user_ids_with_permission(permission).join(EventManager, EventManager.user_id == User.id)
+    return list(db.session.scalars(query.where(EventManager.event_id == event_id, IS_AGENCY_USER)))
 
 
 def list_event_viewer_ids(event_id: UUID, permission: Permission = Permission.EVENTS_VIEW) -> list[UUID]:
@@ -83,7 +84,7 @@ def _select_event_viewer_ids(permission: Permission) -> CompoundSelect[UUID]:
         .correlate(None)
     )
     event_users = select_user_ids_with_permission(permission).where(
-        or_(User.id.in_(manager_ids), User.org_id.in_(client_ids))
+        or_(User.id.in_(manager_ids) & IS_AGENCY_USER, User.org_id.in_(client_ids))
     )
     agency_wide_users = select_user_ids_with_permission(permission, Permission.EVENTS_ALL)
     return event_users.union(agency_wide_users)

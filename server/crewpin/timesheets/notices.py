@@ -12,12 +12,10 @@ from crewpin.core.permissions import Permission
 from crewpin.core.realtime import publish_data_changed
 from crewpin.notifications.kinds import NotificationKind
 from crewpin.notifications.service import Notice, send_notices
-from crewpin.scheduling.models import Event, EventManager
-from crewpin.scheduling.scope import list_event_viewer_ids
+from crewpin.scheduling.models import Event
+from crewpin.scheduling.scope import list_event_manager_ids, list_event_viewer_ids
 from crewpin.timesheets.models import Timesheet
 from crewpin.timesheets.queries import IS_AWAITING_APPROVAL
-from crewpin.users.models import User
-from crewpin.users.queries import select_user_ids_with_permission
 
 SUBMISSION_REALERT_INTERVAL = timedelta(hours=1)
 
@@ -67,11 +65,7 @@ def notify_managers_of_submission(timesheet: Timesheet, *, now: datetime) -> Non
         .where(Event.id == timesheet.event_id, IS_AWAITING_APPROVAL)
         .group_by(Event.name)
     ).one()
-    manager_ids = db.session.scalars(
-        select_user_ids_with_permission(Permission.TIMESHEETS_APPROVE)
-        .join(EventManager, EventManager.user_id == User.id)
-        .where(EventManager.event_id == timesheet.event_id, User.id != timesheet.user_id)
-    )
+    manager_ids = set(list_event_manager_ids(timesheet.event_id, Permission.TIMESHEETS_APPROVE)) - {timesheet.user_id}
     notices = [
         Notice(
             user_id=manager_id,
