@@ -1,7 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { DEMO_VENUE, getPositionNorthOf } from '@dev/fakes/demoVenue';
-import { pressButton } from '@test/actions';
+import { fillField, pressButton } from '@test/actions';
 import { createFakeServer, refuse } from '@test/fakeServer';
 import { renderApp } from '@test/renderApp';
 import { buildUser, MANAGER_PERMISSIONS } from '@test/users';
@@ -86,6 +86,36 @@ test('shows a point from 30 minutes ago as stale', async () => {
   expect(
     await screen.findByRole('button', { name: 'Priya Das, No recent update' }),
   ).toBeOnTheScreen();
+});
+
+describe('with many people at one position', () => {
+  const renderCrowd = (count) =>
+    renderLiveMap({
+      items: [
+        buildLocation('Zoë', 10),
+        ...Array.from({ length: count - 1 }, (_, index) =>
+          buildLocation(`Ada ${index}`, 10),
+        ),
+      ],
+    });
+
+  test('the list can be searched', async () => {
+    await renderCrowd(9);
+    await pressButton('Show list');
+
+    await fillField('Search people', 'zoe');
+
+    await waitFor(() => expect(screen.queryByText('Ada 0')).toBeNull());
+    expect(screen.getByText('Zoë')).toBeOnTheScreen();
+  });
+
+  test('the cluster’s sheet lists only the first 50', async () => {
+    await renderCrowd(52);
+
+    await pressButton('52 people');
+
+    expect(await screen.findByText('Search to find 2 more')).toBeOnTheScreen();
+  });
 });
 
 test('calls the selected person', async () => {

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { List, type QueryState } from '@/components';
+import { List, useNoMatchesState, type QueryState } from '@/components';
 import { ContactIconButtons } from '@/features/contacts/ContactIconButtons';
 import { formatNumber } from '@/formatting';
 import { useCurrentUser } from '@/hooks/useSession';
 
 import { MemberRow } from './MemberRow';
 import { countMembers, type TeamMember } from './team';
+import { useMemberSearch } from './useMemberSearch';
 
 function ContactActions({
   member: { userId, name, phone },
@@ -30,15 +31,18 @@ interface TeamListProps {
 
 export function TeamList({ query, members, nowMs }: TeamListProps) {
   const { t } = useTranslation('tracking');
+  const { matches, searchField } = useMemberSearch(members ?? []);
+  const noMatches = useNoMatchesState();
 
   return (
     <List
       query={query}
-      items={members}
+      items={members && matches}
+      header={searchField}
       getKey={({ shiftId }) => shiftId}
       getSection={({ status }) => ({
         title: t(`liveMap.states.${status}`),
-        detail: formatNumber(countMembers(members ?? [], status)),
+        detail: formatNumber(countMembers(matches, status)),
       })}
       renderItem={(member) => (
         <MemberRow
@@ -48,11 +52,15 @@ export function TeamList({ query, members, nowMs }: TeamListProps) {
           action={<ContactActions member={member} />}
         />
       )}
-      empty={{
-        icon: 'navigation',
-        title: t('liveMap.emptyTitle'),
-        message: t('liveMap.emptyMessage'),
-      }}
+      empty={
+        members?.length
+          ? noMatches
+          : {
+              icon: 'navigation',
+              title: t('liveMap.emptyTitle'),
+              message: t('liveMap.emptyMessage'),
+            }
+      }
     />
   );
 }

@@ -1,11 +1,8 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Sheet } from '@/components';
 import type { MappedVenue } from '@/geo/venueOverlays';
 
-import { MemberRow } from './MemberRow';
+import { ClusterSheet } from './ClusterSheet';
 import { isLocated, type TeamMember } from './team';
 import { TeamMap } from './TeamMap';
 import { TeamPanel } from './TeamPanel';
@@ -32,13 +29,12 @@ export function TeamMapPane({
   nowMs,
   topInset,
 }: TeamMapPaneProps) {
-  const { t } = useTranslation('tracking');
   const [selectedShiftId, setSelectedShiftId] = useState<string | null>(null);
-  const [group, setGroup] = useState<TeamMember[]>([]);
+  const [groupShiftIds, setGroupShiftIds] = useState<Set<string> | null>(null);
   const locatedMembers = useMemo(() => members.filter(isLocated), [members]);
 
   function selectFromGroup(shiftId: string) {
-    setGroup([]);
+    setGroupShiftIds(null);
     setSelectedShiftId(shiftId);
   }
 
@@ -50,7 +46,9 @@ export function TeamMapPane({
         selectedShiftId={selectedShiftId}
         topInset={topInset}
         onSelect={setSelectedShiftId}
-        onOpenGroup={setGroup}
+        onOpenGroup={(group) =>
+          setGroupShiftIds(new Set(group.map(({ shiftId }) => shiftId)))
+        }
       />
       <TeamPanel
         members={members}
@@ -59,22 +57,14 @@ export function TeamMapPane({
         )}
         nowMs={nowMs}
       />
-      <Sheet
-        isOpen={group.length > 0}
-        onClose={() => setGroup([])}
-        title={t('liveMap.clusterLabel', { count: group.length })}
-      >
-        <View>
-          {group.map((member) => (
-            <MemberRow
-              key={member.shiftId}
-              member={member}
-              nowMs={nowMs}
-              onPress={() => selectFromGroup(member.shiftId)}
-            />
-          ))}
-        </View>
-      </Sheet>
+      {groupShiftIds && (
+        <ClusterSheet
+          members={members.filter(({ shiftId }) => groupShiftIds.has(shiftId))}
+          nowMs={nowMs}
+          onSelect={selectFromGroup}
+          onClose={() => setGroupShiftIds(null)}
+        />
+      )}
     </>
   );
 }
