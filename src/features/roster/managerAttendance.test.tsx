@@ -9,6 +9,7 @@ import { pressButton, pressSheetButton } from '@test/actions';
 import { replyWithClockEvent } from '@test/clockEvents';
 import { refuse } from '@test/fakeServer';
 import { fixDateForTests } from '@test/fixedDate';
+import { mockUnitedStatesLocale } from '@test/locale';
 import {
   buildClockedInItem,
   buildPendingClockEvent,
@@ -163,6 +164,16 @@ describe('recording a time', () => {
 
   const chooseTime = (time) =>
     fireEvent.changeText(screen.getByLabelText('Time'), time);
+
+  test('names the venue’s time zone when the phone is in another', async () => {
+    mockUnitedStatesLocale();
+
+    await openClockInSheet();
+
+    expect(
+      screen.getByText('Times are local to the venue (London).'),
+    ).toBeOnTheScreen();
+  });
 
   test('sends the person, the current time and the reason', async () => {
     const { server } = await openClockInSheet();

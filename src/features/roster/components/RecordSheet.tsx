@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ReasonSheet, TimeField } from '@/components';
+import { VenueTimeNote } from '@/features/staffing/components/VenueTimeNote';
 import { formatTime, toIsoTime } from '@/formatting';
 
 import {
@@ -80,6 +81,7 @@ export function RecordSheet({
       onClose={onClose}
     >
       <TimeField control={control} name="time" label={t('record.time')} />
+      <VenueTimeNote timeZone={timeZone} />
     </ReasonSheet>
   );
 }

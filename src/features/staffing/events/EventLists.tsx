@@ -13,10 +13,12 @@ import {
   formatRelativeDate,
   formatWeek,
   getWeekStart,
+  MINUTE_MS,
   toIsoDate,
   toZonedMoment,
   type IsoDate,
 } from '@/formatting';
+import { useNow } from '@/hooks/useNow';
 import { usePagedList } from '@/hooks/usePagedList';
 import { MAX_PAGE_SIZE, useWholeList } from '@/hooks/useWholeList';
 import { api, type Event } from '@/services/api/generated';
@@ -46,6 +48,7 @@ export function PeriodEventList({
 }: EventListProps & { period: 'upcoming' | 'past'; q?: string }) {
   const { t } = useTranslation('staffing');
   const events = usePagedList(api.endpoints.listEvents, { period, q });
+  const nowMs = useNow(MINUTE_MS);
   const noMatches = useNoMatchesState();
   const empty: EmptyStateProps = {
     icon: period === 'past' ? 'clock' : 'calendar',
@@ -54,9 +57,10 @@ export function PeriodEventList({
     action: emptyAction,
   };
   const getWeekSection = (event: Event) => {
-    const startDate = getStartDate(event);
-    const isStillRunning = period === 'upcoming' && startDate < today;
-    return { title: formatWeek(isStillRunning ? today : startDate, today) };
+    const isRunning = period === 'upcoming' && Date.parse(event.start) <= nowMs;
+    return {
+      title: formatWeek(isRunning ? today : getStartDate(event), today),
+    };
   };
   return (
     <List
@@ -82,6 +86,7 @@ export function WeekEventList({
   emptyAction,
 }: WeekEventListProps) {
   const { t } = useTranslation('staffing');
+  const nowMs = useNow(MINUTE_MS);
   const weekStart = getWeekStart(selectedDate);
   const events = useWholeList(
     usePagedList(api.endpoints.listEvents, {
@@ -102,8 +107,10 @@ export function WeekEventList({
       (sum, { filledCount }) => sum + filledCount,
       0,
     );
+    // "Today" is ambiguous while the venue and the phone have different dates.
+    const isSameToday = toIsoDate(nowMs, event.venue.timeZone) === today;
     return {
-      title: formatRelativeDate(date, today),
+      title: isSameToday ? formatRelativeDate(date, today) : formatDate(date),
       detail: total > 0 ? t('lines.filled', { filled, total }) : undefined,
     };
   };

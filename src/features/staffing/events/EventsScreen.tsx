@@ -30,6 +30,7 @@ export function EventsScreen() {
   const createAction = canCreate
     ? {
         label: t('events.new'),
+        requiresConnection: true,
         onPress: () =>
           navigation.navigate('EventForm', {
             date: view === 'week' ? selectedDate : undefined,
@@ -45,12 +46,7 @@ export function EventsScreen() {
           title={t('events.title')}
           actions={
             createAction && (
-              <IconButton
-                icon="plus"
-                variant="filled"
-                requiresConnection
-                {...createAction}
-              />
+              <IconButton icon="plus" variant="filled" {...createAction} />
             )
           }
         />

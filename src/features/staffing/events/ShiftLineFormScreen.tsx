@@ -14,6 +14,7 @@ import {
 
 import { MissingLineScreen } from '../components/MissingLineScreen';
 import { PendingScreen } from '../components/PendingScreen';
+import { VenueTimeNote } from '../components/VenueTimeNote';
 import { countBookedShifts, findLine } from '../shiftLines';
 import { buildResolver } from '../validation';
 import { LineFields } from './LineFields';
@@ -115,6 +116,7 @@ function LineEditor({ title, event, line }: LineEditorProps) {
         getName={(name) => name}
         hasClaimSwitch={!line}
       />
+      <VenueTimeNote timeZone={timeZone} />
       <PositionSheet
         isOpen={isChoosing}
         onClose={() => setIsChoosing(false)}

@@ -49,6 +49,18 @@ describe('the Events tab', () => {
     expect(await screen.findByText('This week')).toBeOnTheScreen();
   });
 
+  test('the week view does not call a live event in another time zone tomorrow’s', async () => {
+    const event = buildPlannedEvent({
+      start: '2027-01-14T11:30:00Z',
+      venue: { ...VENUE, timeZone: 'Pacific/Auckland' },
+    });
+    await renderAsAdmin({ server: servePlanning(event), screen: ['Events'] });
+
+    await pressControl('tab', 'Week');
+
+    expect(await screen.findByText('Fri 15 Jan')).toBeOnTheScreen();
+  });
+
   test('the week view totals each day', async () => {
     await renderAsAdmin({ server: servePlanning(), screen: ['Events'] });
 
