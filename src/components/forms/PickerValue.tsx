@@ -40,5 +40,5 @@ export function PickerValue({
 }
 
 const styles = StyleSheet.create({
-  text: { flex: 1, paddingVertical: spacing.sm },
+  text: { flex: 1, marginVertical: spacing.sm },
 });

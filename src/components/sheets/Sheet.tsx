@@ -150,5 +150,5 @@ function PresentedSheet({
 const styles = StyleSheet.create({
   content: { gap: spacing.lg, paddingHorizontal: spacing.gutter },
   titleRow: { marginRight: -spacing.sm },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
 });

@@ -37,7 +37,7 @@ function PointRow({
 }) {
   const { t } = useTranslation('tracking');
   return (
-    <Row accessible style={styles.row}>
+    <Row accessible canWrap gap="none" style={styles.row}>
       <Text weight="semibold" isTabular>
         {formatTime(point.at, venue.timeZone)}
       </Text>
@@ -101,6 +101,6 @@ export function TravelPointsScreen({ route }: ScreenProps<'TravelPoints'>) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.md },
-  distance: { flex: 1 },
+  row: { columnGap: spacing.md, paddingVertical: spacing.md },
+  distance: { flexGrow: 1, flexShrink: 1 },
 });

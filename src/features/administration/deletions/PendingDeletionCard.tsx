@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   Avatar,
-  Badge,
   Button,
   ButtonRow,
   Card,
   ConfirmationSheet,
-  Row,
-  Stack,
-  Text,
+  ListRow,
 } from '@/components';
 import { DeletionEffects } from '@/features/profile/components/DeletionEffects';
 import { formatDate, toIsoDate } from '@/formatting';
@@ -19,6 +17,7 @@ import {
   useCompleteDeletionRequestMutation,
   type DeletionRequest,
 } from '@/services/api/generated';
+import { spacing } from '@/theme';
 
 import { getDueBadge } from './dueBadge';
 
@@ -42,23 +41,16 @@ export function PendingDeletionCard({
   );
 
   return (
-    <Card>
-      <Row>
-        <Avatar name={name} />
-        <Stack gap="none" isFlexible>
-          <Text variant="cardTitle">{name}</Text>
-          <Text variant="detail" color="secondary">
-            {t('deletions.dates', {
-              requestedDate: formatDate(
-                toIsoDate(request.requestedAt),
-                'short',
-              ),
-              dueDate: formatDate(toIsoDate(request.dueAt), 'short'),
-            })}
-          </Text>
-        </Stack>
-        <Badge {...getDueBadge(request.dueAt, nowMs)} />
-      </Row>
+    <Card style={styles.card}>
+      <ListRow
+        leading={<Avatar name={name} />}
+        title={name}
+        subtitle={t('deletions.dates', {
+          requestedDate: formatDate(toIsoDate(request.requestedAt), 'short'),
+          dueDate: formatDate(toIsoDate(request.dueAt), 'short'),
+        })}
+        badge={getDueBadge(request.dueAt, nowMs)}
+      />
       <ButtonRow>
         <Button
           label={t('deletions.view')}
@@ -89,3 +81,5 @@ export function PendingDeletionCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: 0, paddingTop: spacing.xs } });

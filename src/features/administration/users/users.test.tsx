@@ -61,7 +61,7 @@ describe('the Users tab', () => {
     );
     await renderAsAdmin(['Users'], server);
 
-    await fillField('Search name, email or phone', 'zoe');
+    await fillField('Name, email or phone', 'zoe');
 
     expect(await screen.findByText('No matches')).toBeOnTheScreen();
   });

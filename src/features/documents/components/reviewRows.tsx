@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   Avatar,
@@ -10,16 +11,16 @@ import {
   ListRow,
   Row,
   Stack,
-  Text,
 } from '@/components';
+import { ContactIconButtons } from '@/features/contacts/ContactIconButtons';
 import { formatDateTime, joinDetails } from '@/formatting';
-import { useFeatureEntries } from '@/hooks/useFeatureEntries';
 import { useHasPermission } from '@/hooks/useSession';
 import { openScreen } from '@/navigation/navigationRef';
 import type {
   Certification,
   LapsingCertification,
 } from '@/services/api/generated';
+import { spacing } from '@/theme';
 
 import { describeExpiry, getStateBadge, openItem } from '../items';
 
@@ -48,25 +49,20 @@ export function LapsingCard({
   const { userId, userName, name, isRequired } = certification;
   const { eventId, eventName, shiftStart, timeZone } = certification;
   const { t } = useTranslation('documents');
-  const contactActions = useFeatureEntries('contactActions');
   const canOpenEvent = useHasPermission('events.all');
   const tone = isRequired ? 'danger' : 'warning';
 
   return (
-    <Card accent={tone}>
-      <Row>
-        <Avatar name={userName} />
-        <Stack gap="none" isFlexible>
-          <Text variant="cardTitle">{userName}</Text>
-          <Text variant="detail" color="secondary">
-            {name}
-          </Text>
-        </Stack>
-        {contactActions.map(({ id, component: ContactAction }) => (
-          <ContactAction key={id} userId={userId} name={userName} />
-        ))}
-      </Row>
-      <Stack gap="sm">
+    <Card accent={tone} style={styles.card}>
+      <ListRow
+        leading={<Avatar name={userName} />}
+        title={userName}
+        subtitle={name}
+        action={
+          <ContactIconButtons userId={userId} name={userName} phone={null} />
+        }
+      />
+      <Stack gap="sm" style={styles.facts}>
         <IconText icon="clock" color={tone}>
           {describeExpiry(certification)}
         </IconText>
@@ -101,3 +97,8 @@ export function LapsingCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingTop: spacing.xs },
+  facts: { paddingBottom: spacing.md },
+});

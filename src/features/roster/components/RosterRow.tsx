@@ -56,7 +56,7 @@ export const RosterRow = memo(function RosterRow({
     name === null ? (
       <IconTile
         icon="user-plus"
-        tone="neutral"
+        tone={statusTone}
         size={sizes.rowLeading}
         isRound
       />
@@ -73,7 +73,11 @@ export const RosterRow = memo(function RosterRow({
       title={name ?? t('row.openSlot')}
       subtitle={detail}
       warning={warnings}
-      badge={urgentPhone ? undefined : { label: statusLabel, tone: statusTone }}
+      badge={
+        urgentPhone || name === null
+          ? undefined
+          : { label: statusLabel, tone: statusTone }
+      }
       action={
         urgentPhone && name !== null ? (
           <CallButton name={name} phone={urgentPhone} />

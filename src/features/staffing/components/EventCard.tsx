@@ -12,6 +12,7 @@ import {
 } from '@/formatting';
 import { useNow } from '@/hooks/useNow';
 import type { Event } from '@/services/api/generated';
+import { spacing } from '@/theme';
 
 import { getEventProgress } from '../eventProgress';
 import { getEventPhase } from '../eventRules';
@@ -53,7 +54,7 @@ export function EventCard({ event }: { event: Event }) {
   return (
     <Card onPress={openEvent}>
       <Stack gap="xs">
-        <Row gap="sm" canWrap>
+        <Row gap="none" canWrap style={styles.heading}>
           <Text variant="cardTitle" style={styles.name}>
             {event.name}
           </Text>
@@ -96,5 +97,7 @@ export function EventCard({ event }: { event: Event }) {
 }
 
 const styles = StyleSheet.create({
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  heading: { columnGap: spacing.sm, rowGap: spacing.xs },
+  // A long name takes the whole line, and the figure wraps under it.
+  name: { flexGrow: 1, flexShrink: 1 },
 });
