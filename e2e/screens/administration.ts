@@ -36,6 +36,16 @@ async function getClientParams({ api }: SceneContext): Promise<object> {
 export const scenes: Scene[] = [
   { screen: 'users', login, route: 'Users', dataStates: LIST_STATES },
   {
+    screen: 'users',
+    state: 'no-matches',
+    login,
+    route: 'Users',
+    prepare: async ({ page }) => {
+      await page.getByRole('searchbox').fill('Quentin');
+      await page.getByText('No matches').waitFor();
+    },
+  },
+  {
     screen: 'user',
     login,
     route: 'User',
@@ -117,6 +127,14 @@ export const scenes: Scene[] = [
     login,
     route: 'DeletionRequests',
     dataStates: LIST_STATES,
+  },
+  {
+    screen: 'deletion-requests',
+    state: 'confirm',
+    login,
+    route: 'DeletionRequests',
+    prepare: ({ page }) =>
+      page.getByRole('button', { name: /^Delete/ }).click(),
   },
   { screen: 'audit-log', login, route: 'AuditLog', dataStates: LIST_STATES },
   {

@@ -69,6 +69,7 @@ export const scenes: Scene[] = [
     login: 'staff',
     route: 'CertificationForm',
     getParams: getCertificationParams,
+    dataStates: DETAIL_STATES,
   },
   {
     screen: 'certification',

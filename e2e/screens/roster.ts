@@ -1,6 +1,5 @@
 import type { Event } from '../../src/services/api/generated';
 import {
-  DETAIL_STATES,
   LIST_STATES,
   type Scene,
   type SceneContext,
@@ -29,7 +28,7 @@ const roster = {
 } as const;
 
 export const scenes: Scene[] = [
-  { ...roster, dataStates: DETAIL_STATES },
+  { ...roster, dataStates: LIST_STATES },
   {
     ...roster,
     state: 'on-site',
@@ -85,7 +84,7 @@ export const scenes: Scene[] = [
     login: 'manager',
     route: 'RecordClockEvents',
     getParams: selectEvent('Winter Gala', { type: 'out' }),
-    dataStates: DETAIL_STATES,
+    dataStates: LIST_STATES,
     prepare: ({ page }) => pressButton(page, 'Select all'),
   },
   {

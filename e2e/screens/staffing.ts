@@ -92,7 +92,7 @@ export const scenes: Scene[] = [
     },
   },
 
-  eventPlan,
+  { ...eventPlan, dataStates: LIST_STATES },
   {
     ...eventPlan,
     state: 'duplicate',
