@@ -153,6 +153,8 @@ describe('reviewing', () => {
 });
 
 describe('recording a time', () => {
+  afterEach(() => jest.restoreAllMocks());
+
   async function openClockInSheet() {
     const app = await renderRoster([buildRosterItem('Tom')]);
     app.server.on('POST /clock-events', replyWithClockEvent());
