@@ -58,8 +58,13 @@ export default function createConfig(): ExpoConfig {
         monochromeImage: './assets/images/adaptive-icon.png',
         backgroundColor: BRAND_COLOR,
       },
-      // expo-task-manager schedules persisted jobs, which need RECEIVE_BOOT_COMPLETED.
-      permissions: ['POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED'],
+      permissions: [
+        'POST_NOTIFICATIONS',
+        // expo-task-manager schedules persisted jobs.
+        'RECEIVE_BOOT_COMPLETED',
+        // Without it, Android 12 and later can delay a shift reminder by up to an hour.
+        'SCHEDULE_EXACT_ALARM',
+      ],
       blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     },
     plugins: [

@@ -62,6 +62,7 @@ test('Android requests exactly the permissions that the app uses', () => {
     'POST_NOTIFICATIONS',
     'READ_EXTERNAL_STORAGE',
     'RECEIVE_BOOT_COMPLETED',
+    'SCHEDULE_EXACT_ALARM',
     'VIBRATE',
     'WRITE_EXTERNAL_STORAGE',
   ]);
@@ -104,7 +105,7 @@ test("no iOS usage text is a library's default", () => {
 test('iOS enables background location', () => {
   assert.match(
     readInfoPlist(),
-    /UIBackgroundModes<\/key>\s*<array>(\s*<string>\w+<\/string>)*?\s*<string>location</,
+    /UIBackgroundModes<\/key>\s*<array>(\s*<string>[\w-]+<\/string>)*?\s*<string>location</,
   );
 });
 
