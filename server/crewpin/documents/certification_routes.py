@@ -10,7 +10,7 @@ from crewpin.core.dependencies import get_now
 from crewpin.core.pagination import PageQuerySchema, build_page_schema, paginate
 from crewpin.core.permissions import Permission
 from crewpin.core.responses import commit_and_respond
-from crewpin.documents import certifications, items, requirements, schemas
+from crewpin.documents import certifications, items, missing, requirements, schemas
 
 blueprint = ApiBlueprint("Certifications", __name__)
 
@@ -35,6 +35,14 @@ def list_lapsing_certifications(arguments: JsonObject) -> Response:
     page = paginate(requirements.select_lapsing_certifications(get_now()), arguments)
     items.add_expiry_status(page.items, now=get_now())
     return page.to_response()
+
+
+@blueprint.get("/certifications/missing", tags=["Certifications", "Shifts"])
+@require_permission(Permission.DOCUMENTS_UPLOAD)
+@blueprint.response(200, schemas.MissingCertificationListSchema)
+def list_missing_certifications() -> JsonObject:
+    """List the certifications that the caller's booked shifts require and that the caller has not uploaded."""
+    return {"items": missing.list_missing_certifications(get_acting_user().id, now=get_now())}
 
 
 @blueprint.get("/certifications/names")

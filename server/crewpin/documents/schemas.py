@@ -45,6 +45,16 @@ class CertificationNamesSchema(Schema):
     items = fields.List(fields.String(), required=True)
 
 
+class MissingCertificationSchema(Schema):
+    name = fields.String(required=True)
+    event_name = fields.String(required=True, metadata={"description": "Of the first shift that requires it."})
+    work_date = fields.Date(required=True)
+
+
+class MissingCertificationListSchema(Schema):
+    items = fields.List(fields.Nested(MissingCertificationSchema), required=True)
+
+
 class CertificationUpdateSchema(Schema):
     name = Line(max_length=MAX_NAME_LENGTH)
     file_id = fields.UUID(data_key="fileRef")

@@ -62,6 +62,30 @@ def test_staff_are_offered_the_required_names(create_client, worker, position):
     assert create_client(worker).get("/certifications/names").json["items"] == ["Personal licence"]
 
 
+def test_worker_is_told_of_a_missing_certification_once_with_the_first_shift(
+    create_client, create_licensed_shift, worker
+):
+    create_licensed_shift(user=worker, start=MIDNIGHT + timedelta(days=3), end=MIDNIGHT + timedelta(days=3, hours=4))
+    first_shift = create_licensed_shift(user=worker)
+
+    items = create_client(worker).get("/certifications/missing").json["items"]
+
+    assert [(item["name"], item["workDate"]) for item in items] == [("Personal licence", str(first_shift.work_date))]
+
+
+def test_certification_in_review_is_not_missing(create_client, create_licensed_shift, create_certification, worker):
+    create_licensed_shift(user=worker)
+    create_certification(worker, name="PERSONAL LICENCE", review_status="pending")
+
+    assert create_client(worker).get("/certifications/missing").json["items"] == []
+
+
+def test_shift_of_another_worker_makes_nothing_missing(create_client, create_licensed_shift, create_user, worker):
+    create_licensed_shift(user=create_user())
+
+    assert create_client(worker).get("/certifications/missing").json["items"] == []
+
+
 @pytest.mark.parametrize(("extra_min", "expected_status_code"), [(0, 200), (1, 409)])
 def test_certification_must_last_until_the_end_of_the_shift(
     claim, create_certification, worker, extra_min, expected_status_code

@@ -14,7 +14,11 @@ import { UserItemsSection } from './components/UserItemsSection';
 import { DocumentFormScreen } from './DocumentFormScreen';
 import { DocumentScreen } from './DocumentScreen';
 import { DocumentsScreen } from './DocumentsScreen';
-import { useOwnTodoItems, useReviewTodoItems } from './hooks/useTodoItems';
+import {
+  useMissingTodoItems,
+  useOwnTodoItems,
+  useReviewTodoItems,
+} from './hooks/useTodoItems';
 
 const owner = { permission: 'documents.upload' } as const;
 const reviewer = { permission: 'documents.review' } as const;
@@ -71,6 +75,12 @@ export const documentsFeature: FeatureDefinition = {
       order: 60,
       useTodoItems: useReviewTodoItems,
       ...reviewer,
+    },
+    {
+      id: 'missingCertifications',
+      order: 120,
+      useTodoItems: useMissingTodoItems,
+      ...owner,
     },
     { id: 'ownItems', order: 130, useTodoItems: useOwnTodoItems, ...owner },
   ],

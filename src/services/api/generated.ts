@@ -1543,6 +1543,13 @@ const injectedRtkApi = api
         }),
         providesTags: ["Certifications"],
       }),
+      listMissingCertifications: build.query<
+        ListMissingCertificationsApiResponse,
+        ListMissingCertificationsApiArg
+      >({
+        query: () => ({ url: `/certifications/missing` }),
+        providesTags: ["Certifications", "Shifts"],
+      }),
       listCertificationNames: build.query<
         ListCertificationNamesApiResponse,
         ListCertificationNamesApiArg
@@ -2619,6 +2626,9 @@ export type ListLapsingCertificationsApiArg = {
   limit?: number;
   cursor?: string;
 };
+export type ListMissingCertificationsApiResponse =
+  /** status 200 OK */ MissingCertificationList;
+export type ListMissingCertificationsApiArg = void;
 export type ListCertificationNamesApiResponse =
   /** status 200 OK */ CertificationNames;
 export type ListCertificationNamesApiArg = void;
@@ -4545,6 +4555,15 @@ export type LapsingCertificationPage = {
   items: LapsingCertification[];
   nextCursor: string | null;
 };
+export type MissingCertification = {
+  name: string;
+  /** Of the first shift that requires it. */
+  eventName: string;
+  workDate: string;
+};
+export type MissingCertificationList = {
+  items: MissingCertification[];
+};
 export type CertificationNames = {
   items: string[];
 };
@@ -4928,6 +4947,7 @@ export const {
   useListCertificationsQuery,
   useCreateCertificationMutation,
   useListLapsingCertificationsQuery,
+  useListMissingCertificationsQuery,
   useListCertificationNamesQuery,
   useGetCertificationQuery,
   useUpdateCertificationMutation,

@@ -18,6 +18,7 @@ ENTRIES = [
     Entry("GET /certifications", "worker", DOCUMENT_READERS),
     Entry("GET /certifications?userId=$worker", "admin", DOCUMENT_READERS),
     Entry("GET /certifications/lapsing", "admin", "documents.review"),
+    Entry("GET /certifications/missing", "worker", "documents.upload"),
     Entry("GET /certifications/names", "worker", "documents.upload documents.review events.manage"),
     Entry("GET /certifications/$certification", "worker", DOCUMENT_READERS),
     Entry("POST /certifications", "worker", "documents.upload", CERTIFICATION, out_of_scope_statuses=(422,)),

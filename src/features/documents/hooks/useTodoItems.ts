@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import type { TodoItem } from '@/features/featureDefinition';
+import { formatDate } from '@/formatting';
 import { useCurrentUser } from '@/hooks/useSession';
 import { openScreen } from '@/navigation/navigationRef';
+import { useListMissingCertificationsQuery } from '@/services/api/generated';
 
 import {
   describeExpiry,
@@ -43,6 +45,20 @@ export function useOwnTodoItems(): TodoItem[] | undefined {
         onPress: () => openItem(item),
       };
     });
+}
+
+/** One row for each certification that a booked shift requires and the user has not uploaded. */
+export function useMissingTodoItems(): TodoItem[] | undefined {
+  const { t } = useTranslation('documents');
+  const missing = useListMissingCertificationsQuery().currentData?.items;
+  return missing?.map(({ name, eventName, workDate }) => ({
+    id: `missing-certification-${name}`,
+    icon: 'award',
+    tone: 'warning',
+    title: t('todo.add', { title: name }),
+    subtitle: t('todo.neededFor', { eventName, date: formatDate(workDate) }),
+    onPress: () => openScreen('Certifications'),
+  }));
 }
 
 export function useReviewTodoItems(): TodoItem[] | undefined {
