@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '@test/actions';
+import { fillField, pressButton } from '@test/actions';
 import { createFakeServer, refuse } from '@test/fakeServer';
 import { fixDateForTests } from '@test/fixedDate';
 import { renderApp } from '@test/renderApp';
@@ -25,7 +25,10 @@ const COUNTS = {
 function renderHome(permissions, events = []) {
   const server = createFakeServer();
   server.on('GET /dashboard', COUNTS);
-  server.on('GET /events', { items: events, nextCursor: null });
+  server.on('GET /events', ({ query }) => ({
+    items: query.period === 'past' ? [LIVE_EVENT] : events,
+    nextCursor: null,
+  }));
   return renderApp({ server, user: buildUser({ permissions }) });
 }
 
@@ -52,7 +55,9 @@ test('"To approve" opens the clock-ins when no timesheet is waiting', async () =
 
 async function renderFailedHome() {
   const server = createFakeServer();
-  server.on('GET /dashboard', () => refuse(500, 'internal_error', 'Try again.'));
+  server.on('GET /dashboard', () =>
+    refuse(500, 'internal_error', 'Try again.'),
+  );
   server.on('GET /events', () => refuse(500, 'internal_error', 'Try again.'));
   await renderApp({
     server,
@@ -115,7 +120,7 @@ test.each([
   ['an admin', ADMIN_PERMISSIONS, 1],
   ['a client’s user', CLIENT_PERMISSIONS, 0],
 ])(
-  'without events, "Create an event" depends on the permissions of %s',
+  'without upcoming events, "Create an event" depends on the permissions of %s',
   async (_, permissions, expectedCount) => {
     await renderHome(permissions);
 
@@ -126,3 +131,44 @@ test.each([
     ).toHaveLength(expectedCount);
   },
 );
+
+describe('an agency that has never had an event', () => {
+  const buildPage = (...items) => ({ items, nextCursor: null });
+  const getStep = (name) => screen.getByRole('button', { name });
+
+  function renderNewAgency() {
+    const server = createFakeServer();
+    server.on('GET /events', buildPage());
+    server.on('GET /organizations', buildPage());
+    server.on('GET /venues', buildPage({ id: 'venue-1' }));
+    server.on('GET /positions', buildPage());
+    return renderApp({
+      server,
+      user: buildUser({ permissions: ADMIN_PERMISSIONS }),
+    });
+  }
+
+  test('sees which steps to its first event are done', async () => {
+    await renderNewAgency();
+
+    await screen.findByText('Done');
+
+    expect(getStep(/Add a venue/)).toHaveTextContent(/Done/);
+    expect(getStep(/Add a position/)).not.toHaveTextContent(/Done/);
+  });
+
+  test('adds a client from the checklist', async () => {
+    const { server } = await renderNewAgency();
+    const client = { id: 'client-1', name: 'Northbank FC' };
+    server.on('POST /organizations', client);
+    await pressButton(/Add a client/);
+    await fillField('Client name', client.name);
+    server.on('GET /organizations', buildPage(client));
+
+    await pressButton('Save');
+
+    await waitFor(() =>
+      expect(getStep(/Add a client/)).toHaveTextContent(/Done/),
+    );
+  });
+});

@@ -14,8 +14,10 @@ import { useNow } from '@/hooks/useNow';
 import { useRefreshAll } from '@/hooks/useRefreshAll';
 import { useHasPermission } from '@/hooks/useSession';
 import { openScreen } from '@/navigation/navigationRef';
+import { useListEventsQuery } from '@/services/api/generated';
 
 import { useUpcomingEvents } from '../useUpcomingEvents';
+import { FirstEventChecklist } from './FirstEventChecklist';
 
 const MIN_SHOWN_EVENT_COUNT = 2;
 
@@ -60,6 +62,12 @@ export function EventsSection() {
 function NoEventsCard() {
   const { t } = useTranslation('dashboard');
   const canCreate = useHasPermission('events.manage');
+  const { currentData: pastEvents } = useListEventsQuery(
+    { period: 'past', limit: 1 },
+    { skip: !canCreate },
+  );
+  if (pastEvents?.items.length === 0) return <FirstEventChecklist />;
+
   const action = {
     label: t('events.create'),
     requiresConnection: true,
