@@ -126,6 +126,12 @@ test('staff without shifts are led to the open shifts', async () => {
   expect(await screen.findByText('No open shifts')).toBeOnTheScreen();
 });
 
+test('a user who has never had a shift sees "No shifts yet"', async () => {
+  await renderHome();
+
+  expect(await screen.findByText('No shifts yet')).toBeOnTheScreen();
+});
+
 test('a manager without shifts gets no empty card', async () => {
   await renderApp({
     server: serveShifts([]),
@@ -135,5 +141,5 @@ test('a manager without shifts gets no empty card', async () => {
 
   await screen.findByText('Nothing pending');
 
-  expect(screen.queryByText('No shifts yet')).not.toBeOnTheScreen();
+  expect(screen.queryByText('See open shifts')).not.toBeOnTheScreen();
 });

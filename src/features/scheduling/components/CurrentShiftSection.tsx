@@ -5,6 +5,7 @@ import { useNow } from '@/hooks/useNow';
 import { useHasPermission } from '@/hooks/useSession';
 import { openScreen } from '@/navigation/navigationRef';
 
+import { useNoShiftsTitle } from '../hooks/useNoShiftsTitle';
 import { useUpcomingShifts } from '../hooks/useShifts';
 import { findCurrentShift } from '../shiftRules';
 import { NextShiftCard } from './NextShiftCard';
@@ -23,6 +24,9 @@ export function CurrentShiftSection() {
   const nowMs = useNow();
   const isManager = useHasPermission('events.view');
   const shift = findCurrentShift(shifts ?? [], nowMs);
+  const noShiftsTitle = useNoShiftsTitle({
+    isEmpty: Boolean(shifts) && !shift && !isManager,
+  });
 
   if (shift?.status === 'in_progress')
     return <OnShiftCard shift={shift} nowMs={nowMs} />;
@@ -37,7 +41,7 @@ export function CurrentShiftSection() {
         <EmptyState
           isCompact
           icon="calendar"
-          title={t('empty.upcoming.title')}
+          title={noShiftsTitle}
           message={t('empty.upcoming.message')}
           action={{
             label: t('findOpenShifts'),
