@@ -11,37 +11,95 @@ import { navigationRef } from './navigationRef';
 
 const COMMON_SCREENS = [
   'Home',
+  'More',
   'Messages',
   'Chat',
+  'NewMessage',
+  'ThreadMembers',
   'Notifications',
+  'NotificationSettings',
   'Profile',
+  'PersonalDetails',
+  'ChangePassword',
   'Privacy',
+  'OfflineQueue',
+  'ImageViewer',
 ];
 const WORKER_SCREENS = [
   'Schedule',
   'ShiftDetail',
+  'Availability',
   'ClockIn',
+  'ClockOut',
+  'LocationHistory',
+  'TravelPoints',
   'Timesheets',
+  'Timesheet',
+  'CorrectTimesheet',
   'Pay',
+  'PayPeriod',
+  'UnpaidEarnings',
   'Training',
+  'TrainingContent',
+  'TrainingQuiz',
   'Certifications',
+  'Certification',
+  'CertificationForm',
   'Documents',
+  'Document',
+  'DocumentForm',
 ];
-const EVENT_SCREENS = ['Events', 'Event', 'IncidentForm'];
-const MANAGER_SCREENS = ['Approvals', 'LiveMap', 'PersonPicker'];
+const EVENT_SCREENS = [
+  'Events',
+  'Event',
+  'Incidents',
+  'Incident',
+  'IncidentForm',
+];
+const MANAGER_SCREENS = [
+  'Approvals',
+  'AddTimesheet',
+  'AdjustTimesheet',
+  'PayAdjustment',
+  'LiveMap',
+  'RecordClockEvents',
+  'ReviewClockEvents',
+  'Readiness',
+  'PersonPicker',
+  'FillProposals',
+  'ShiftLine',
+  'ShiftLineForm',
+];
 const ADMIN_SCREENS = [
   'ClockedIn',
   'UnfilledSlots',
   'Users',
   'User',
+  'UserForm',
+  'UserImport',
+  'Clients',
+  'Client',
   'Roles',
+  'Role',
   'EventForm',
   'Venues',
+  'VenueForm',
+  'Positions',
+  'PositionForm',
+  'PositionMembers',
   'PayRuns',
+  'PayRun',
+  'NewPayRun',
+  'PayRunShifts',
   'TrainingModules',
+  'TrainingModule',
+  'TrainingModuleForm',
+  'AssignTraining',
   'CertificationReview',
+  'DeletionRequests',
   'AgencySettings',
   'AuditLog',
+  'ErrorReports',
 ];
 const ALL_SCREENS = [
   ...COMMON_SCREENS,
@@ -53,7 +111,10 @@ const ALL_SCREENS = [
 
 function listRegisteredScreens() {
   const { routeNames, routes } = navigationRef.getRootState();
-  return [...routeNames, ...routes[0].state.routeNames];
+  // Tabs is the navigator that holds the tab screens.
+  return [...routeNames, ...routes[0].state.routeNames].filter(
+    (name) => name !== 'Tabs',
+  );
 }
 
 test.each([
@@ -79,10 +140,6 @@ test.each([
   async (_role, permissions, expectedScreens) => {
     await renderApp({ user: buildUser({ permissions }) });
 
-    const registeredScreens = listRegisteredScreens();
-
-    expect(
-      ALL_SCREENS.filter((name) => registeredScreens.includes(name)),
-    ).toEqual(expectedScreens);
+    expect(new Set(listRegisteredScreens())).toEqual(new Set(expectedScreens));
   },
 );
