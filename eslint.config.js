@@ -20,16 +20,9 @@ const PHONE_ONLY_MODULES = [
   'react-native-webview',
 ];
 
-const USER_TEXT_PROPS = [
-  'accessibilityHint',
-  'accessibilityLabel',
-  'aria-label',
-  'label',
-  'message',
-  'placeholder',
-  'subtitle',
-  'title',
-];
+/** Matches the name of a prop or an object key that holds user text, such as `title` or `confirmLabel`. */
+const USER_TEXT_NAME =
+  '(aria-label|description|detail|placeholder|subtitle|warning|hint|label|message|title|accessibilityHint|[a-zA-Z]+(Label|Message|Title))';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
 
@@ -96,6 +89,20 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      // no-literal-string reads JSX only. User text starts with a capital, and a key or a style name does not.
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `Property[key.name=/^${USER_TEXT_NAME}$/] > Literal[value=/^[A-Z]/]`,
+          message: 'Move user text to src/locales.',
+        },
+      ],
+    },
+  },
+  {
     files: ['src/**/*.tsx'],
     ignores: TEST_FILES,
     plugins: { i18next },
@@ -104,7 +111,7 @@ module.exports = defineConfig([
         'error',
         {
           mode: 'jsx-only',
-          'jsx-attributes': { include: USER_TEXT_PROPS },
+          'jsx-attributes': { include: [USER_TEXT_NAME] },
           // The string arguments of these functions are keys, styles or values.
           callees: { exclude: ['t', 'format\\w+', 'includes', 'startsWith'] },
         },
