@@ -230,3 +230,9 @@ describe('an incident', () => {
     expect(await screen.findByText('2 of 2')).toBeOnTheScreen();
   });
 });
+
+test('the form says that the client can read the report', async () => {
+  await renderScreen(FORM_SCREEN);
+
+  expect(await screen.findByText(/its client.*can read/)).toBeOnTheScreen();
+});

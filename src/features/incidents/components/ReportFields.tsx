@@ -57,6 +57,7 @@ export function ReportFields({
         name="description"
         label={t('form.description')}
         placeholder={t('form.descriptionPlaceholder')}
+        hint={t('form.descriptionHint')}
         multiline
         maxLength={MAX_DESCRIPTION_LENGTH}
       />
