@@ -240,6 +240,27 @@ test('filters the audit log of one user by action', async () => {
   );
 });
 
+test('shows audit times in the agency’s zone, with its label', async () => {
+  const at = '2026-01-05T02:00:00Z';
+  const entry = {
+    id: 'entry-1',
+    at,
+    action: 'worked_time_changed',
+    actorName: 'Sam Ward',
+    subjectName: 'Chen Hui',
+    changes: [{ field: 'clockIn', old: null, new: at }],
+    reason: null,
+  };
+  const server = createAdministrationServer();
+  server.on('GET /audit-entries', buildPage(entry));
+  const user = { ...admin, timeZone: 'America/New_York' };
+
+  await renderApp({ server, user, screen: ['AuditLog'] });
+
+  expect(await screen.findByText(/^21:00 EST/)).toBeOnTheScreen();
+  expect(screen.getByText(/: Sun 4 Jan, 21:00 EST$/)).toBeOnTheScreen();
+});
+
 test('an error report opens with its stack', async () => {
   const report = {
     id: 'report-1',

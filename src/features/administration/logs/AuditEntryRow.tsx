@@ -32,9 +32,9 @@ export const AUDIT_ACTIONS = Object.keys(APPEARANCES) as AuditAction[];
 
 export function AuditEntryRow({ entry }: { entry: AuditEntry }) {
   const { t } = useTranslation('administration');
-  const { currency } = useCurrentUser();
+  const { currency, timeZone } = useCurrentUser();
   const lines = entry.changes.flatMap((change) =>
-    describeChange(change, currency),
+    describeChange(change, { currency, timeZone }),
   );
   if (entry.reason) lines.push(t('audit.reason', { reason: entry.reason }));
 
@@ -51,7 +51,7 @@ export function AuditEntryRow({ entry }: { entry: AuditEntry }) {
         ))}
         <Text variant="detail" color="secondary">
           {joinDetails(
-            formatTime(entry.at),
+            formatTime(entry.at, timeZone),
             entry.actorName === null
               ? t('audit.byServer')
               : t('audit.byUser', { name: entry.actorName }),

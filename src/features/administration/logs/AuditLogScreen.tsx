@@ -10,6 +10,7 @@ import {
   StackHeader,
 } from '@/components';
 import { usePagedList } from '@/hooks/usePagedList';
+import { useCurrentUser } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/routes';
 import { api } from '@/services/api/generated';
 
@@ -32,7 +33,8 @@ export function AuditLogScreen({ route }: ScreenProps<'AuditLog'>) {
     action: filter === 'all' ? undefined : filter,
     subjectId: route.params?.subjectId,
   });
-  const getSection = useDaySection();
+  const { timeZone } = useCurrentUser();
+  const getSection = useDaySection(timeZone);
 
   const selectFilter = (value: AuditFilter) => {
     setFilter(value);

@@ -1,5 +1,7 @@
 import { describeChange } from './auditChanges';
 
+const FORMATS = { currency: 'GBP', timeZone: 'Europe/London' };
+
 test.each([
   ['role', 'Staff', 'Manager', 'Role: Staff → Manager'],
   ['role', null, 'Staff', 'Role: Staff'],
@@ -26,7 +28,7 @@ test.each([
   'describes %s changing from %s to %s',
   (field, oldValue, newValue, expected) => {
     expect(
-      describeChange({ field, old: oldValue, new: newValue }, 'GBP'),
+      describeChange({ field, old: oldValue, new: newValue }, FORMATS),
     ).toEqual([expected]);
   },
 );
@@ -38,7 +40,7 @@ test('lists only the permissions that were added or removed', () => {
     new: 'map.view, shifts.view',
   };
 
-  expect(describeChange(change, 'GBP')).toEqual([
+  expect(describeChange(change, FORMATS)).toEqual([
     'Added: See the live map',
     'Removed: See their pay',
   ]);

@@ -8,11 +8,13 @@ import {
 } from '@/formatting';
 import { en } from '@/locales/en';
 import { i18n } from '@/locales/i18n';
-import type { AuditChange } from '@/services/api/generated';
+import type { AuditChange, Me } from '@/services/api/generated';
 
 import { getPermissionTitle, isPermission } from '../roles/permissionGroups';
 
 const { fields: FIELD_TEXTS, values: VALUE_TEXTS } = en.administration.audit;
+
+type AgencyFormats = Pick<Me, 'currency' | 'timeZone'>;
 
 function isKeyOf<Texts extends object>(
   texts: Texts,
@@ -22,14 +24,18 @@ function isKeyOf<Texts extends object>(
 }
 
 /** The server stores every value as text. */
-function formatValue(field: string, value: string, currency: string): string {
+function formatValue(
+  field: string,
+  value: string,
+  { currency, timeZone }: AgencyFormats,
+): string {
   switch (field) {
     case 'rateCents':
     case 'defaultRateCents':
       return formatRate(Number(value), currency);
     case 'clockIn':
     case 'clockOut':
-      return formatDateTime(value);
+      return formatDateTime(value, timeZone);
     case 'breakMin':
       return formatDuration(Number(value));
     case 'hours':
@@ -47,13 +53,16 @@ function formatValue(field: string, value: string, currency: string): string {
 /** A clock time that moved within its day does not repeat the date. */
 function formatNewValue(
   { field, old, new: value }: AuditChange,
-  currency: string,
+  formats: AgencyFormats,
 ): string {
   if (value === null) return i18n.t('administration:audit.removed');
+  const { timeZone } = formats;
   const isClockTime = field === 'clockIn' || field === 'clockOut';
-  return isClockTime && old !== null && toIsoDate(old) === toIsoDate(value)
-    ? formatTime(value)
-    : formatValue(field, value, currency);
+  return isClockTime &&
+    old !== null &&
+    toIsoDate(old, timeZone) === toIsoDate(value, timeZone)
+    ? formatTime(value, timeZone)
+    : formatValue(field, value, formats);
 }
 
 /** The titles of the permissions that are in `list` and not in `otherList`. Both are comma-separated. */
@@ -72,7 +81,7 @@ function describeDifference(
 /** Returns lines such as "Role: Staff → Manager". */
 export function describeChange(
   change: AuditChange,
-  currency: string,
+  formats: AgencyFormats,
 ): string[] {
   const { field } = change;
   if (field === 'permissions') {
@@ -87,11 +96,11 @@ export function describeChange(
   const label = isKeyOf(FIELD_TEXTS, field)
     ? i18n.t(`administration:audit.fields.${field}`)
     : field;
-  const newValue = formatNewValue(change, currency);
+  const newValue = formatNewValue(change, formats);
   if (change.old === null) {
     return [i18n.t('administration:audit.valueSet', { label, newValue })];
   }
-  const oldValue = formatValue(field, change.old, currency);
+  const oldValue = formatValue(field, change.old, formats);
   return [
     i18n.t('administration:audit.valueChanged', { label, oldValue, newValue }),
   ];

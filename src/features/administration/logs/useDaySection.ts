@@ -7,11 +7,13 @@ import {
 } from '@/formatting';
 import { useNow } from '@/hooks/useNow';
 
-/** Returns a List's `getSection` that groups a log by day. Earlier years are named. */
-export function useDaySection(): (item: { at: string }) => ListSection {
-  const today = toIsoDate(useNow(MINUTE_MS));
+/** Returns a List's `getSection` that groups a log by day, in timeZone or else the phone's. Earlier years are named. */
+export function useDaySection(
+  timeZone?: string,
+): (item: { at: string }) => ListSection {
+  const today = toIsoDate(useNow(MINUTE_MS), timeZone);
   return ({ at }) => {
-    const date = toIsoDate(at);
+    const date = toIsoDate(at, timeZone);
     const isThisYear = date.slice(0, 4) === today.slice(0, 4);
     return {
       id: date,
