@@ -1,5 +1,6 @@
 """Calls every route as each kind of user. A route's entries are in tests/access/matrix."""
 
+import re
 from collections import defaultdict
 from uuid import uuid4
 
@@ -13,6 +14,7 @@ from tests.access.private_details import find_contact_details, find_private_deta
 from tests.support.snapshots import read_all_rows, restore_rows
 
 UNKNOWN_IDS = defaultdict(uuid4)
+WRITE_OR_LOCK_PATTERN = re.compile(r"\b(?:INSERT|UPDATE|DELETE|SHARE|pg_notify|pg_advisory\w+)\b")
 OUTSIDER_NAMES = ["unrelated_worker", "other_manager", "other_planner", "other_client_user"]
 
 
@@ -50,6 +52,18 @@ def test_request_succeeds_for_its_caller(scenario, create_client, subtests):
             assert response.status_code < 300, response.json
         if entry.method != "GET":
             restore_rows(initial_rows)
+
+
+def test_get_request_neither_writes_nor_locks(scenario, create_client, record_queries):
+    """A GET request runs without a transaction."""
+    clients = {name: create_client(user) for name, user in scenario.users.items()}
+
+    with record_queries() as statements:
+        for entry in (entry for entry in ENTRIES if entry.method == "GET"):
+            entry.send_request(clients[entry.caller], scenario.ids)
+
+    assert statements
+    assert list(filter(WRITE_OR_LOCK_PATTERN.search, statements)) == []
 
 
 def test_request_without_a_token_gets_401(anonymous_client, subtests):
