@@ -53,6 +53,14 @@ describe('the location bar', () => {
     },
   );
 
+  test('names the day when clock-in does not open today', async () => {
+    await renderShiftDetail(buildShift({ start: '2027-02-05T18:00:00Z' }));
+
+    expect(
+      screen.getByText('Clock-in opens Fri 5 Feb at 17:30'),
+    ).toBeOnTheScreen();
+  });
+
   test('does not read the position more than an hour before the start', async () => {
     const location = createFakeLocation();
     const watchFixes = jest.spyOn(location, 'watchFixes');

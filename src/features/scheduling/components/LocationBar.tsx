@@ -11,7 +11,15 @@ import {
   type IconName,
 } from '@/components';
 import { useDevice } from '@/device';
-import { formatDistance, formatTime, joinDetails } from '@/formatting';
+import {
+  formatDate,
+  formatDistance,
+  formatTime,
+  joinDetails,
+  MINUTE_MS,
+  toIsoDate,
+} from '@/formatting';
+import { useNow } from '@/hooks/useNow';
 import type { Shift } from '@/services/api/generated';
 import { spacing, useTheme, type Tone } from '@/theme';
 
@@ -48,16 +56,22 @@ interface LocationBarProps {
 function useBarContent({ shift, location }: LocationBarProps): BarContent {
   const { t } = useTranslation(['scheduling', 'common']);
   const { system } = useDevice();
+  const nowMs = useNow(MINUTE_MS);
   const { venue } = shift;
   const radius = formatDistance(venue.radiusM);
   const areaDetail = t('location.opensDetail', { radius, venue: venue.name });
 
   if (!location) {
-    const time = formatTime(getClockInOpensAtMs(shift), venue.timeZone);
+    const opensAtMs = getClockInOpensAtMs(shift);
+    const date = toIsoDate(opensAtMs, venue.timeZone);
+    const isToday = date === toIsoDate(nowMs, venue.timeZone);
     return {
       tone: 'primary',
       icon: 'clock',
-      title: t('location.opens', { time }),
+      title: t(isToday ? 'location.opens' : 'location.opensOn', {
+        date: formatDate(date),
+        time: formatTime(opensAtMs, venue.timeZone),
+      }),
       detail: areaDetail,
     };
   }
