@@ -113,13 +113,14 @@ def _load_lines(event_id: UUID, *, viewer: ActingUser) -> list[JsonObject]:
             Shift.end,
             Shift.break_min,
             (Shift.rate_cents if can_see_rates else cast(null(), Integer)).label("rate_cents"),
-            func.count().label("shift_count"),
+            func.count().filter(~IS_REPLACED).label("shift_count"),
             func.count().filter(is_open, Shift.claimable).label("claimable_count"),
             func.json_agg(Shift.id).label("shift_ids"),
             func.coalesce(func.json_agg(Shift.id).filter(is_open), func.json_build_array()).label("open_shift_ids"),
         )
         .where(Shift.event_id == event_id, Shift.status != ShiftStatus.CANCELLED)
         .group_by(*LINE_COLUMNS)
+        .having(~func.bool_and(IS_REPLACED))
         .order_by(Shift.start, Shift.role, Shift.end)
     )
     return serialize_rows(db.session.execute(query).all())

@@ -178,6 +178,7 @@ def test_replacement_takes_the_slot_of_a_no_show_in_the_counts(manager_client, e
     detail = manager_client.get(f"/events/{event.id}").json
     assert (detail["slotCount"], detail["filledCount"], detail["readyCount"]) == (1, 1, 0)
     assert (detail["gapCounts"]["noShow"], detail["attendanceCounts"]["noShow"]) == (0, 1)
+    assert [line["shiftCount"] for line in detail["lines"]] == [1]
 
 
 def test_roster_marks_a_replaced_no_show(manager_client, event, create_shift, create_user, clock):
