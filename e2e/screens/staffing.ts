@@ -121,7 +121,10 @@ export const scenes: Scene[] = [
   {
     ...picker,
     state: 'walk-in',
-    getParams: addEventParams({ mode: 'walkIn' }),
+    getParams: async ({ api }) => ({
+      eventId: (await api.findItem('/events?period=upcoming&q=Winter+Gala')).id,
+      mode: 'walkIn',
+    }),
   },
   {
     ...buildScene('fill-proposals', 'FillProposals'),
