@@ -99,10 +99,10 @@ export function MissingTimesheetRow({ shift }: { shift: MissingTimesheet }) {
       <ListRow
         leading={<Avatar name={userName} />}
         title={userName}
-        subtitle={joinDetails(
-          shift.role,
-          describeClockedTimes(shift) ?? describeSchedule(shift),
-        )}
+        subtitle={
+          describeClockedTimes(shift) ??
+          joinDetails(shift.role, describeSchedule(shift))
+        }
         badge={{
           label: t(`missing.states.${state}`),
           tone: STATE_TONES[state],
