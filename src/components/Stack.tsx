@@ -20,7 +20,7 @@ export function Stack({
   ...props
 }: StackProps) {
   const layout = {
-    gap: gap === 'none' ? 0 : spacing[gap],
+    gap: gap === 'none' ? undefined : spacing[gap],
     alignItems: align,
     justifyContent: justify,
   };

@@ -1,4 +1,4 @@
-import type { StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { colorsByScheme, type Colors } from './colors';
 import { useTheme } from './ThemeProvider';
@@ -8,8 +8,8 @@ export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   defineStyles: (colors: Colors) => Styles,
 ): () => Styles {
   const stylesByScheme = {
-    light: defineStyles(colorsByScheme.light),
-    dark: defineStyles(colorsByScheme.dark),
+    light: StyleSheet.create(defineStyles(colorsByScheme.light)),
+    dark: StyleSheet.create(defineStyles(colorsByScheme.dark)),
   };
   return function useStyles() {
     return stylesByScheme[useTheme().scheme];
