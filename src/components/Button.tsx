@@ -94,10 +94,7 @@ export function Button({
           styles.button,
           styles[size],
           { backgroundColor: background },
-          variant === 'secondary' && {
-            borderWidth: 1,
-            borderColor: colors.border,
-          },
+          variant === 'secondary' && { borderColor: colors.border },
           variant === 'text' && styles.textButton,
         ]}
       >
@@ -151,6 +148,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.sm,
+    // Every variant has the border, so that buttons in a row are equally tall.
+    borderWidth: 1,
+    borderColor: 'transparent',
     borderRadius: radius.md,
   },
   large: { minHeight: sizes.control, paddingHorizontal: spacing.lg },

@@ -140,6 +140,8 @@ export function SearchField(props: SearchFieldProps) {
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
+      // The placeholder is the only label, and it cannot wrap.
+      maxFontSizeMultiplier={1.4}
       action={
         props.value !== '' && (
           <IconButton

@@ -47,6 +47,8 @@ interface ListProps<Item> {
   /** Content that scrolls with the list. */
   header?: ReactNode;
   footer?: ReactNode;
+  /** The default is rows or cards, by `variant`. */
+  skeleton?: ReactNode;
 }
 
 function toPagedQuery(
@@ -74,6 +76,7 @@ export function List<Item>({
   getSection,
   header,
   footer,
+  skeleton = <SkeletonList variant={variant === 'cards' ? 'cards' : 'rows'} />,
 }: ListProps<Item>) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -142,9 +145,7 @@ export function List<Item>({
           <MissingDataState
             error={error}
             onRetry={refresh}
-            skeleton={
-              <SkeletonList variant={variant === 'cards' ? 'cards' : 'rows'} />
-            }
+            skeleton={skeleton}
           />
         ) : (
           <EmptyState {...empty} />

@@ -58,8 +58,9 @@ export function ListRow({
   const fontScale = useFontScale();
   const isLargeText = useIsLargeText();
   const isCompact = useIsCompactLayout();
-  // A narrow screen has room for a value, but not between an avatar and a chevron.
-  const isStacked = isLargeText || (isCompact && Boolean(badge || leading));
+  // A narrow screen has room for a value, but not beside an avatar or an icon.
+  const isStacked =
+    isLargeText || (isCompact && Boolean(badge || leading || icon));
   const lineLimit = numberOfLines && Math.round(numberOfLines * fontScale);
   const status = Boolean(value || badge) && (
     <View

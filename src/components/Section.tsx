@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
 
-import { Button } from './Button';
+import { Button, type ButtonProps } from './Button';
 import { Text } from './Text';
 
 export interface SectionHeaderProps {
@@ -12,7 +12,7 @@ export interface SectionHeaderProps {
   variant?: 'section' | 'overline';
   /** Secondary text at the end of the line, such as a total. */
   detail?: string;
-  action?: { label: string; onPress: () => void };
+  action?: Pick<ButtonProps, 'label' | 'onPress' | 'requiresConnection'>;
 }
 
 export function SectionHeader({

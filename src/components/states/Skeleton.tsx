@@ -14,6 +14,8 @@ import { Card } from '../Card';
 import { ListGroup } from '../ListGroup';
 import { Row, Stack } from '../Stack';
 
+const FORM_FIELD_COUNT = 5;
+
 interface SkeletonProps {
   width?: DimensionValue;
   height?: number;
@@ -135,5 +137,48 @@ export function SkeletonSummary() {
       </View>
       <SkeletonRows count={4} />
     </SkeletonGroup>
+  );
+}
+
+export function SkeletonForm() {
+  return (
+    <SkeletonGroup style={{ gap: spacing.gutter }}>
+      {Array.from({ length: FORM_FIELD_COUNT }, (_, index) => (
+        <Stack key={index} gap="sm">
+          <Skeleton width="30%" />
+          <Skeleton height={sizes.control} radius={radii.md} />
+        </Stack>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+/** For a screen that shows a card above a photo. */
+export function SkeletonAttachment() {
+  return (
+    <SkeletonGroup>
+      <SkeletonCard />
+      <Skeleton height={220} radius={radii.md} />
+      <SkeletonRows count={1} />
+    </SkeletonGroup>
+  );
+}
+
+/** A row of StatTiles. */
+export function SkeletonTiles({
+  count,
+  height,
+}: {
+  count: number;
+  height: number;
+}) {
+  return (
+    <Row gap="sm">
+      {Array.from({ length: count }, (_, index) => (
+        <Stack key={index} isFlexible>
+          <Skeleton height={height} radius={radii.md} />
+        </Stack>
+      ))}
+    </Row>
   );
 }

@@ -4,7 +4,7 @@ import {
   getVisibleData,
   QueryView,
   Screen,
-  SkeletonList,
+  SkeletonAttachment,
   StackHeader,
 } from '@/components';
 import type { ScreenProps } from '@/navigation/routes';
@@ -29,7 +29,7 @@ export function IncidentScreen({ route }: ScreenProps<'Incident'>) {
       footer={incident?.canResolve && <StatusButton incidentId={incidentId} />}
       onRefresh={query.refetch}
     >
-      <QueryView query={query} skeleton={<SkeletonList variant="cards" />}>
+      <QueryView query={query} skeleton={<SkeletonAttachment />}>
         {(data) => <IncidentDetails incident={data} />}
       </QueryView>
     </Screen>

@@ -7,6 +7,9 @@ import {
   List,
   Row,
   Screen,
+  Skeleton,
+  SkeletonGroup,
+  SkeletonRows,
   StackHeader,
   Text,
 } from '@/components';
@@ -24,7 +27,7 @@ import {
   type TravelPoint,
   type ShiftTravel,
 } from '@/services/api/generated';
-import { spacing } from '@/theme';
+import { radius, spacing } from '@/theme';
 
 import { RouteMap } from './components/RouteMap';
 
@@ -71,6 +74,12 @@ export function TravelPointsScreen({ route }: ScreenProps<'TravelPoints'>) {
       <List
         query={query}
         items={trip?.items}
+        skeleton={
+          <SkeletonGroup>
+            <Skeleton height={240} radius={radius.md} />
+            <SkeletonRows count={4} />
+          </SkeletonGroup>
+        }
         getKey={({ at }) => at}
         header={
           trip?.deletesAt && (

@@ -21,6 +21,7 @@ import {
 
 import { describeAssignment, describeQuestions } from './assignmentStatus';
 import { ContentView } from './components/ContentView';
+import { ContentSkeleton } from './components/skeletons';
 import { useOpenInBrowser } from './hooks/useOpenInBrowser';
 
 function NextStep({ assignment }: { assignment: TrainingAssignmentDetail }) {
@@ -100,7 +101,7 @@ export function TrainingContentScreen({
       }
       footer={assignment && <NextStep assignment={assignment} />}
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ContentSkeleton />}>
         {({ contentUrl, moduleTitle }) => (
           <ContentView key={contentUrl} url={contentUrl} title={moduleTitle} />
         )}

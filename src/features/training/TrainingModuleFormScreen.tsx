@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 
-import { QueryView, Screen, StackHeader } from '@/components';
+import { QueryView, Screen, SkeletonForm, StackHeader } from '@/components';
 import type { ScreenProps } from '@/navigation/routes';
 import { useGetTrainingModuleQuery } from '@/services/api/generated';
 
@@ -33,7 +33,9 @@ export function TrainingModuleFormScreen({
   }
   return (
     <Screen header={<StackHeader title={t('form.editTitle')} />}>
-      <QueryView query={query}>{() => null}</QueryView>
+      <QueryView query={query} skeleton={<SkeletonForm />}>
+        {() => null}
+      </QueryView>
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import {
   getVisibleData,
   QueryView,
   Screen,
+  SkeletonSummary,
   StackHeader,
 } from '@/components';
 import type { ScreenProps } from '@/navigation/routes';
@@ -42,7 +43,7 @@ export function TrainingModuleScreen({
         )
       }
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SkeletonSummary />}>
         {(data) => <ModuleProgressList module={data} />}
       </QueryView>
     </Screen>

@@ -10,6 +10,7 @@ import {
 
 import { Quiz } from './components/Quiz';
 import { QuizResult } from './components/QuizResult';
+import { QuizSkeleton } from './components/skeletons';
 
 /** This screen, and the content screen that opened it. */
 const MODULE_SCREEN_COUNT = 2;
@@ -26,7 +27,9 @@ export function TrainingQuizScreen({
   if (!assignment) {
     return (
       <Screen header={<StackHeader title={t('title')} />}>
-        <QueryView query={query}>{() => null}</QueryView>
+        <QueryView query={query} skeleton={<QuizSkeleton />}>
+          {() => null}
+        </QueryView>
       </Screen>
     );
   }

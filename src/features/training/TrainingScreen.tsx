@@ -1,6 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, List, Screen, StackHeader, Text } from '@/components';
+import {
+  Card,
+  List,
+  Screen,
+  SkeletonSummary,
+  StackHeader,
+  Text,
+} from '@/components';
 import { usePagedList } from '@/hooks/usePagedList';
 import { useRefreshAll } from '@/hooks/useRefreshAll';
 import { useCurrentUser } from '@/hooks/useSession';
@@ -21,6 +28,7 @@ export function TrainingScreen({ navigation }: ScreenProps<'Training'>) {
   return (
     <Screen layout="fill" header={<StackHeader title={t('title')} />}>
       <List
+        skeleton={<SkeletonSummary />}
         query={{ ...assignments, refresh }}
         items={assignments.items}
         header={

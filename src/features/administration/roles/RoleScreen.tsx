@@ -9,6 +9,7 @@ import {
   FormScreen,
   IconButton,
   QueryView,
+  SkeletonForm,
   TextField,
 } from '@/components';
 import { useConfirmedWrite } from '@/hooks/useConfirmedWrite';
@@ -98,7 +99,13 @@ export function RoleScreen({ route }: ScreenProps<'Role'>) {
       canSubmit={isEditable}
       isDeleted={remove.isSuccess}
     >
-      {roleId ? <QueryView query={query}>{() => fields}</QueryView> : fields}
+      {roleId ? (
+        <QueryView query={query} skeleton={<SkeletonForm />}>
+          {() => fields}
+        </QueryView>
+      ) : (
+        fields
+      )}
       <ConfirmationSheet
         {...remove.sheetProps}
         title={t('roles.deleteTitle')}

@@ -7,6 +7,7 @@ import {
   FormScreen,
   QueryView,
   SelectField,
+  SkeletonForm,
   TextField,
   type SelectOption,
 } from '@/components';
@@ -70,7 +71,7 @@ export function AgencySettingsScreen() {
       save={save}
       canSubmit={optionsQuery.currentData !== undefined}
     >
-      <QueryView query={optionsQuery}>
+      <QueryView query={optionsQuery} skeleton={<SkeletonForm />}>
         {({ timeZones, currencies, phoneRegions }) => (
           <>
             <TextField

@@ -9,6 +9,7 @@ import {
   ListGroup,
   ListRow,
   QueryView,
+  SkeletonForm,
 } from '@/components';
 import { useCurrentUser } from '@/hooks/useSession';
 import { useWrite } from '@/hooks/useWrite';
@@ -59,7 +60,7 @@ export function UserFormScreen({ navigation, route }: ScreenProps<'UserForm'>) {
   );
 
   const fields = (
-    <QueryView query={rolesQuery}>
+    <QueryView query={rolesQuery} skeleton={<SkeletonForm />}>
       {(roles) => (
         <UserFields form={form} roles={roles.items} isNewUser={!userId} />
       )}
@@ -87,7 +88,9 @@ export function UserFormScreen({ navigation, route }: ScreenProps<'UserForm'>) {
         </ListGroup>
       )}
       {userId ? (
-        <QueryView query={userQuery}>{() => fields}</QueryView>
+        <QueryView query={userQuery} skeleton={<SkeletonForm />}>
+          {() => fields}
+        </QueryView>
       ) : (
         fields
       )}

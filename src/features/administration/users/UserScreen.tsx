@@ -9,6 +9,7 @@ import {
   QueryView,
   Screen,
   Section,
+  SkeletonSummary,
   StackHeader,
 } from '@/components';
 import { useCanOpenScreen } from '@/hooks/useCanOpenScreen';
@@ -59,7 +60,7 @@ export function UserScreen({ navigation, route }: ScreenProps<'User'>) {
       }
       onRefresh={refreshAll}
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SkeletonSummary />}>
         {(data) => <UserDetails user={data} />}
       </QueryView>
     </Screen>

@@ -4,8 +4,8 @@ import {
   getVisibleData,
   QueryView,
   Row,
-  Skeleton,
-  Stack,
+  SkeletonGroup,
+  SkeletonTiles,
   StatTile,
   type QueryState,
 } from '@/components';
@@ -13,7 +13,6 @@ import { formatNumber } from '@/formatting';
 import { useCanOpenScreen } from '@/hooks/useCanOpenScreen';
 import { openScreen } from '@/navigation/navigationRef';
 import { useGetDashboardQuery, type Dashboard } from '@/services/api/generated';
-import { radius } from '@/theme';
 
 import { useUpcomingEvents } from '../useUpcomingEvents';
 
@@ -44,7 +43,15 @@ export function DashboardCounts() {
   if (hasOnlyError(query) && hasOnlyError(eventsQuery)) return null;
 
   return (
-    <QueryView query={query} skeleton={<TileSkeletons />} isCompact>
+    <QueryView
+      query={query}
+      skeleton={
+        <SkeletonGroup>
+          <SkeletonTiles count={TILE_COUNT} height={TILE_HEIGHT} />
+        </SkeletonGroup>
+      }
+      isCompact
+    >
       {(counts) => (
         <Row gap="sm">
           <StatTile
@@ -71,23 +78,5 @@ export function DashboardCounts() {
         </Row>
       )}
     </QueryView>
-  );
-}
-
-function TileSkeletons() {
-  const { t } = useTranslation();
-  return (
-    <Row
-      gap="sm"
-      accessible
-      role="progressbar"
-      aria-label={t('states.loading')}
-    >
-      {Array.from({ length: TILE_COUNT }, (_, index) => (
-        <Stack key={index} isFlexible>
-          <Skeleton height={TILE_HEIGHT} radius={radius.md} />
-        </Stack>
-      ))}
-    </Row>
   );
 }

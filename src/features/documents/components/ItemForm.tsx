@@ -12,9 +12,10 @@ import {
   getVisibleData,
   QueryView,
   Screen,
+  SkeletonForm,
   StackHeader,
-  type QueryState,
   useCloseWhenSaved,
+  type QueryState,
 } from '@/components';
 import type { PickedFile } from '@/device';
 import {
@@ -130,7 +131,9 @@ export function ItemLoader<Data>({
   if (item !== undefined) return children(item);
   return (
     <Screen header={<StackHeader title={title} />}>
-      <QueryView query={query}>{children}</QueryView>
+      <QueryView query={query} skeleton={<SkeletonForm />}>
+        {children}
+      </QueryView>
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import {
   getVisibleData,
   QueryView,
   Screen,
-  SkeletonList,
+  SkeletonAttachment,
   StackHeader,
   type QueryState,
 } from '@/components';
@@ -60,10 +60,7 @@ export function ItemScreen<Data extends Item>({
       footer={canEdit ? <ReplaceButton onPickFile={onEdit} /> : footer}
       onRefresh={query.refetch}
     >
-      <QueryView
-        query={query}
-        skeleton={<SkeletonList variant="cards" count={2} />}
-      >
+      <QueryView query={query} skeleton={<SkeletonAttachment />}>
         {children}
       </QueryView>
     </Screen>

@@ -34,7 +34,7 @@ export function PendingRow({
     <ListRow
       leading={<Avatar name={userName} />}
       title={userName}
-      subtitle={joinDetails(name, describeExpiry(certification))}
+      subtitle={`${name}\n${describeExpiry(certification)}`}
       badge={status === 'valid' ? undefined : getStateBadge(status)}
       onPress={() => openItem(certification)}
     />

@@ -28,6 +28,7 @@ import { LeavingRow } from './LeavingRow';
 import { PendingClockEventCard } from './PendingClockEventCard';
 import { PersonActions } from './PersonActions';
 import { buildRowContent, RosterRow } from './RosterRow';
+import { RosterSkeleton } from './RosterSkeleton';
 import { getActiveFilter, StateFilters } from './StateFilters';
 
 export function RosterList({
@@ -120,6 +121,7 @@ export function RosterList({
   return (
     <>
       <List
+        skeleton={<RosterSkeleton />}
         query={query}
         items={roster && filterEntries(entries, { state, q })}
         getKey={({ id }) => id}

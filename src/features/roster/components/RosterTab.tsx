@@ -6,6 +6,7 @@ import { spacing } from '@/theme';
 
 import { useRoster } from '../hooks/useRoster';
 import { RosterList } from './RosterList';
+import { RosterSkeleton } from './RosterSkeleton';
 
 interface RosterTabProps {
   eventId: string;
@@ -17,7 +18,7 @@ export function RosterTab({ eventId, eventQuery }: RosterTabProps) {
   const result = useRoster(eventId);
   return (
     <View style={[styles.tab, !getVisibleData(eventQuery) && styles.padded]}>
-      <QueryView query={eventQuery}>
+      <QueryView query={eventQuery} skeleton={<RosterSkeleton />}>
         {(event) => <RosterList event={event} {...result} />}
       </QueryView>
     </View>

@@ -6,7 +6,7 @@ import {
   Banner,
   ContentBottomPaddingContext,
   QueryView,
-  SkeletonList,
+  SkeletonSummary,
 } from '@/components';
 import { useRefreshControl } from '@/components/useRefreshControl';
 import { MINUTE_MS } from '@/formatting';
@@ -29,7 +29,7 @@ export function EventDetails({ eventId }: { eventId: string }) {
       refreshControl={refreshControl}
       contentContainerStyle={[styles.content, { paddingBottom }]}
     >
-      <QueryView query={query} skeleton={<SkeletonList variant="cards" />}>
+      <QueryView query={query} skeleton={<SkeletonSummary />}>
         {(event) => <EventSections event={event} />}
       </QueryView>
     </ScrollView>

@@ -27,6 +27,7 @@ export function EventLines({ event }: { event: EventDetail }) {
   const addAction = canManage
     ? {
         label: t('lines.add'),
+        requiresConnection: true,
         onPress: () =>
           navigation.navigate('ShiftLineForm', { eventId: event.id }),
       }

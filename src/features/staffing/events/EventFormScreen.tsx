@@ -10,6 +10,7 @@ import {
   Section,
   SelectField,
   showInvalidFormToast,
+  SkeletonForm,
   TextField,
 } from '@/components';
 import { addDays, MINUTE_MS, toIsoDate } from '@/formatting';
@@ -55,7 +56,13 @@ export function EventFormScreen(props: ScreenProps<'EventForm'>) {
   const title = t(eventId ? 'actions.edit' : 'events.new');
 
   if (!options || (eventId && !event)) {
-    return <PendingScreen title={title} queries={[eventQuery, optionsQuery]} />;
+    return (
+      <PendingScreen
+        skeleton={<SkeletonForm />}
+        title={title}
+        queries={[eventQuery, optionsQuery]}
+      />
+    );
   }
   return (
     <EventEditor {...props} title={title} event={event} options={options} />

@@ -4,15 +4,13 @@ import { useTranslation } from 'react-i18next';
 import {
   DateField,
   FieldRow,
-  IconText,
   Section,
   SwitchField,
   TimeField,
 } from '@/components';
-import { getLocaleSettings } from '@/formatting';
 import type { Venue } from '@/services/api/generated';
 
-import { formatTimeZone } from '../venues/timeZones';
+import { VenueTimeNote } from '../components/VenueTimeNote';
 import type { EventForm } from './useLinkedTimes';
 
 interface EventTimeFieldsProps {
@@ -58,11 +56,7 @@ export function EventTimeFields({
           label={t('eventForm.endTime')}
         />
       </FieldRow>
-      {timeZone !== undefined && timeZone !== getLocaleSettings().timeZone && (
-        <IconText icon="globe" variant="detail" color="secondary">
-          {t('eventForm.venueTime', { zone: formatTimeZone(timeZone) })}
-        </IconText>
-      )}
+      {timeZone !== undefined && <VenueTimeNote timeZone={timeZone} />}
       {hasShifts && hasStartMoved && (
         <SwitchField
           control={control}

@@ -2,7 +2,13 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen, Field, PickerValue, Touchable } from '@/components';
+import {
+  Field,
+  FormScreen,
+  PickerValue,
+  SkeletonForm,
+  Touchable,
+} from '@/components';
 import { useWrite } from '@/hooks/useWrite';
 import type { ScreenProps } from '@/navigation/routes';
 import {
@@ -37,7 +43,14 @@ export function ShiftLineFormScreen({ route }: ScreenProps<'ShiftLineForm'>) {
   const query = useGetEventQuery({ eventId });
   const event = query.currentData;
   const title = t(shiftIds ? 'lineForm.editTitle' : 'lines.add');
-  if (!event) return <PendingScreen title={title} queries={[query]} />;
+  if (!event)
+    return (
+      <PendingScreen
+        skeleton={<SkeletonForm />}
+        title={title}
+        queries={[query]}
+      />
+    );
 
   const line = shiftIds && findLine(event, shiftIds);
   if (shiftIds && !line) return <MissingLineScreen title={title} />;

@@ -12,6 +12,7 @@ import { MissingLineScreen } from '../components/MissingLineScreen';
 import { PendingScreen } from '../components/PendingScreen';
 import type { PersonPickerParams } from '../routes';
 import { findLine, formatShiftTimes } from '../shiftLines';
+import { useBackAction } from '../useBackAction';
 import { CandidatePicker } from './CandidatePicker';
 
 /** Returns one shift for each person that can be chosen. */
@@ -40,6 +41,7 @@ export function PersonPickerScreen({
   const nowMs = useNow(MINUTE_MS);
   // A shift id, because another walk-in can add a line and change the indexes.
   const [walkInShiftId, setWalkInShiftId] = useState('');
+  const backAction = useBackAction();
   const event = query.currentData;
   const title = t(`picker.titles.${params.mode}`);
   if (!event) return <PendingScreen title={title} queries={[query]} />;
@@ -63,6 +65,7 @@ export function PersonPickerScreen({
           icon="users"
           title={t(line ? 'picker.fullTitle' : 'picker.noLinesTitle')}
           message={t(line ? 'picker.fullMessage' : 'picker.noLinesMessage')}
+          action={backAction}
         />
       </Screen>
     );

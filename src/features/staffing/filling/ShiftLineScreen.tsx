@@ -9,6 +9,7 @@ import {
   List,
   ListRow,
   Screen,
+  SkeletonSummary,
   StackHeader,
 } from '@/components';
 import { useConfirmedWrite } from '@/hooks/useConfirmedWrite';
@@ -50,7 +51,13 @@ export function ShiftLineScreen({ route }: ScreenProps<'ShiftLine'>) {
   const query = useGetEventQuery({ eventId });
   const event = query.currentData;
   if (!event)
-    return <PendingScreen title={t('lines.title')} queries={[query]} />;
+    return (
+      <PendingScreen
+        skeleton={<SkeletonSummary />}
+        title={t('lines.title')}
+        queries={[query]}
+      />
+    );
 
   const line = findLine(event, shiftIds);
   if (!line) return <MissingLineScreen title={t('lines.title')} />;

@@ -8,6 +8,7 @@ import {
   ListRow,
   MoneyField,
   Section,
+  SkeletonForm,
   SwitchField,
   TextField,
 } from '@/components';
@@ -51,6 +52,7 @@ export function PositionFormScreen({
   if (positionId && !(position && requirements)) {
     return (
       <PendingScreen
+        skeleton={<SkeletonForm />}
         title={title}
         queries={[positionQuery, requirementsQuery]}
       />

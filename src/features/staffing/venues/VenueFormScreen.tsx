@@ -4,7 +4,13 @@ import { useMemo } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen, Section, SelectField, TextField } from '@/components';
+import {
+  FormScreen,
+  Section,
+  SelectField,
+  SkeletonForm,
+  TextField,
+} from '@/components';
 import { useConfirmedWrite } from '@/hooks/useConfirmedWrite';
 import { useCurrentUser } from '@/hooks/useSession';
 import { useWrite } from '@/hooks/useWrite';
@@ -34,7 +40,13 @@ export function VenueFormScreen(props: ScreenProps<'VenueForm'>) {
   const query = useGetVenueQuery(venueId ? { venueId } : skipToken);
   const title = t(venueId ? 'venues.edit' : 'venues.new');
   if (venueId && !query.currentData)
-    return <PendingScreen title={title} queries={[query]} />;
+    return (
+      <PendingScreen
+        skeleton={<SkeletonForm />}
+        title={title}
+        queries={[query]}
+      />
+    );
   return <VenueEditor {...props} title={title} venue={query.currentData} />;
 }
 

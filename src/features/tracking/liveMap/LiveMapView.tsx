@@ -3,11 +3,18 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getVisibleData, IconButton, Row } from '@/components';
+import {
+  getVisibleData,
+  IconButton,
+  Row,
+  Skeleton,
+  SkeletonGroup,
+  SkeletonRows,
+} from '@/components';
 import { useDevice } from '@/device';
 import { useNow } from '@/hooks/useNow';
 import { useListLiveLocationsQuery } from '@/services/api/generated';
-import { sizes, spacing } from '@/theme';
+import { radius, sizes, spacing } from '@/theme';
 
 import { buildTeam } from './team';
 import { TeamList } from './TeamList';
@@ -63,7 +70,12 @@ export function LiveMapView({
         />
       ) : (
         <View style={[styles.container, { paddingTop: controlsBottom }]}>
-          <TeamList query={query} members={members} nowMs={nowMs} />
+          <TeamList
+            query={query}
+            members={members}
+            nowMs={nowMs}
+            skeleton={map.isAvailable ? <MapSkeleton /> : undefined}
+          />
         </View>
       )}
       <Row
@@ -82,6 +94,15 @@ export function LiveMapView({
         )}
       </Row>
     </View>
+  );
+}
+
+function MapSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Skeleton height={420} radius={radius.lg} />
+      <SkeletonRows count={1} />
+    </SkeletonGroup>
   );
 }
 

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { List, useNoMatchesState, type QueryState } from '@/components';
@@ -27,9 +28,10 @@ interface TeamListProps {
   query: QueryState<unknown>;
   members: TeamMember[] | undefined;
   nowMs: number;
+  skeleton?: ReactNode;
 }
 
-export function TeamList({ query, members, nowMs }: TeamListProps) {
+export function TeamList({ query, members, nowMs, skeleton }: TeamListProps) {
   const { t } = useTranslation('tracking');
   const { matches, searchField } = useMemberSearch(members ?? []);
   const noMatches = useNoMatchesState();
@@ -37,6 +39,7 @@ export function TeamList({ query, members, nowMs }: TeamListProps) {
   return (
     <List
       query={query}
+      skeleton={skeleton}
       items={members && matches}
       header={searchField}
       getKey={({ shiftId }) => shiftId}
