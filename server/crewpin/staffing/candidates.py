@@ -32,8 +32,6 @@ def _select_week_hours(shift: Shift) -> AnySelect:
     worked_s = func.date_part("epoch", Shift.end - Shift.start, type_=Float) - Shift.break_min * 60
     return select((func.round(func.sum(worked_s) / 36, type_=Float) / 100).label("hours")).where(
         Shift.work_date.between(week_start, week_start + timedelta(days=6)),
-        # True of those shifts in any time zone. It keeps one person's history out of the index scan.
-        Shift.end > shift.start - timedelta(days=9),
         Shift.status != ShiftStatus.CANCELLED,
         Shift.no_show_at.is_(None),
     )
@@ -45,7 +43,9 @@ def select_picker_sections(shift_id: UUID, *, user: ActingUser, search: str) -> 
     if shift is None:
         raise ShiftNotFoundError(f"shift_id={shift_id} user_id={user.id}")
     checks = build_booking_checks(Booking.from_shift(shift, User.id))
-    week_hours = _select_week_hours(shift).where(Shift.user_id == User.id).scalar_subquery()
+    # True of the week's shifts in any time zone. It keeps the person's other shifts out of the index scan.
+    is_near_in_time = Shift.end.between(shift.start - timedelta(days=10), shift.start + timedelta(days=10))
+    week_hours = _select_week_hours(shift).where(Shift.user_id == User.id, is_near_in_time).scalar_subquery()
     workers = (
         SELECT_WORKER_IDS.add_columns(User.name, func.coalesce(week_hours, 0).label("week_hours"), _HAS_SIGNED_IN)
         .where(match_search_terms(User.sort_name, search))

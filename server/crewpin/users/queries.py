@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, Text, and_, case, func, select, true
+from sqlalchemy import ColumnElement, Select, Text, and_, case, func, literal_column, select, true
 from sqlalchemy.orm import QueryableAttribute
 
 from crewpin.core.database import db
@@ -12,7 +12,9 @@ from crewpin.users.models import FaceState, Organization, OrganizationType, Role
 from crewpin.users.roles import MAX_CLIENT_PERMISSIONS
 
 # A user who has requested deletion works as before.
-IS_ACTIVE_USER = User.status != UserStatus.DEACTIVATED
+# The status is in the SQL text. For a parameter, a prepared statement's plan expects that no user is active when
+# all have the same status.
+IS_ACTIVE_USER = User.status != literal_column(f"'{UserStatus.DEACTIVATED}'")
 # Phrased by exclusion: after a join to the one agency row, PostgreSQL expects few users and reads them all.
 IS_AGENCY_USER = User.org_id.not_in(
     select(Organization.id).where(Organization.type == OrganizationType.CLIENT).correlate(None)
