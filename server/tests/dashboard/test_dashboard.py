@@ -60,6 +60,20 @@ def test_counts_cover_only_the_callers_events(create_user, create_client, create
     assert create_client(viewer).get("/dashboard").json["unfilledSlotCount"] == 1
 
 
+def test_unfilled_list_keeps_the_shifts_of_an_event_together(admin_client, create_event, create_shift):
+    first_event = create_event()
+    second_event = create_event(start=first_event.start + timedelta(hours=1))
+    shifts = [
+        create_shift(event=first_event),
+        create_shift(event=first_event, start=first_event.start + timedelta(hours=2)),
+        create_shift(event=second_event),
+    ]
+
+    items = admin_client.get("/dashboard/unfilled").json["items"]
+
+    assert [item["shiftId"] for item in items] == [str(shift.id) for shift in shifts]
+
+
 def test_unfilled_list_pages_without_gaps(admin_client, create_event, create_shift):
     event = create_event()
     shift_ids = {str(create_shift(event=event).id) for _ in range(3)}
