@@ -1,8 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
 
-import { Row } from './Stack';
 import { Text, type ForegroundColor } from './Text';
 
 interface KeyValueRowProps {
@@ -14,7 +13,7 @@ interface KeyValueRowProps {
 /** The value moves to its own line if it does not fit beside the label. */
 export function KeyValueRow({ label, value, color }: KeyValueRowProps) {
   return (
-    <Row accessible canWrap gap="none" style={styles.row}>
+    <View accessible style={styles.row}>
       <Text color="secondary" style={styles.label}>
         {label}
       </Text>
@@ -27,12 +26,12 @@ export function KeyValueRow({ label, value, color }: KeyValueRowProps) {
       >
         {value}
       </Text>
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { columnGap: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   label: { maxWidth: '100%' },
   value: { flexGrow: 1, maxWidth: '100%' },
 });
