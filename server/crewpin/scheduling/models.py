@@ -2,7 +2,7 @@ import datetime as dt
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, column, func, text
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, column, func, text
 from sqlalchemy.dialects.postgresql import ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -54,6 +54,7 @@ class Event(Model):
         Index(None, "start", "id"),
         Index(None, "end"),
         Index(None, "org_id", "start", "id"),
+        Index(None, "search_text", postgresql_using="gin", postgresql_ops={"search_text": "gin_trgm_ops"}),
     )
 
     org_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id"))
@@ -64,6 +65,7 @@ class Event(Model):
     dress: Mapped[str] = mapped_column(default="")
     notes: Mapped[str] = mapped_column(default="")
     cancelled_at: Mapped[datetime | None]
+    search_text: Mapped[str] = mapped_column(Computed("fold_text(name)", persisted=True))
 
 
 class EventManager(Base):

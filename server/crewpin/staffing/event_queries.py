@@ -45,7 +45,7 @@ _SELECT_EVENTS = (
 
 def select_events(user: ActingUser, filters: JsonObject, *, now: datetime) -> AnySelect:
     """filters is a loaded EventListQuerySchema."""
-    query = _SELECT_EVENTS.where(build_event_scope(user), match_search_terms(func.fold_text(Event.name), filters["q"]))
+    query = _SELECT_EVENTS.where(build_event_scope(user), match_search_terms(Event.search_text, filters["q"]))
     if "from_time" in filters:
         query = query.where(Event.end > filters["from_time"])
     if "to_time" in filters:
