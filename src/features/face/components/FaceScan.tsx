@@ -107,7 +107,7 @@ export function FaceScan({
 }
 
 const styles = StyleSheet.create({
-  oval: { flex: 1, minHeight: 220, maxHeight: 368, marginTop: spacing.lg },
+  oval: { flex: 1, minHeight: 150, maxHeight: 368, marginTop: spacing.lg },
   // The minimum height keeps the oval still when a message wraps.
   instruction: { minHeight: 124, marginTop: spacing.md },
   status: { marginTop: spacing.md },

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton, Row } from '@/components';
@@ -12,7 +12,9 @@ import { radius, spacing } from '@/theme';
 
 import { VenueMap } from './VenueMap';
 
-const MAP_HEIGHT = 240;
+const MAX_MAP_HEIGHT = 240;
+/** On a short screen, the map leaves room for the shift's name and time. */
+const MAX_WINDOW_FRACTION = 0.29;
 
 /** The map at the top of Shift detail. The content below overlaps it by the radius of its corners. */
 export function ShiftMapHeader({
@@ -25,10 +27,14 @@ export function ShiftMapHeader({
   const { t } = useTranslation(['scheduling', 'common']);
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
+  const mapHeight = Math.min(
+    MAX_MAP_HEIGHT,
+    useWindowDimensions().height * MAX_WINDOW_FRACTION,
+  );
   const mapRef = useRef<MapHandle>(null);
 
   return (
-    <View style={[styles.header, { height: MAP_HEIGHT + top }]}>
+    <View style={[styles.header, { height: mapHeight + top }]}>
       <VenueMap
         ref={mapRef}
         venue={venue}
