@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import {
   Button,
   Card,
   ConfirmationSheet,
-  ListRow,
   ProgressBar,
+  Row,
+  Stack,
+  Text,
 } from '@/components';
 import { useConfirmedWrite } from '@/hooks/useConfirmedWrite';
 import { useInviteWaitingUsersMutation } from '@/services/api/generated';
-import { spacing } from '@/theme';
 
 /** Invites everyone who has had no invitation, which is the step after an import. */
 export function InvitationsCard({ count }: { count: number }) {
@@ -36,21 +36,23 @@ export function InvitationsCard({ count }: { count: number }) {
   });
 
   return (
-    <Card accent="warning" style={styles.card}>
-      <ListRow
-        title={t('invitations.waiting', { count })}
-        subtitle={t('invitations.hint')}
-        action={
-          <Button
-            label={t('invitations.action')}
-            size="small"
-            variant="tinted"
-            icon="send"
-            onPress={invite.openSheet}
-            requiresConnection
-          />
-        }
-      />
+    <Card accent="warning">
+      <Row>
+        <Stack gap="none" isFlexible>
+          <Text variant="rowTitle">{t('invitations.waiting', { count })}</Text>
+          <Text variant="detail" color="secondary">
+            {t('invitations.hint')}
+          </Text>
+        </Stack>
+        <Button
+          label={t('invitations.action')}
+          size="small"
+          variant="tinted"
+          icon="send"
+          onPress={invite.openSheet}
+          requiresConnection
+        />
+      </Row>
       <ConfirmationSheet
         {...invite.sheetProps}
         title={t('invitations.title', { count })}
@@ -68,5 +70,3 @@ export function InvitationsCard({ count }: { count: number }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ card: { paddingVertical: spacing.xs } });
