@@ -35,7 +35,7 @@ test('a reviewer verifies a certification from the queue', async ({
   await phone.launchSignedIn('admin');
   await page.getByRole('button', { name: /^Review 2 certifications/ }).click();
   await page
-    .getByRole('button', { name: /First aid at work$/ })
+    .getByRole('button', { name: /First aid at work Expires/ })
     .first()
     .click();
 
