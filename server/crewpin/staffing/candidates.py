@@ -43,9 +43,9 @@ def select_picker_sections(shift_id: UUID, *, user: ActingUser, search: str) -> 
     if shift is None:
         raise ShiftNotFoundError(f"shift_id={shift_id} user_id={user.id}")
     checks = build_booking_checks(Booking.from_shift(shift, User.id))
-    # True of the week's shifts in any time zone. It keeps the person's other shifts out of the index scan.
-    is_near_in_time = Shift.end.between(shift.start - timedelta(days=10), shift.start + timedelta(days=10))
-    week_hours = _select_week_hours(shift).where(Shift.user_id == User.id, is_near_in_time).scalar_subquery()
+    # True of the week's shifts in any time zone. It keeps the person's history out of the index scan.
+    is_recent = Shift.end > shift.start - timedelta(days=9)
+    week_hours = _select_week_hours(shift).where(Shift.user_id == User.id, is_recent).scalar_subquery()
     workers = (
         SELECT_WORKER_IDS.add_columns(User.name, func.coalesce(week_hours, 0).label("week_hours"), _HAS_SIGNED_IN)
         .where(match_search_terms(User.sort_name, search))
