@@ -116,7 +116,7 @@ class PrebuiltList:
 
     def __init__(self, query: AnySelect, *, order_labels: Sequence[str], serialize: RowSerializer) -> None:
         self._query = query
-        self._first_page_query = query.limit(bindparam("row_limit"))
+        self._first_page_query = query.limit(bindparam("row_limit")).execution_options(has_stable_plan=True)
         self._order_labels = order_labels
         self._serialize = serialize
 

@@ -37,6 +37,7 @@ _SELECT_SESSION = (
     )
     .join(UserSession, UserSession.user_id == User.id)
     .where(UserSession.id == bindparam("session_id"))
+    .execution_options(has_stable_plan=True)
 )
 
 

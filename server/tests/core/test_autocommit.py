@@ -1,6 +1,6 @@
 import pytest
 from flask import has_request_context
-from sqlalchemy import event
+from sqlalchemy import event, text
 
 from crewpin.core.database import db
 
@@ -43,3 +43,24 @@ def test_write_has_a_transaction_after_get_requests_have_used_every_connection(a
     admin_client.patch("/me", json={"name": "Maya Rossi"})
 
     assert set(autocommit_modes) == {False}
+
+
+def list_prepared_statements(client, path):
+    """Repeat a request past psycopg's threshold on one connection, and list what that connection has prepared."""
+    db.session.commit()
+    db.engine.dispose()
+    for _ in range(10):
+        assert client.get(path).status_code == 200
+    return db.session.scalars(text("SELECT statement FROM pg_prepared_statements")).all()
+
+
+def test_search_is_not_prepared(admin_client):
+    statements = list_prepared_statements(admin_client, "/users?q=maya")
+
+    assert [each for each in statements if "LIKE" in each] == []
+
+
+def test_prebuilt_list_is_prepared(admin_client):
+    statements = list_prepared_statements(admin_client, "/shifts?period=past")
+
+    assert any("FROM shifts" in each for each in statements)
