@@ -92,3 +92,16 @@ test('an empty schedule does not say "yet" to someone who has worked', async () 
   await act(async () => {});
   expect(screen.queryByText('No shifts yet')).not.toBeOnTheScreen();
 });
+
+test('the current week of a shift is the one at its venue', async () => {
+  // Sunday evening on the phone, and Monday morning in Auckland.
+  Date.now.mockReturnValue(Date.parse('2027-01-17T20:00:00Z'));
+  const shift = buildShift({ workDate: '2027-01-18' });
+
+  await renderSchedule({
+    ...shift,
+    venue: { ...shift.venue, timeZone: 'Pacific/Auckland' },
+  });
+
+  expect(await screen.findByText('This week')).toBeOnTheScreen();
+});

@@ -33,13 +33,12 @@ export function ShiftList({
 }: ShiftListProps) {
   const { t } = useTranslation('scheduling');
   const nowMs = useNow(MINUTE_MS);
-  const today = toIsoDate(nowMs);
   const totalsByWeek = sumShiftsByWeek(totalledShifts, nowMs);
 
-  const getWeekSection = ({ workDate }: Shift): ListSection => {
+  const getWeekSection = ({ workDate, venue }: Shift): ListSection => {
     const total = totalsByWeek.get(getWeekStart(workDate));
     return {
-      title: formatWeek(workDate, today),
+      title: formatWeek(workDate, toIsoDate(nowMs, venue.timeZone)),
       detail:
         total &&
         joinDetails(

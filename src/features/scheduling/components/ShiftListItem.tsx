@@ -28,7 +28,7 @@ export function ShiftListItem({ shift, nowMs, hasDate }: ShiftListItemProps) {
   const { t } = useTranslation('scheduling');
   const { currency } = useCurrentUser();
   const phase = getShiftPhase(shift, nowMs);
-  const isToday = shift.workDate === toIsoDate(nowMs);
+  const isToday = shift.workDate === toIsoDate(nowMs, shift.venue.timeZone);
   const times = formatTimeRange(shift.start, shift.end, shift.venue.timeZone);
   const summary = joinDetails(shift.event.name, shift.role);
   const rate = formatRate(shift.rateCents, currency);
