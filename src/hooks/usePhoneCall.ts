@@ -8,13 +8,11 @@ export function usePhoneCall(): (phone: string) => void {
   const { t } = useTranslation();
   const { system } = useDevice();
   return (phone) => {
-    system
-      .openUrl(`tel:${phone}`)
-      .catch(() =>
-        showToast({
-          tone: 'danger',
-          title: t('contact.callFailed', { phone }),
-        }),
-      );
+    system.openUrl(`tel:${phone}`).catch(() =>
+      showToast({
+        tone: 'danger',
+        title: t('contact.callFailed', { phone }),
+      }),
+    );
   };
 }
