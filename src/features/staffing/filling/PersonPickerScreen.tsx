@@ -46,8 +46,10 @@ export function PersonPickerScreen({
   const title = t(`picker.titles.${params.mode}`);
   if (!event) return <PendingScreen title={title} queries={[query]} />;
 
-  const walkInLines = event.lines.filter((each) =>
-    isInManagerClockInWindow(each, nowMs),
+  // The window includes the end, when nothing remains of the shift to book.
+  const walkInLines = event.lines.filter(
+    (each) =>
+      isInManagerClockInWindow(each, nowMs) && nowMs < Date.parse(each.end),
   );
   const line =
     params.mode === 'walkIn'
