@@ -22,7 +22,7 @@ class CrewpinApi(Api):
 
 def build_openapi_document() -> JsonObject:
     app = Flask("crewpin", static_folder=None)
-    api = CrewpinApi(app, spec_kwargs={"title": "Crewpin API", "version": "1.0.0", "openapi_version": "3.1.0"})  # type: ignore[no-untyped-call]
+    api = CrewpinApi(app, spec_kwargs={"title": "Crewpin API", "version": "1.1.0", "openapi_version": "3.1.0"})  # type: ignore[no-untyped-call]
     for blueprint in BLUEPRINTS:
         api.register_blueprint(blueprint)  # type: ignore[no-untyped-call]
     api.spec.components.security_scheme("bearerAuth", {"type": "http", "scheme": "bearer", "bearerFormat": "JWT"})
