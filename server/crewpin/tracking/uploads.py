@@ -5,15 +5,13 @@ from datetime import datetime
 from typing import NamedTuple, cast
 from uuid import UUID
 
-from sqlalchemy import DateTime, Uuid, and_, bindparam, func, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import DateTime, Float, and_, bindparam, select, text
 
-from crewpin.core.bulk import unpack_json_rows
 from crewpin.core.database import JsonObject, db
 from crewpin.core.deferred import defer_call
 from crewpin.core.permissions import Permission
 from crewpin.core.realtime import publish_data_changed
-from crewpin.core.serialization import AnyRow
+from crewpin.core.serialization import AnyRow, encode_json
 from crewpin.scheduling.changes import publish_event_change
 from crewpin.scheduling.enums import ShiftStatus
 from crewpin.scheduling.errors import ShiftNotFoundError
@@ -21,7 +19,7 @@ from crewpin.scheduling.models import Event, FormerAssignee, Shift, Venue
 from crewpin.scheduling.scope import list_event_viewer_ids
 from crewpin.scheduling.tracking_window import TrackedShift, compute_tracking_end, compute_tracking_window
 from crewpin.tracking.markers import GEOFENCE_COLUMNS, POSITION_COLUMNS, WINDOW_COLUMNS, classify_position
-from crewpin.tracking.models import LatestLocation, TravelPoint
+from crewpin.tracking.models import LatestLocation
 from crewpin.tracking.rules import TrackingStatus, compute_travel_phase
 
 _SELECT_OWN_SHIFT = (
@@ -33,28 +31,23 @@ _SELECT_OWN_SHIFT = (
     .where(Shift.id == bindparam("own_shift_id"), Shift.user_id == bindparam("own_user_id"))
 )
 
-_points = unpack_json_rows(TravelPoint.at, TravelPoint.lat, TravelPoint.lng, TravelPoint.accuracy_m, TravelPoint.phase)
-_owner = (bindparam("own_shift_id", type_=Uuid), bindparam("own_user_id", type_=Uuid))
-_stored = (
-    insert(TravelPoint)
-    .from_select(["shift_id", "user_id", *_points.c.keys()], select(*_owner, _points))
-    .on_conflict_do_nothing()
-    .returning(TravelPoint.at, TravelPoint.lat, TravelPoint.lng, TravelPoint.accuracy_m)
-    .cte()
-)
-_newest_at = func.least(_stored.c.at, bindparam("now", type_=DateTime(timezone=True)))
-_insert_latest = insert(LatestLocation).from_select(
-    ["shift_id", "user_id", "at", "lat", "lng", "accuracy_m"],
-    select(*_owner, _newest_at, _stored.c.lat, _stored.c.lng, _stored.c.accuracy_m)
-    .order_by(_stored.c.at.desc())
-    .limit(1),
-)
 # Stores the batch, and returns the shift's latest location if the batch advanced it.
-_STORE_POINTS = _insert_latest.on_conflict_do_update(
-    index_elements=["shift_id", "user_id"],
-    set_={name: _insert_latest.excluded[name] for name in ("at", "lat", "lng", "accuracy_m")},
-    where=_insert_latest.excluded.at >= LatestLocation.at,
-).returning(*POSITION_COLUMNS)
+_STORE_POINTS = text("""
+    WITH stored AS (
+        INSERT INTO travel_points (shift_id, user_id, at, lat, lng, accuracy_m, phase)
+        SELECT :own_shift_id, :own_user_id, at, lat, lng, accuracy_m, phase
+        FROM jsonb_to_recordset(CAST(:rows AS jsonb))
+            AS points (at timestamptz, lat float, lng float, accuracy_m float, phase text)
+        ON CONFLICT DO NOTHING
+        RETURNING *
+    )
+    INSERT INTO latest_locations (shift_id, user_id, at, lat, lng, accuracy_m)
+    SELECT shift_id, user_id, least(at, :now), lat, lng, accuracy_m FROM stored ORDER BY stored.at DESC LIMIT 1
+    ON CONFLICT (shift_id, user_id) DO UPDATE
+        SET (at, lat, lng, accuracy_m) = (excluded.at, excluded.lat, excluded.lng, excluded.accuracy_m)
+        WHERE excluded.at >= latest_locations.at
+    RETURNING at, lat, lng, accuracy_m
+""").columns(at=DateTime, lat=Float, lng=Float, accuracy_m=Float)
 
 
 class UploadResult(NamedTuple):
@@ -78,7 +71,8 @@ def store_travel_points(shift_id: UUID, points: Sequence[JsonObject], *, user_id
         for point in points
         if window.start <= point["at"] <= window.end
     ]
-    if rows and (position := connection.execute(_STORE_POINTS, {**owner, "rows": rows, "now": now}).first()):
+    parameters = {**owner, "rows": encode_json(rows), "now": now}
+    if rows and (position := connection.execute(_STORE_POINTS, parameters).first()):
         _publish_movement(shift, position)
     return UploadResult(accepted_count=len(rows), tracking_ends_at=window.end)
 
