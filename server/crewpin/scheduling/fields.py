@@ -1,5 +1,6 @@
 """Request fields for coordinates, money and dates."""
 
+import sys
 from collections.abc import Mapping
 from datetime import date
 from typing import Any
@@ -11,14 +12,29 @@ from crewpin.core.schemas import MAX_YEAR, MIN_YEAR
 MAX_RATE_CENTS = 10_000_000
 
 
-class Latitude(fields.Float):
-    def __init__(self, **options: Any) -> None:
-        super().__init__(validate=validate.Range(-90, 90, error="Latitude is from {min} to {max}."), **options)
+class BoundedFloat(fields.Float):
+    def __init__(
+        self, minimum: float, maximum: float | None = None, *, error: str | None = None, **options: Any
+    ) -> None:
+        super().__init__(validate=validate.Range(minimum, maximum, error=error), **options)
+        self._minimum = minimum
+        self._maximum = sys.float_info.max if maximum is None else maximum
+
+    def deserialize(self, value: Any, *arguments: Any, **options: Any) -> Any:
+        """Return a valid float at once. A batch of travel points has hundreds, and marshmallow's steps are slow."""
+        if isinstance(value, float) and self._minimum <= value <= self._maximum:
+            return value
+        return super().deserialize(value, *arguments, **options)
 
 
-class Longitude(fields.Float):
+class Latitude(BoundedFloat):
     def __init__(self, **options: Any) -> None:
-        super().__init__(validate=validate.Range(-180, 180, error="Longitude is from {min} to {max}."), **options)
+        super().__init__(-90, 90, error="Latitude is from {min} to {max}.", **options)
+
+
+class Longitude(BoundedFloat):
+    def __init__(self, **options: Any) -> None:
+        super().__init__(-180, 180, error="Longitude is from {min} to {max}.", **options)
 
 
 class RateCents(fields.Integer):

@@ -1,10 +1,10 @@
 from collections.abc import Mapping
 from typing import Any
 
-from marshmallow import ValidationError, fields, pre_load, validate
+from marshmallow import ValidationError, fields, pre_load
 
 from crewpin.core.schemas import Instant, Schema
-from crewpin.scheduling.fields import Latitude, Longitude
+from crewpin.scheduling.fields import BoundedFloat, Latitude, Longitude
 from crewpin.tracking.rules import MAX_BATCH_SIZE, MarkerState, TrackingStatus, TravelPhase
 
 
@@ -12,7 +12,7 @@ class PositionFixSchema(Schema):
     at = Instant(required=True)
     lat = Latitude(required=True)
     lng = Longitude(required=True)
-    accuracy_m = fields.Float(required=True, validate=validate.Range(min=0))
+    accuracy_m = BoundedFloat(0, required=True)
 
 
 class TravelPointBatchSchema(Schema):
