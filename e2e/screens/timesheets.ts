@@ -8,6 +8,7 @@ import {
   type Scene,
   type SceneContext,
 } from '../screenChecks/scene';
+import type { Page as ApiPage } from '../support/apiClient';
 import { pressButton } from '../support/clockIn';
 
 /** Returns a getParams that finds a timesheet among those that the scene's login can see. */
@@ -29,6 +30,34 @@ async function findUnrecordedShiftParams({ api }: SceneContext) {
     '/timesheet-queue/missing',
   );
   return { shift: shifts.find(({ state }) => state === 'no_record') };
+}
+
+async function showMissingTimesheets({ page }: SceneContext) {
+  await pressButton(page, 'Filter by event');
+  await page.getByRole('radio', { name: /Sponsors' Day/ }).click();
+  await page.getByRole('heading', { name: 'Not submitted' }).waitFor();
+}
+
+/** Presents the event's missing timesheets as offline work on a cancelled shift, and opens the first. */
+async function openUnappliedWork(context: SceneContext) {
+  const { page } = context;
+  await page.route('**/timesheet-queue/missing?*', async (route) => {
+    const response = await route.fetch();
+    const body: ApiPage<MissingTimesheet> = await response.json();
+    const items = body.items.map((shift) => ({
+      ...shift,
+      state: 'shift_cancelled',
+      timesheetId: null,
+      clockIn: shift.scheduledStart,
+      clockOut: shift.scheduledEnd,
+    }));
+    await route.fulfill({ response, json: { ...body, items } });
+  });
+  await showMissingTimesheets(context);
+  await page
+    .getByRole('button', { name: /Shift cancelled/ })
+    .first()
+    .click();
 }
 
 const getDraftParams = findTimesheetParams('draft');
@@ -120,13 +149,14 @@ export const scenes: Scene[] = [
     state: 'filter',
     prepare: ({ page }) => pressButton(page, 'Filter by event'),
   },
+  { ...approvals, state: 'not-submitted', prepare: showMissingTimesheets },
+  { ...approvals, state: 'offline-work', prepare: openUnappliedWork },
   {
     ...approvals,
-    state: 'not-submitted',
-    prepare: async ({ page }) => {
-      await pressButton(page, 'Filter by event');
-      await page.getByRole('radio', { name: /Sponsors' Day/ }).click();
-      await page.getByRole('heading', { name: 'Not submitted' }).waitFor();
+    state: 'dismissal',
+    prepare: async (context) => {
+      await openUnappliedWork(context);
+      await pressButton(context.page, 'Dismiss without pay');
     },
   },
 ];
