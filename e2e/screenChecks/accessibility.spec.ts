@@ -50,6 +50,8 @@ function findSmallTargets(page: Page): Promise<string[]> {
     .evaluateAll(
       (controls: HTMLElement[], minSize) =>
         controls
+          // A closing sheet can unmount between the query and this callback.
+          .filter((control) => control.isConnected)
           .filter(
             (control) =>
               Math.min(control.offsetWidth, control.offsetHeight) < minSize,
