@@ -5,14 +5,13 @@ reads, or that writes with one statement.
 """
 
 from collections.abc import Callable
-from typing import Any, TypeVar
+from typing import Any
 
 from flask import request
 
+from crewpin.core.access import View
 from crewpin.core.database import db
 from crewpin.core.query_plans import IS_READ_REQUEST_OPTION
-
-View = TypeVar("View", bound=Callable[..., Any])
 
 
 def allow_autocommit(view: View) -> View:

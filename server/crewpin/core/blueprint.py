@@ -2,7 +2,7 @@
 
 from collections.abc import Callable, Iterator
 from itertools import islice
-from typing import Any, NoReturn, TypeVar, cast
+from typing import Any, NoReturn, cast
 
 import orjson
 from flask import Request, Response
@@ -11,10 +11,10 @@ from marshmallow import ValidationError, missing
 from webargs.flaskparser import FlaskParser
 from werkzeug.exceptions import RequestEntityTooLarge
 
+from crewpin.core.access import View
 from crewpin.core.errors import BadRequestError, InvalidInputError, UnsupportedMediaTypeError
 from crewpin.core.limits import MAX_JSON_BYTES, MAX_REPORTED_FIELD_ERRORS
 
-View = TypeVar("View", bound=Callable[..., Any])
 ResponseDecorator = Callable[[Callable[..., object]], Callable[..., Response]]
 
 

@@ -6,7 +6,8 @@ from typing import cast
 
 from flask import Response, send_file
 
-from crewpin.core.blueprint import ApiBlueprint, View
+from crewpin.core.access import View
+from crewpin.core.blueprint import ApiBlueprint
 
 
 def document_download(*content_types: str) -> Callable[[View], View]:
