@@ -11,7 +11,7 @@ from crewpin.core.pagination import AnySelect
 from crewpin.scheduling.enums import ClockEventStatus, ShiftStatus
 from crewpin.scheduling.models import Shift
 from crewpin.timesheets.models import Timesheet
-from crewpin.timesheets.queries import IS_AWAITING_SUBMISSION
+from crewpin.timesheets.queries import IS_AWAITING_SUBMISSION, WORKED_SHIFT_COLUMNS
 
 _SCHEDULE_COLUMNS = (Shift.event_id, Shift.role, Shift.work_date, Shift.start, Shift.end, Shift.break_min)
 _NO_TIMESHEET_COLUMNS = (null(), null(), null())
@@ -25,14 +25,7 @@ def build_missing_subquery(now: datetime) -> Subquery:
 
 def _select_unsubmitted_timesheets() -> AnySelect:
     return select(
-        Timesheet.shift_id,
-        Timesheet.user_id,
-        Timesheet.event_id,
-        Timesheet.role,
-        Timesheet.work_date,
-        Timesheet.scheduled_start,
-        Timesheet.scheduled_end,
-        Timesheet.scheduled_break_min,
+        *WORKED_SHIFT_COLUMNS,
         cast(Timesheet.status, Text).label("state"),
         Timesheet.id.label("timesheet_id"),
         Timesheet.version,

@@ -33,7 +33,7 @@ from crewpin.scheduling.enums import ClockEventStatus, ShiftStatus
 from crewpin.scheduling.models import Event, FormerAssignee, Shift, Venue
 from crewpin.timesheets.enums import PayLineKind, TimesheetStatus
 from crewpin.timesheets.models import PayLine, Timesheet
-from crewpin.timesheets.queries import IS_AWAITING_APPROVAL, IS_AWAITING_SUBMISSION
+from crewpin.timesheets.queries import IS_AWAITING_APPROVAL, IS_AWAITING_SUBMISSION, WORKED_SHIFT_COLUMNS
 from crewpin.users.models import User
 
 
@@ -100,14 +100,7 @@ def _build_sources(from_date: date, to_date: date) -> list[_Source]:
 
 def _build_timesheet_source(from_date: date, to_date: date) -> _Source:
     query = select(
-        Timesheet.shift_id,
-        Timesheet.user_id,
-        Timesheet.event_id,
-        Timesheet.role,
-        Timesheet.work_date,
-        Timesheet.scheduled_start,
-        Timesheet.scheduled_end,
-        Timesheet.scheduled_break_min,
+        *WORKED_SHIFT_COLUMNS,
         Timesheet.id.label("timesheet_id"),
         Timesheet.hours,
         Timesheet.amount_cents,

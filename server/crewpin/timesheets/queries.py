@@ -12,6 +12,17 @@ from crewpin.timesheets.enums import TimesheetStatus
 from crewpin.timesheets.errors import TimesheetNotFoundError
 from crewpin.timesheets.models import Timesheet
 
+# The timesheet's own columns of WorkedShiftSchema.
+WORKED_SHIFT_COLUMNS = (
+    Timesheet.shift_id,
+    Timesheet.user_id,
+    Timesheet.event_id,
+    Timesheet.role,
+    Timesheet.work_date,
+    Timesheet.scheduled_start,
+    Timesheet.scheduled_end,
+    Timesheet.scheduled_break_min,
+)
 IS_AWAITING_APPROVAL = and_(Timesheet.status == TimesheetStatus.SUBMITTED, ~Timesheet.is_no_show)
 IS_AWAITING_SUBMISSION = and_(
     Timesheet.status.in_([TimesheetStatus.DRAFT, TimesheetStatus.REJECTED]), ~Timesheet.is_no_show
